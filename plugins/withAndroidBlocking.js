@@ -1,0 +1,3 @@
+module.exports = function withAndroidBlocking(config) {
+  return config;
+};

@@ -1,0 +1,3 @@
+module.exports = function withHealth(config) {
+  return config;
+};

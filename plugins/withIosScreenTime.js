@@ -1,0 +1,3 @@
+module.exports = function withIosScreenTime(config) {
+  return config;
+};

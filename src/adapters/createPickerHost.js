@@ -1,0 +1,40 @@
+import { useSyncExternalStore } from 'react';
+import { Modal } from 'react-native';
+
+import { createStore } from '../domain/store';
+
+/**
+ * Connects the promise-based `pickApps` to a picker view, which opens in a modal. `PickerView`
+ * receives `{ token, purpose, onDone(token), onCancel() }`.
+ */
+export function createPickerHost(PickerView) {
+  const store = createStore({ request: null });
+
+  function pickApps({ token, purpose }) {
+    finishRequest(null);
+    return new Promise((resolve) => store.update({ request: { token, purpose, resolve } }));
+  }
+
+  function finishRequest(token) {
+    store.getState().request?.resolve(token);
+    store.update({ request: null });
+  }
+
+  function PickerHost() {
+    const { request } = useSyncExternalStore(store.subscribe, store.getState);
+    if (!request) return null;
+    const cancelRequest = () => finishRequest(null);
+    return (
+      <Modal animationType="slide" presentationStyle="pageSheet" onRequestClose={cancelRequest}>
+        <PickerView
+          token={request.token}
+          purpose={request.purpose}
+          onDone={finishRequest}
+          onCancel={cancelRequest}
+        />
+      </Modal>
+    );
+  }
+
+  return { pickApps, PickerHost };
+}

@@ -1,0 +1,28 @@
+/** Merges overlapping and adjacent `{ startMs, endMs }` intervals, sorted by start. */
+export function mergeIntervals(intervals) {
+  const sortedIntervals = [...intervals].sort((first, second) => first.startMs - second.startMs);
+  const mergedIntervals = [];
+  for (const { startMs, endMs } of sortedIntervals) {
+    const previous = mergedIntervals[mergedIntervals.length - 1];
+    if (previous && startMs <= previous.endMs) {
+      previous.endMs = Math.max(previous.endMs, endMs);
+    } else {
+      mergedIntervals.push({ startMs, endMs });
+    }
+  }
+  return mergedIntervals;
+}
+
+/** Returns the parts of `intervals` that lie inside `bounds`. */
+export function clipIntervals(intervals, bounds) {
+  return intervals
+    .map(({ startMs, endMs }) => ({
+      startMs: Math.max(startMs, bounds.startMs),
+      endMs: Math.min(endMs, bounds.endMs),
+    }))
+    .filter(({ startMs, endMs }) => endMs > startMs);
+}
+
+export function sumDurationsMs(intervals) {
+  return intervals.reduce((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0);
+}
