@@ -1,3 +1,31 @@
+const { AndroidConfig, withPlugins } = require('expo/config-plugins');
+
+const HEALTH_KIT_OPTIONS = {
+  // The app registers no observer query, so it needs no background-delivery entitlement.
+  background: false,
+  NSHealthShareUsageDescription:
+    'Fairtime turns your steps, active calories, workouts, sleep and stand hours into Credits. Your health data never leaves this phone.',
+  NSHealthUpdateUsageDescription:
+    'Fairtime saves each breathwork session you finish as mindful minutes.',
+};
+
+const HEALTH_CONNECT_PERMISSIONS = [
+  'android.permission.health.READ_STEPS',
+  'android.permission.health.READ_ACTIVE_CALORIES_BURNED',
+  'android.permission.health.READ_EXERCISE',
+  'android.permission.health.READ_SLEEP',
+  'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
+  'android.permission.health.WRITE_MINDFULNESS',
+];
+
+/**
+ * Configures HealthKit and Health Connect. The Health Connect plugin routes the permission-rationale
+ * intents to the main activity, where `modules/fairtime-health-rationale` handles them.
+ */
 module.exports = function withHealth(config) {
-  return config;
+  return withPlugins(config, [
+    ['@kingstinct/react-native-healthkit', HEALTH_KIT_OPTIONS],
+    'react-native-health-connect',
+    [AndroidConfig.Permissions.withPermissions, HEALTH_CONNECT_PERMISSIONS],
+  ]);
 };
