@@ -1,0 +1,21 @@
+import { defaultDatabaseDirectory } from 'expo-sqlite';
+import * as deviceActivity from 'react-native-device-activity';
+
+import * as nativeModule from '../../../modules/fairtime-ios';
+import { createIosScreenTime } from './iosScreenTime';
+
+/** Creates the iOS `screenTime` and `clock`, and keeps the app's data out of backups. */
+export function createIosAdapters() {
+  excludeDataFromBackup().catch((error) => console.error('Backup exclusion failed', error));
+  const clock = { getNowMs: () => Date.now(), getUptimeMs: nativeModule.getUptimeMs };
+  return { screenTime: createIosScreenTime({ deviceActivity, nativeModule, clock }), clock };
+}
+
+// File operations can reset the exclusion flag, so it is set at every launch. AsyncStorage
+// excludes its own directory.
+async function excludeDataFromBackup() {
+  await nativeModule.excludeFromBackup(defaultDatabaseDirectory);
+  // The app group's UserDefaults hold the selections and the app-time events.
+  const appGroupUrl = deviceActivity.getAppGroupFileDirectory();
+  await nativeModule.excludeFromBackup(`${appGroupUrl}Library/Preferences`);
+}

@@ -1,0 +1,93 @@
+import { Linking } from 'react-native';
+
+import { createQueue } from '../../utils/async';
+import { createPickerHost } from '../createPickerHost';
+import { ActivityPicker } from './ActivityPicker';
+import { createAuthorization } from './authorization';
+import { createInterruptionLog } from './interruptionLog';
+import { createRelockMonitors } from './relockMonitors';
+import { getSelectionSummary, hasOverlap } from './selection';
+import { SelectionIcons } from './SelectionIcons';
+import { applyShield, assertLockable, removeShield } from './shield';
+import { updateShieldAppearance } from './shieldAppearance';
+import { createUsageMonitors } from './usageMonitors';
+import { USAGE_STEP_MINUTES } from './usageTally';
+
+/**
+ * The iOS `screenTime` adapter. `deviceActivity` is the react-native-device-activity module, and
+ * `nativeModule` is modules/fairtime-ios.
+ */
+export function createIosScreenTime({ deviceActivity, nativeModule, clock }) {
+  const authorization = createAuthorization(deviceActivity);
+  const relockMonitors = createRelockMonitors(deviceActivity, clock);
+  const usageMonitors = createUsageMonitors(deviceActivity, clock);
+  const interruptionLog = createInterruptionLog({
+    deviceActivity,
+    clock,
+    isEnforcing: () => deviceActivity.isShieldActive() || relockMonitors.isRelockScheduled(),
+  });
+  // A registration spans several native calls, which another operation must not interleave.
+  const enqueueOperation = createQueue();
+
+  function changeEnforcement(applyChange) {
+    return enqueueOperation(async () => {
+      await authorization.assertAccess();
+      interruptionLog.recordEnforcementState();
+      await applyChange();
+      interruptionLog.recordEnforcementState();
+    });
+  }
+
+  return {
+    capabilities: {
+      usageStepMinutes: USAGE_STEP_MINUTES,
+      canCheckCategoryOverlap: false,
+      invalidatesTokensOnRevoke: true,
+    },
+
+    getAccessStatus: authorization.getAccessStatus,
+    requestAccess: authorization.requestAccess,
+    openSettings: () => Linking.openSettings(),
+
+    ...createPickerHost((props) => <ActivityPicker {...props} deviceActivity={deviceActivity} />),
+    SelectionIcons: ({ token }) => (
+      <SelectionIcons token={token} deviceActivity={deviceActivity} nativeModule={nativeModule} />
+    ),
+    getSelectionSummary: async (token) => getSelectionSummary(deviceActivity, token),
+    hasOverlap: async (firstToken, secondToken) =>
+      hasOverlap(deviceActivity, firstToken, secondToken),
+
+    shield: (token) =>
+      changeEnforcement(() => {
+        assertLockable(deviceActivity, token);
+        applyShield(deviceActivity, token);
+        relockMonitors.cancelRelock();
+      }),
+    scheduleEnd: (endAt, token) =>
+      changeEnforcement(() => {
+        assertLockable(deviceActivity, token);
+        return relockMonitors.scheduleRelock(endAt, token);
+      }),
+    unshield: () => changeEnforcement(() => removeShield(deviceActivity)),
+    consumeInterruption: () => enqueueOperation(interruptionLog.consumeInterruption),
+    updateShieldText: (text) =>
+      enqueueOperation(() => updateShieldAppearance(deviceActivity, text)),
+
+    trackUsage: (selections) =>
+      enqueueOperation(async () => {
+        if (await authorization.hasAccess()) await usageMonitors.trackUsage(selections);
+      }),
+    usage: (token, date) =>
+      enqueueOperation(async () =>
+        (await authorization.hasAccess()) ? usageMonitors.readUsage(token, date) : null,
+      ),
+
+    clearAll: () =>
+      enqueueOperation(() => {
+        // The storage holds the block actions, which stopping a monitor would otherwise run.
+        deviceActivity.userDefaultsClear();
+        deviceActivity.stopMonitoring();
+        deviceActivity.clearAllManagedSettingsStoreSettings();
+      }),
+  };
+}

@@ -1,0 +1,48 @@
+/** With more apps, categories or web domains than this, iOS shields nothing and reports no error. */
+export const MAX_ITEMS_PER_TYPE = 50;
+
+/** Returns the counts of `token`. A `null` token counts as an empty selection. */
+export function getSelectionSummary(deviceActivity, token) {
+  const metadata = deviceActivity.activitySelectionMetadata({ activitySelectionToken: token });
+  return {
+    appCount: metadata.applicationCount,
+    categoryCount: metadata.categoryCount,
+    // The native record spells this field differently from the library's type declarations.
+    webDomainCount: metadata.webdomainCount,
+    appLabels: [],
+  };
+}
+
+export function countItems({ appCount, categoryCount, webDomainCount }) {
+  return appCount + categoryCount + webDomainCount;
+}
+
+/** Compares individually chosen apps only: iOS does not reveal the apps inside a category. */
+export function hasOverlap(deviceActivity, firstToken, secondToken) {
+  const sharedItems = deviceActivity.intersection(
+    { activitySelectionToken: firstToken },
+    { activitySelectionToken: secondToken },
+    { stripToken: true },
+  );
+  return sharedItems.applicationCount > 0;
+}
+
+export function createEmptyToken(deviceActivity) {
+  return deviceActivity.activitySelectionWithMetadata({}).familyActivitySelection;
+}
+
+/**
+ * Returns `{ code, count }` for the first rule that `summary` breaks, or `null`. `count` is the
+ * number of items to remove, and `purpose` is `lock` or `earn`.
+ */
+export function findSelectionError({ appCount, categoryCount, webDomainCount }, purpose) {
+  const isForEarning = purpose === 'earn';
+  const errors = [
+    { code: 'categoryCannotEarn', count: isForEarning ? categoryCount : 0 },
+    { code: 'webDomainCannotEarn', count: isForEarning ? webDomainCount : 0 },
+    { code: 'tooManyApps', count: appCount - MAX_ITEMS_PER_TYPE },
+    { code: 'tooManyCategories', count: categoryCount - MAX_ITEMS_PER_TYPE },
+    { code: 'tooManyWebDomains', count: webDomainCount - MAX_ITEMS_PER_TYPE },
+  ];
+  return errors.find((error) => error.count > 0) ?? null;
+}

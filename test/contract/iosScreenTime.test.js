@@ -1,0 +1,4 @@
+import { createSimulatedIphone } from '../ios/support/simulatedIphone';
+import { describeScreenTimeContract } from './screenTimeContract';
+
+describeScreenTimeContract('iOS', createSimulatedIphone);

@@ -1,0 +1,41 @@
+import { waitFor } from '@testing-library/react-native';
+
+// This import replaces the library's native module, so it precedes the adapter's.
+import { createSimulatedIphone } from './support/simulatedIphone';
+import { excludeFromBackup } from '../../modules/fairtime-ios';
+import { createIosAdapters } from '../../src/adapters/ios/createIosAdapters';
+
+jest.mock('expo-sqlite', () => ({ defaultDatabaseDirectory: '/Documents/SQLite' }));
+jest.mock('../../modules/fairtime-ios', () => ({
+  excludeFromBackup: jest.fn(),
+  getUptimeMs: () => 4200,
+}));
+
+beforeEach(() => {
+  excludeFromBackup.mockReset();
+  createSimulatedIphone(Date.now());
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('excludes the database and the app group from backups', async () => {
+  createIosAdapters();
+  await waitFor(() =>
+    expect(excludeFromBackup.mock.calls.flat()).toEqual([
+      '/Documents/SQLite',
+      'file:///AppGroup/Library/Preferences',
+    ]),
+  );
+});
+
+test('logs a failed exclusion without stopping the launch', async () => {
+  const error = new Error('No space left on device');
+  excludeFromBackup.mockRejectedValue(error);
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  createIosAdapters();
+  await waitFor(() => expect(logError).toHaveBeenCalledWith('Backup exclusion failed', error));
+});
+
+test('reads the uptime from the native module', () => {
+  expect(createIosAdapters().clock.getUptimeMs()).toBe(4200);
+});
