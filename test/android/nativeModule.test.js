@@ -1,0 +1,47 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { EVENT_TYPES } from '../../src/adapters/android/usageMinutes';
+import androidStrings from '../../src/locales/en/android.json';
+import { KOTLIN_DIRECTORY, listDeclaredFunctions, readKotlinSource } from './kotlinDeclarations';
+
+const ADAPTER_DIRECTORY = 'src/adapters/android';
+
+const adapterSource = readdirSync(ADAPTER_DIRECTORY)
+  .map((fileName) => readFileSync(`${ADAPTER_DIRECTORY}/${fileName}`, 'utf8'))
+  .join('\n');
+
+const kotlinSource = readdirSync(KOTLIN_DIRECTORY)
+  .filter((fileName) => fileName.endsWith('.kt'))
+  .map(readKotlinSource)
+  .join('\n');
+
+function collectCaptures(source, pattern) {
+  return new Set([...source.matchAll(pattern)].map((match) => match[1]));
+}
+
+test('the adapter calls exactly the functions that the Kotlin module declares', () => {
+  const declaredNames = new Set(listDeclaredFunctions().map(({ name }) => name));
+  expect(collectCaptures(adapterSource, /nativeModule\s*\.(\w+)/g)).toEqual(declaredNames);
+});
+
+test('the adapter requires the module by its declared name', () => {
+  const [, declaredName] = kotlinSource.match(/\bName\("(\w+)"\)/);
+  expect(adapterSource).toContain(`requireNativeModule('${declaredName}')`);
+});
+
+test('the locale file has every label that Kotlin reads', () => {
+  const suppliedKeys = new Set([...Object.keys(androidStrings.nativeLabels), 'shieldMessage']);
+  expect(collectCaptures(kotlinSource, /getText\("(\w+)"\)/g)).toEqual(suppliedKeys);
+});
+
+test('Kotlin fills in every placeholder of the labels', () => {
+  const labels = Object.values(androidStrings.nativeLabels).join(' ');
+  expect(collectCaptures(kotlinSource, /replace\("\{(\w+)\}"/g)).toEqual(
+    collectCaptures(labels, /\{(\w+)\}/g),
+  );
+});
+
+test('Kotlin forwards every event type that the usage calculation reads', () => {
+  const forwardedCodes = collectCaptures(readKotlinSource('decision/UsageEvent.kt'), /\((\d+)\)/g);
+  expect(forwardedCodes).toEqual(new Set(Object.values(EVENT_TYPES).map(String)));
+});
