@@ -1,6 +1,12 @@
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.fairtime.mobile';
+const NAVY = '#14243b';
+
+// Android's native shield screen draws with these.
+const SHIELD_FONTS = ['500Medium', '700Bold', '800ExtraBold'].map(
+  (weight) => `@expo-google-fonts/manrope/${weight}/Manrope_${weight}.ttf`,
+);
 
 module.exports = {
   name: 'Fairtime',
@@ -10,15 +16,34 @@ module.exports = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APPLICATION_ID, appleTeamId: process.env.APPLE_TEAM_ID },
-  android: { package: APPLICATION_ID, allowBackup: false },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: { NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: NAVY,
+    },
+  },
   plugins: [
+    './plugins/withoutPushEntitlement',
     [
       'expo-build-properties',
       { ios: { deploymentTarget: '18.0' }, android: { minSdkVersion: 26 } },
     ],
+    ['expo-font', { android: { fonts: SHIELD_FONTS } }],
+    ['expo-notifications', { icon: './assets/notification.png', color: '#10b981' }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: NAVY }],
+    'expo-background-task',
     './plugins/withIosScreenTime',
-    './plugins/withAndroidBlocking',
+    './plugins/withAndroidPrivacy',
     './plugins/withHealth',
   ],
 };

@@ -13,7 +13,10 @@ const FORBIDDEN_IMPORTS_BY_LAYER = {
 };
 
 const importZones = [
-  { target: ['./src', './App.js', './index.js'], from: ['./dev', './test', './bench'] },
+  {
+    target: ['./src', './App.js', './index.js', './registerApp.js'],
+    from: ['./dev', './test', './bench'],
+  },
   { target: './src/domain', from: './src', except: ['./domain'] },
   ...Object.entries(FORBIDDEN_IMPORTS_BY_LAYER).map(([layer, forbiddenLayers]) => ({
     target: `./src/${layer}`,

@@ -12,7 +12,7 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   testEnvironment: './test/support/environment.js',
   testMatch: ['<rootDir>/test/**/*.test.js'],
-  testPathIgnorePatterns: ['<rootDir>/test/browser/'],
+  testPathIgnorePatterns: ['<rootDir>/test/browser/', '<rootDir>/test/native/'],
   modulePathIgnorePatterns: ['<rootDir>/.tools/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/support/setup.js'],

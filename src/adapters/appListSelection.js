@@ -1,5 +1,6 @@
 // The token format of a picker that lists the installed apps, as Android's does.
-// An installed app is `{ packageName, label, category, iconUri }`; the last two can be null.
+
+import { isAppSelected, summarizeSelection } from '../domain/appSelection';
 
 const EMPTY_SELECTION = { packageNames: [], categories: [] };
 
@@ -14,14 +15,6 @@ export function serializeSelection({ packageNames, categories = [] }) {
   });
 }
 
-export function isAppSelected(selection, app) {
-  return selection.packageNames.includes(app.packageName) || isInSelectedCategory(selection, app);
-}
-
-export function isInSelectedCategory(selection, app) {
-  return selection.categories.includes(app.category);
-}
-
 export function filterSelectedApps(apps, token) {
   const selection = parseSelection(token);
   return apps.filter((app) => isAppSelected(selection, app));
@@ -31,14 +24,7 @@ export function filterSelectedApps(apps, token) {
 export function createSelectionQueries(listApps) {
   return {
     async getSelectionSummary(token) {
-      const selection = parseSelection(token);
-      const selectedApps = filterSelectedApps(await listApps(), token);
-      return {
-        appCount: selectedApps.filter((app) => !isInSelectedCategory(selection, app)).length,
-        categoryCount: selection.categories.length,
-        webDomainCount: 0,
-        appLabels: selectedApps.map((app) => app.label),
-      };
+      return summarizeSelection(parseSelection(token), await listApps());
     },
 
     async hasOverlap(firstToken, secondToken) {

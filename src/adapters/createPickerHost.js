@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { Modal } from 'react-native';
 
-import { createStore } from '../domain/store';
+import { createStore } from '../utils/store';
 
 /**
  * Connects the promise-based `pickApps` to a picker view, which opens in a modal. `PickerView`

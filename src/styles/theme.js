@@ -15,6 +15,7 @@ export const lightColors = {
   danger: '#b91c1c',
   dangerSurface: '#fee2e2',
   switchOff: '#8b94a3',
+  toast: '#14243b',
   scrim: 'rgba(11, 21, 36, 0.6)',
 };
 
@@ -35,6 +36,7 @@ export const darkColors = {
   danger: '#fca5a5',
   dangerSurface: '#44202a',
   switchOff: '#5b7194',
+  toast: '#2c4468',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
@@ -49,6 +51,7 @@ export const brandColors = {
   onGradient: '#ffffff',
   onGradientMuted: '#e2eef0',
   glass: 'rgba(255, 255, 255, 0.14)',
+  shade: 'rgba(11, 21, 36, 0.35)',
 };
 
 export const gradient = {

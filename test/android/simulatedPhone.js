@@ -2,7 +2,7 @@ import { createClockState, createFakeClock } from '../../dev/fakes/fakeClock';
 import { getPackageName, INSTALLED_APPS } from '../../dev/fakes/installedApps';
 import { createAndroidScreenTime } from '../../src/adapters/android/androidScreenTime';
 import { EVENT_TYPES } from '../../src/adapters/android/usageMinutes';
-import { isAppSelected } from '../../src/adapters/appListSelection';
+import { isAppSelected } from '../../src/domain/appSelection';
 import { MINUTE_MS } from '../../src/domain/dates';
 import { restrictToDeclaredFunctions } from './kotlinDeclarations';
 

@@ -1,0 +1,72 @@
+import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
+import { Manrope_600SemiBold } from '@expo-google-fonts/manrope/600SemiBold';
+import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
+import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { ToastHost } from './src/components/ToastHost';
+import { AppLifecycle } from './src/context/AppLifecycle';
+import { ProGateProvider } from './src/context/ProGateContext';
+import { ServiceContext, useServiceStartup } from './src/context/ServiceContext';
+import { SnapshotProvider } from './src/context/SnapshotContext';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { StartupErrorPage } from './src/pages/StartupErrorPage';
+import { createThemedStyles } from './src/styles/useTheme';
+
+const FONT_FILES = {
+  Manrope_500Medium,
+  Manrope_600SemiBold,
+  Manrope_700Bold,
+  Manrope_800ExtraBold,
+  ...Ionicons.font,
+};
+
+/** `adapters` holds every connection to the device; see src/adapters/README.md. */
+export function App({ adapters }) {
+  const styles = useStyles();
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const startup = useServiceStartup(adapters);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="auto" />
+        {(areFontsLoaded || fontError) && <AppContent {...startup} />}
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function AppContent({ context, error, reopen }) {
+  const services = useMemo(() => ({ context, reopen }), [context, reopen]);
+  if (error) return <StartupErrorPage error={error} onRetry={reopen} />;
+  if (!context) return null;
+  const { PickerHost } = context.screenTime;
+  return (
+    <ErrorBoundary
+      renderFallback={(failure) => (
+        <StartupErrorPage error={failure.error} onRetry={failure.reset} />
+      )}
+    >
+      <ServiceContext value={services}>
+        <SnapshotProvider>
+          <AppLifecycle />
+          <ProGateProvider>
+            <RootNavigator />
+          </ProGateProvider>
+          <PickerHost />
+        </SnapshotProvider>
+      </ServiceContext>
+    </ErrorBoundary>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  root: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,3 +1,0 @@
-module.exports = function withAndroidBlocking(config) {
-  return config;
-};

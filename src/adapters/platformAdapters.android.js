@@ -1,0 +1,11 @@
+import * as healthConnect from 'react-native-health-connect';
+
+import { createAndroidAdapters } from './android/createAndroidAdapters';
+import { createHealthConnectSource } from './android/healthConnectSource';
+
+export const SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
+
+export function createPlatformAdapters({ openUrl }) {
+  const healthSource = createHealthConnectSource(healthConnect, { openUrl });
+  return { ...createAndroidAdapters(), healthSource };
+}

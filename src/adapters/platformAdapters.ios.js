@@ -1,0 +1,11 @@
+import * as healthKit from '@kingstinct/react-native-healthkit';
+
+import { createIosAdapters } from './ios/createIosAdapters';
+import { createHealthKitSource } from './ios/healthKitSource';
+
+export const SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
+
+export function createPlatformAdapters({ openUrl }) {
+  const { screenTime, clock } = createIosAdapters();
+  return { screenTime, clock, healthSource: createHealthKitSource(healthKit, { clock, openUrl }) };
+}

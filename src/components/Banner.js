@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+
+import { describeError } from '../locales/describeError';
+import { layout } from '../styles/theme';
+import { useColors } from '../styles/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+const TOKENS_BY_TONE = {
+  warning: { fill: 'warningSurface', accent: 'warning', text: 'warning', icon: 'alert-circle' },
+  info: { fill: 'accentSurface', accent: 'accentText', text: 'text', icon: 'information-circle' },
+};
+
+/** `actions` is a list of `{ label, onPress }`. */
+export function Banner({ tone = 'warning', icon, title, message, actions = [], role }) {
+  const colors = useColors();
+  const tokens = TOKENS_BY_TONE[tone];
+  return (
+    <View role={role} style={[styles.banner, { backgroundColor: colors[tokens.fill] }]}>
+      <Icon name={icon ?? tokens.icon} color={tokens.accent} />
+      <View style={styles.texts}>
+        {title && (
+          <Text variant="secondaryLabel" color={tokens.text}>
+            {title}
+          </Text>
+        )}
+        {message && (
+          <Text variant="secondary" color={tokens.text}>
+            {message}
+          </Text>
+        )}
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map(({ label, onPress }) => (
+              <TextButton
+                key={label}
+                label={label}
+                color={tokens.accent}
+                onPress={onPress}
+                isUnderlined
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function ErrorBanner({ error, actions }) {
+  return error ? <Banner role="alert" message={describeError(error)} actions={actions} /> : null;
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', gap: 10, padding: layout.cardPadding, borderRadius: 16 },
+  texts: { flex: 1, gap: 2 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 20,
+    marginBottom: -12,
+    marginTop: -4,
+  },
+});

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSnapshot } from '../context/SnapshotContext';
+import { useAction } from '../context/useAction';
+import { useNumberField, validateFields } from '../context/useNumberField';
+import { GOAL_LIMITS_BY_KIND, UNLOCK_TARGET_LIMITS } from '../domain/limits';
+import { saveGoals } from '../services/profileService';
+import { ErrorBanner } from './Banner';
+import { NumberField } from './NumberField';
+
+/** The form of the two daily goals, shared by onboarding and Settings. */
+export function useGoalsForm() {
+  const { profile } = useSnapshot();
+  const stepGoal = useNumberField(profile.dailyStepGoal, GOAL_LIMITS_BY_KIND.steps);
+  const unlockTarget = useNumberField(profile.dailyUnlockTargetMin, UNLOCK_TARGET_LIMITS);
+  const { perform, isPending, error } = useAction({ isErrorInline: true });
+
+  function submit(onSaved) {
+    if (!validateFields(stepGoal, unlockTarget)) return;
+    const goals = { dailyStepGoal: stepGoal.value, dailyUnlockTargetMin: unlockTarget.value };
+    perform((context) => saveGoals(context, goals), onSaved);
+  }
+
+  const isDirty = stepGoal.isDirty || unlockTarget.isDirty;
+  return { stepGoal, unlockTarget, isDirty, isPending, error, submit };
+}
+
+export function GoalFields({ form }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <NumberField
+        label={t('settings.goals.stepGoal')}
+        unit={t('common.unit.steps')}
+        hint={t('settings.goals.stepGoalHint')}
+        field={form.stepGoal}
+      />
+      <NumberField
+        label={t('settings.goals.unlockTarget')}
+        unit={t('common.unit.min')}
+        hint={t('settings.goals.unlockTargetHint')}
+        field={form.unlockTarget}
+      />
+      <ErrorBanner error={form.error} />
+    </>
+  );
+}

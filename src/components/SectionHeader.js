@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+
+export function SectionHeader({ title, children }) {
+  return (
+    <View style={styles.header}>
+      <Text variant="subheading" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    minHeight: 44,
+    marginBottom: -10,
+  },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useSnapshot } from '../../context/SnapshotContext';
+import { useAction } from '../../context/useAction';
+import { BREATHWORK_SOURCE_ID } from '../../domain/sources';
+import { formatDuration, formatSignedNumber } from '../../locales/format';
+import { setSourceEnabled } from '../../services/sourceService';
+import { brandColors, layout } from '../../styles/theme';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { ChipGroup } from '../ChipGroup';
+import { Text } from '../Text';
+import { showEarnedToast } from '../toasts';
+import { Touchable } from '../Touchable';
+import { BreathOrb } from './BreathOrb';
+import { BreathworkLayout } from './BreathworkLayout';
+
+export function BreathworkSetup({ initialLengthMin, onStart }) {
+  const { t } = useTranslation();
+  const { breathworkOptions, sources } = useSnapshot();
+  const { perform } = useAction();
+  const [selectedLengthMin, setSelectedLengthMin] = useState(initialLengthMin);
+  const source = sources.find(({ id }) => id === BREATHWORK_SOURCE_ID);
+  const earnsNothing = breathworkOptions.every(({ credits }) => credits === 0);
+  const turnOn = () =>
+    perform((context) => setSourceEnabled(context, source.id, true), showEarnedToast);
+
+  return (
+    <BreathworkLayout
+      orb={<BreathOrb />}
+      title={t('sources.breathwork.name')}
+      message={t('breathwork.intro')}
+    >
+      {!source.enabled && (
+        <Banner
+          message={t('breathwork.sourceOff', { count: source.shareCount })}
+          actions={[{ label: t('source.turnOn'), onPress: turnOn }]}
+        />
+      )}
+      {source.enabled && earnsNothing && <Banner tone="info" message={t('breathwork.maximum')} />}
+      <ChipGroup label={t('breathwork.length')}>
+        {breathworkOptions.map((option) => (
+          <LengthOption
+            key={option.lengthMin}
+            option={option}
+            isSelected={option.lengthMin === selectedLengthMin}
+            onPress={() => setSelectedLengthMin(option.lengthMin)}
+          />
+        ))}
+      </ChipGroup>
+      <Button
+        variant="mint"
+        label={t('breathwork.start')}
+        onPress={() => onStart(selectedLengthMin)}
+      />
+    </BreathworkLayout>
+  );
+}
+
+function LengthOption({ option, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const color = isSelected ? brandColors.navy : brandColors.onGradient;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selectedOption]}
+    >
+      <Text variant="subheading" color={color} isCentered>
+        {formatDuration(option.lengthMin)}
+      </Text>
+      <Text variant="secondary" color={color} isCentered>
+        {t('common.shortCredits', { amount: formatSignedNumber(option.credits) })}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flex: 1,
+    paddingVertical: 14,
+    borderRadius: layout.cardRadius,
+    backgroundColor: brandColors.shade,
+  },
+  selectedOption: { backgroundColor: brandColors.onGradient },
+});

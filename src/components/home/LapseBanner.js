@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOpenPaywall } from '../../context/ProGateContext';
+import { useSnapshot } from '../../context/SnapshotContext';
+import { useAction } from '../../context/useAction';
+import { getSourceName } from '../../locales/describeSource';
+import { formatList } from '../../locales/format';
+import { acknowledgeLapse } from '../../services/entitlementService';
+import { Banner } from '../Banner';
+
+export function LapseBanner() {
+  const { t } = useTranslation();
+  const { sources, rules } = useSnapshot();
+  const { perform } = useAction();
+  const openPaywall = useOpenPaywall();
+
+  const pausedNames = sources
+    .filter((source) => source.proOnly && source.enabledBeforeLapse)
+    .map((source) => getSourceName(source.id));
+  const pausedRuleCount = rules.filter(({ pauseReason }) =>
+    ['freeLimit', 'needsPro'].includes(pauseReason),
+  ).length;
+  if (pausedRuleCount > 0) pausedNames.push(t('rules.count', { count: pausedRuleCount }));
+
+  return (
+    <Banner
+      title={t('home.banner.lapsedTitle')}
+      message={
+        pausedNames.length > 0
+          ? t('home.banner.lapsedPaused', { items: formatList(pausedNames) })
+          : t('home.banner.lapsedMessage')
+      }
+      actions={[
+        { label: t('home.banner.renew'), onPress: () => openPaywall('general') },
+        { label: t('common.dismiss'), onPress: () => perform(acknowledgeLapse) },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  describeProgress,
+  describeSourceStatus,
+  getSourceName,
+} from '../../locales/describeSource';
+import { formatNumber } from '../../locales/format';
+import { ORIGIN_ICONS } from '../originIcons';
+import { ProgressBar } from '../ProgressBar';
+import { Row } from '../Row';
+import { Text } from '../Text';
+
+export function SourceProgressRow({ source, day }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, value, goal, startValue, paidCredits } = source;
+  return (
+    <Row
+      icon={ORIGIN_ICONS[id]}
+      title={
+        <>
+          {getSourceName(id)}{' '}
+          <Text variant="secondary" color="textMuted">
+            {describeProgress(source)}
+          </Text>
+        </>
+      }
+      trailing={
+        <Text variant="label" color={paidCredits > 0 ? 'accentText' : 'textMuted'} isTabular>
+          {t('common.shortCredits', { amount: formatNumber(paidCredits) })}
+        </Text>
+      }
+      hasChevron={false}
+      onPress={() => navigation.navigate('SourceDetail', { sourceId: id })}
+    >
+      <ProgressBar progress={(value ?? 0) / goal} markPosition={startValue / goal} />
+      <Text
+        variant="caption"
+        color={source.accessProblem || source.isStale ? 'warning' : 'textMuted'}
+      >
+        {describeSourceStatus(source, day)}
+      </Text>
+    </Row>
+  );
+}

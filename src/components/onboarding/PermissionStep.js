@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../Button';
+import { Page } from '../Page';
+import { PageTitle } from '../PageTitle';
+import { SceneIllustration } from './SceneIllustration';
+
+/** The layout of a step that explains a permission. Without `request` it only offers Continue. */
+export function PermissionStep({ name, toolbar, request, onNext, children }) {
+  const { t } = useTranslation();
+  const footer = request ? (
+    <>
+      <Button {...request} />
+      <Button label={t('onboarding.skip')} variant="plain" onPress={onNext} />
+    </>
+  ) : (
+    <Button label={t('common.continue')} onPress={onNext} />
+  );
+  return (
+    <Page toolbar={toolbar} footer={footer}>
+      <SceneIllustration name={name} />
+      <PageTitle
+        title={t(`onboarding.${name}.title`)}
+        description={t(`onboarding.${name}.description`)}
+      />
+      {children}
+    </Page>
+  );
+}

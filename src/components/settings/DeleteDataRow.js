@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useReopenServices } from '../../context/ServiceContext';
+import { useSnapshot } from '../../context/SnapshotContext';
+import { useAction } from '../../context/useAction';
+import { formatCredits } from '../../locales/format';
+import { deleteAllData } from '../../services/serviceContext';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { Row } from '../Row';
+
+export function DeleteDataRow() {
+  const { t } = useTranslation();
+  const { balance } = useSnapshot();
+  const reopenServices = useReopenServices();
+  const { perform } = useAction();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function deleteData() {
+    setIsConfirming(false);
+    perform(deleteAllData, reopenServices);
+  }
+
+  return (
+    <>
+      <Row
+        icon="trash"
+        tone="danger"
+        title={t('settings.delete.title')}
+        hasChevron={false}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          title={t('settings.delete.question')}
+          message={t('settings.delete.message', { credits: formatCredits(balance) })}
+          confirmLabel={t('settings.delete.confirm')}
+          cancelLabel={t('common.cancel')}
+          onConfirm={deleteData}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOpenPaywall } from '../../context/ProGateContext';
+import { useSnapshot } from '../../context/SnapshotContext';
+import { useAction } from '../../context/useAction';
+import { getLocalDate } from '../../domain/dates';
+import { formatDate } from '../../locales/format';
+import { restorePurchases } from '../../services/entitlementService';
+import { ErrorBanner } from '../Banner';
+import { ListCard } from '../Card';
+import { Row } from '../Row';
+import { SectionHeader } from '../SectionHeader';
+import { showToast } from '../toasts';
+
+export function SubscriptionSection() {
+  const { t } = useTranslation();
+  const { isPro, hasLapsed, entitlement } = useSnapshot();
+  const openPaywall = useOpenPaywall();
+  const linkAction = useAction();
+  const restoreAction = useAction({ isErrorInline: true });
+
+  function describeSubscription() {
+    if (!isPro) return t(hasLapsed ? 'home.banner.lapsedTitle' : 'settings.freePlan');
+    if (entitlement.expiresAt === null) return t('paywall.active');
+    const date = formatDate(getLocalDate(entitlement.expiresAt), 'dayMonthYear');
+    return t('settings.proUntil', { date });
+  }
+
+  function showRestoreResult(isRestored) {
+    if (isRestored) showToast(t('paywall.active'));
+    else showToast(t('paywall.noEntitlement.restore'), { icon: 'information-circle' });
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('settings.subscription')} />
+      <ListCard>
+        {!isPro && (
+          <Row
+            icon="sparkles"
+            title={t('settings.getPro')}
+            subtitle={t('paywall.reason.general')}
+            onPress={() => openPaywall('general')}
+          />
+        )}
+        <Row
+          icon="card"
+          title={t('settings.manageSubscription')}
+          subtitle={describeSubscription()}
+          onPress={() => linkAction.perform(({ links }) => links.openSubscriptionSettings())}
+        />
+        <Row
+          icon="refresh"
+          title={t(restoreAction.isPending ? 'paywall.restoring' : 'paywall.restore')}
+          hasChevron={false}
+          onPress={() => restoreAction.perform(restorePurchases, showRestoreResult)}
+        />
+      </ListCard>
+      <ErrorBanner error={restoreAction.error} />
+    </>
+  );
+}

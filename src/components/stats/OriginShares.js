@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatNumber, formatPercent } from '../../locales/format';
+import { ListCard } from '../Card';
+import { ORIGIN_ICONS } from '../originIcons';
+import { ProgressBar } from '../ProgressBar';
+import { Row } from '../Row';
+import { SectionHeader } from '../SectionHeader';
+import { Text } from '../Text';
+
+export function OriginShares({ origins }) {
+  const { t } = useTranslation();
+  if (origins.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={t('stats.origins')} />
+      <ListCard>
+        {origins.map(({ origin, amount, share }) => (
+          <Row
+            key={origin}
+            accessible
+            icon={ORIGIN_ICONS[origin]}
+            title={t([`stats.origin.${origin}`, `sources.${origin}.name`])}
+            trailing={
+              <Text variant="secondary" color="textMuted" isTabular>
+                {t('common.shortCredits', { amount: formatNumber(amount) })} ·{' '}
+                <Text variant="secondaryLabel">{formatPercent(share)}</Text>
+              </Text>
+            }
+          >
+            <ProgressBar progress={share} />
+          </Row>
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSnapshot } from '../../context/SnapshotContext';
+import { formatNumber } from '../../locales/format';
+import { createThemedStyles } from '../../styles/useTheme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+/** Names the missing Credits, and the shortest breathwork that covers them or else the way to Earn. */
+export function ShortfallNotice({ missingCredits }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const option = useSnapshot().breathworkOptions.find(({ credits }) => credits >= missingCredits);
+
+  function openEarningRoute() {
+    if (option) navigation.navigate('Breathwork', { lengthMin: option.lengthMin });
+    else navigation.popTo('Main', { screen: 'Earn' });
+  }
+
+  return (
+    <Touchable onPress={openEarningRoute} style={styles.notice}>
+      <Text variant="secondaryLabel" color="warning" aria-live="polite" style={styles.text}>
+        {t('unlock.shortfall', { count: missingCredits, amount: formatNumber(missingCredits) })}
+      </Text>
+      <View style={styles.suggestion}>
+        <Text variant="secondaryLabel" color="warning" style={styles.text}>
+          {option ? t('unlock.breathe', option) : t('unlock.waysToEarn')}
+        </Text>
+        <Icon name="chevron-forward" size={14} color="warning" />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 10,
+    padding: 14,
+    borderRadius: 14,
+    backgroundColor: colors.warningSurface,
+  },
+  suggestion: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 2 },
+  text: { flexShrink: 1 },
+}));

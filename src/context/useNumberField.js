@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import { parseNumberInput } from '../domain/numberInput';
+import { formatNumber, getFormatSettings } from '../locales/format';
+import { i18n } from '../locales/i18n';
+
+/**
+ * Holds the text of a `NumberField`. `value` is `undefined` while the text is invalid, and
+ * `errorMessage` appears once the field has lost focus or `revealError` was called.
+ */
+export function useNumberField(initialValue, limits) {
+  const formatLimit = (number) => formatNumber(number, limits.decimalCount);
+  const [text, setText] = useState(formatLimit(initialValue));
+  const [isErrorRevealed, setIsErrorRevealed] = useState(false);
+  const { value, problem } = parseNumberInput(text, limits, getFormatSettings().decimalSeparator);
+  const range = { min: formatLimit(limits.min), max: formatLimit(limits.max) };
+
+  return {
+    text,
+    setText,
+    value,
+    limits,
+    isDirty: value !== initialValue,
+    errorMessage: isErrorRevealed && problem ? i18n.t(`errors.number.${problem}`, range) : null,
+    revealError: () => setIsErrorRevealed(true),
+  };
+}
+
+/** Shows every field's error, and returns whether there is none. */
+export function validateFields(...fields) {
+  fields.forEach((field) => field.revealError());
+  return fields.every((field) => field.value !== undefined);
+}

@@ -1,0 +1,29 @@
+// Table and column names come from the models' own code; only values are bound as parameters.
+
+/** Inserts `row`. `conflictClause` is an optional SQL suffix such as `ON CONFLICT DO NOTHING`. */
+export function insertRow(connection, table, row, conflictClause = '') {
+  const columns = Object.keys(row);
+  const placeholders = columns.map(() => '?');
+  return connection.runAsync(
+    `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${placeholders.join(', ')})
+     ${conflictClause}`,
+    Object.values(row),
+  );
+}
+
+/** Updates the row with this `id`, or the table's single row when `id` is omitted. */
+export function updateRow(connection, table, changes, id) {
+  const assignments = Object.keys(changes).map((column) => `${column} = ?`);
+  const statement = `UPDATE ${table} SET ${assignments.join(', ')}`;
+  const values = Object.values(changes);
+  return id === undefined
+    ? connection.runAsync(statement, values)
+    : connection.runAsync(`${statement} WHERE id = ?`, [...values, id]);
+}
+
+/** Converts the given 0 or 1 columns of `row` to booleans. A missing row stays `null`. */
+export function parseBooleans(row, columns) {
+  if (!row) return null;
+  for (const column of columns) row[column] = Boolean(row[column]);
+  return row;
+}

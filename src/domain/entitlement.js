@@ -1,0 +1,3 @@
+export function isProActive({ isPro, expiresAt }, nowMs) {
+  return isPro && (expiresAt === null || expiresAt > nowMs);
+}

@@ -1,0 +1,60 @@
+import { AppError } from './errors';
+
+const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const GROUPED_INTEGER = /^-?[1-9]\d{0,2}([ ,.'’])(\d{2,3}\1)*\d{3}$/;
+const INTEGER_AND_FRACTION = /^(.*)[.,](\d*)$/;
+
+/**
+ * Parses a number as people type it, and checks it against `limits`. Returns `{ value }`, or
+ * `{ problem }` with `empty`, `notNumber`, `notWhole`, `tooPrecise` or `outOfRange`.
+ */
+export function parseNumberInput(text, limits, decimalSeparator) {
+  const normalizedText = normalizeText(text);
+  if (normalizedText === '') return { problem: 'empty' };
+
+  // "7.000" is seven thousand, unless the field takes decimals and "." is the decimal separator.
+  const groupSeparator = normalizedText.match(GROUPED_INTEGER)?.[1];
+  const isDecimal = limits.decimalCount > 0 && groupSeparator === decimalSeparator;
+  const isGrouped = groupSeparator !== undefined && !isDecimal;
+  const value = isGrouped ? parseInteger(normalizedText) : parseDecimal(normalizedText);
+
+  const problem = findNumberProblem(value, limits);
+  return problem ? { problem } : { value };
+}
+
+export function assertWithinLimits(name, value, limits) {
+  const problem = findNumberProblem(value, limits);
+  if (problem) throw new AppError('INVALID_INPUT', `${name} is invalid (${problem}): ${value}`);
+}
+
+function findNumberProblem(value, { min, max, decimalCount }) {
+  if (!Number.isFinite(value)) return 'notNumber';
+  if (value < min || value > max) return 'outOfRange';
+  if (Number(value.toFixed(decimalCount)) === value) return null;
+  return decimalCount === 0 ? 'notWhole' : 'tooPrecise';
+}
+
+function normalizeText(text) {
+  return text
+    .normalize('NFKC')
+    .replace(ARABIC_DIGITS, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/\u066b/g, '.')
+    .replace(/\u066c/g, ',')
+    .replace(/\s+/g, ' ')
+    .replace(/ ?([.,]) ?/g, '$1')
+    .trim();
+}
+
+function parseInteger(text) {
+  const isInteger = /^-?\d+$/.test(text) || GROUPED_INTEGER.test(text);
+  return isInteger ? Number(text.replace(/[^-\d]/g, '')) : NaN;
+}
+
+function parseDecimal(text) {
+  const match = text.match(INTEGER_AND_FRACTION);
+  if (!match) return parseInteger(text);
+  const [, integerText, fractionText] = match;
+  if (integerText === '') return Number(`.${fractionText}`);
+  const sign = integerText.startsWith('-') ? '-' : '';
+  return Number(`${sign}${Math.abs(parseInteger(integerText))}.${fractionText}`);
+}

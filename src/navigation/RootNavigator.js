@@ -1,0 +1,80 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { memo, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useServiceContext } from '../context/ServiceContext';
+import { useSnapshot } from '../context/SnapshotContext';
+import { ActivityPage } from '../pages/ActivityPage';
+import { AppPickerPage } from '../pages/AppPickerPage';
+import { BreathworkPage } from '../pages/BreathworkPage';
+import { ConversionRateSheet } from '../pages/ConversionRateSheet';
+import { GoalsSheet } from '../pages/GoalsSheet';
+import { OnboardingPage } from '../pages/OnboardingPage';
+import { PaywallPage } from '../pages/PaywallPage';
+import { PrivacyPage } from '../pages/PrivacyPage';
+import { RuleFormPage } from '../pages/RuleFormPage';
+import { SettingsPage } from '../pages/SettingsPage';
+import { SourceDetailPage } from '../pages/SourceDetailPage';
+import { SourceGoalSheet } from '../pages/SourceGoalSheet';
+import { UnlockSheet } from '../pages/UnlockSheet';
+import { useColors } from '../styles/useTheme';
+import { createLinking } from './linking';
+import { createSheetOptions, MODAL_OPTIONS, PAGE_OPTIONS } from './screenOptions';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator();
+
+export function RootNavigator() {
+  const { onboardingDone } = useSnapshot().profile;
+  return <RootStack isOnboarded={onboardingDone} />;
+}
+
+const RootStack = memo(function RootStack({ isOnboarded }) {
+  const { links } = useServiceContext();
+  const linking = useMemo(() => createLinking(links), [links]);
+  const colors = useColors();
+  const theme = useNavigationTheme();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ ...PAGE_OPTIONS, ...(isMotionReduced && { animation: 'none' }) }}
+      >
+        <Stack.Screen name="Main" component={isOnboarded ? TabNavigator : OnboardingPage} />
+        {/* Health Connect's permission prompt links here, also during onboarding. */}
+        <Stack.Screen name="Privacy" component={PrivacyPage} />
+        {isOnboarded && (
+          <>
+            <Stack.Screen name="Activity" component={ActivityPage} />
+            <Stack.Screen name="AppPicker" component={AppPickerPage} />
+            <Stack.Screen name="Settings" component={SettingsPage} />
+            <Stack.Screen name="SourceDetail" component={SourceDetailPage} />
+            <Stack.Group screenOptions={MODAL_OPTIONS}>
+              <Stack.Screen name="Breathwork" component={BreathworkPage} />
+              <Stack.Screen name="Paywall" component={PaywallPage} />
+              <Stack.Screen name="RuleForm" component={RuleFormPage} />
+            </Stack.Group>
+            <Stack.Group screenOptions={createSheetOptions(colors.scrim)}>
+              <Stack.Screen name="Unlock" component={UnlockSheet} />
+              <Stack.Screen name="SourceGoal" component={SourceGoalSheet} />
+              <Stack.Screen name="Goals" component={GoalsSheet} />
+              <Stack.Screen name="ConversionRate" component={ConversionRateSheet} />
+            </Stack.Group>
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+});
+
+function useNavigationTheme() {
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { background, surface, text, border, accentText } = useColors();
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background, card: surface, text, border, primary: accentText },
+  };
+}

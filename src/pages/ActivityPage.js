@@ -1,0 +1,90 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from '../components/Banner';
+import { CardListItem } from '../components/CardListItem';
+import { EmptyState } from '../components/EmptyState';
+import { ErrorView } from '../components/ErrorView';
+import { LedgerRow } from '../components/LedgerRow';
+import { LoadingView } from '../components/LoadingView';
+import { Page } from '../components/Page';
+import { PageTitle } from '../components/PageTitle';
+import { Text } from '../components/Text';
+import { Toolbar } from '../components/Toolbar';
+import { useOpenPaywall } from '../context/ProGateContext';
+import { useSnapshot } from '../context/SnapshotContext';
+import { useActivityPages } from '../context/useActivityPages';
+import { formatRelativeDate } from '../locales/format';
+import { layout } from '../styles/theme';
+
+export function ActivityPage() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { today } = useSnapshot();
+  const openPaywall = useOpenPaywall();
+  const { entries, lastPage, error, retry, loadNextPage } = useActivityPages();
+
+  function renderFooter() {
+    if (error) return <ErrorView title={t('activity.failed')} error={error} onRetry={retry} />;
+    if (!lastPage || lastPage.hasNextPage) return <LoadingView />;
+    if (lastPage.hasProOnlyEntries) {
+      const actions = [{ label: t('activity.seeOlder'), onPress: () => openPaywall('history') }];
+      return <Banner tone="info" icon="time" message={t('activity.freeLimit')} actions={actions} />;
+    }
+    if (entries.length > 0) return null;
+    return (
+      <EmptyState
+        illustration="chart"
+        title={t('stats.emptyTitle')}
+        message={t('activity.emptyMessage')}
+      />
+    );
+  }
+
+  return (
+    <Page toolbar={<Toolbar />} isScrollable={false}>
+      <FlatList
+        data={entries}
+        keyExtractor={(entry) => entry.id}
+        tabIndex={0}
+        initialNumToRender={12}
+        windowSize={7}
+        onEndReached={loadNextPage}
+        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom }]}
+        ListHeaderComponent={<PageTitle title={t('activity.title')} />}
+        ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
+        renderItem={({ item, index }) => (
+          <ActivityItem
+            entry={item}
+            today={today}
+            isFirst={entries[index - 1]?.date !== item.date}
+            isLast={entries[index + 1]?.date !== item.date}
+          />
+        )}
+      />
+    </Page>
+  );
+}
+
+const ActivityItem = memo(function ActivityItem({ entry, today, isFirst, isLast }) {
+  return (
+    <View>
+      {isFirst && (
+        <Text variant="subheading" role="heading" style={styles.dayHeading}>
+          {formatRelativeDate(entry.date, today)}
+        </Text>
+      )}
+      <CardListItem isFirst={isFirst} isLast={isLast}>
+        <LedgerRow entry={entry} />
+      </CardListItem>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: layout.pageMargin },
+  dayHeading: { paddingTop: 18, paddingBottom: 10 },
+  footer: { paddingVertical: layout.pageMargin },
+});

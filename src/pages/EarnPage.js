@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../components/Banner';
+import { ListCard } from '../components/Card';
+import { AccessProblemBanner } from '../components/earn/AccessProblemBanner';
+import { BreathworkCard } from '../components/earn/BreathworkCard';
+import { SourceRow } from '../components/earn/SourceRow';
+import { Page } from '../components/Page';
+import { PageTitle } from '../components/PageTitle';
+import { SectionHeader } from '../components/SectionHeader';
+import { useSnapshot } from '../context/SnapshotContext';
+import { BREATHWORK_SOURCE_ID, isAppTimeSource, isHealthSource } from '../domain/sources';
+import { formatCredits } from '../locales/format';
+
+export function EarnPage() {
+  const { t } = useTranslation();
+  const { sources, isAtDailyMaximum, dailyMaximum } = useSnapshot();
+  return (
+    <Page isTab>
+      <PageTitle isTab title={t('earn.title')} />
+      {isAtDailyMaximum && (
+        <Banner
+          tone="info"
+          icon="checkmark-circle"
+          title={t('earn.status.dailyMaximum')}
+          message={t('earn.dailyMaximum', { credits: formatCredits(dailyMaximum) })}
+        />
+      )}
+      <BreathworkCard source={sources.find(({ id }) => id === BREATHWORK_SOURCE_ID)} />
+      <SourceGroup title={t('earn.appTimeGroup')} sources={sources.filter(isAppTimeSource)} />
+      <SourceGroup title={t('earn.healthGroup')} sources={sources.filter(isHealthSource)} />
+    </Page>
+  );
+}
+
+function SourceGroup({ title, sources }) {
+  if (sources.length === 0) return null;
+  const isGroupBlocked = sources.every((source) => source.accessProblem);
+  return (
+    <>
+      <SectionHeader title={title} />
+      {isGroupBlocked && <AccessProblemBanner problem={sources[0].accessProblem} />}
+      <ListCard>
+        {sources.map((source) => (
+          <SourceRow key={source.id} source={source} />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import { AppsStep } from '../components/onboarding/AppsStep';
+import { GoalsStep } from '../components/onboarding/GoalsStep';
+import { HealthStep } from '../components/onboarding/HealthStep';
+import { IntroStep } from '../components/onboarding/IntroStep';
+import { ScreenTimeStep } from '../components/onboarding/ScreenTimeStep';
+import { StepToolbar } from '../components/onboarding/StepToolbar';
+import { showErrorToast } from '../components/toasts';
+import { useServiceContext } from '../context/ServiceContext';
+import { useAction } from '../context/useAction';
+import { useQuery } from '../context/useQuery';
+import {
+  completeOnboarding,
+  loadOnboardingStepIndex,
+  saveOnboardingStepIndex,
+} from '../services/onboardingService';
+
+const STEPS = [
+  { name: 'lock', Step: IntroStep },
+  { name: 'earn', Step: IntroStep },
+  { name: 'spend', Step: IntroStep },
+  { name: 'screenTime', Step: ScreenTimeStep },
+  { name: 'health', Step: HealthStep },
+  { name: 'goals', Step: GoalsStep },
+  { name: 'apps', Step: AppsStep },
+];
+
+export function OnboardingPage() {
+  const { data: storedStepIndex, error } = useQuery(loadOnboardingStepIndex);
+  if (storedStepIndex === undefined && !error) return null;
+  return <OnboardingSteps initialStepIndex={storedStepIndex ?? 0} />;
+}
+
+function OnboardingSteps({ initialStepIndex }) {
+  const context = useServiceContext();
+  const { perform } = useAction();
+  const [stepIndex, setStepIndex] = useState(initialStepIndex);
+
+  const goToStep = useCallback(
+    (index) => {
+      setStepIndex(index);
+      saveOnboardingStepIndex(context, index).catch(showErrorToast);
+    },
+    [context],
+  );
+  const goBack = () => goToStep(Math.max(0, stepIndex - 1));
+  const goNext = () =>
+    stepIndex < STEPS.length - 1 ? goToStep(stepIndex + 1) : perform(completeOnboarding);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (stepIndex === 0) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        goToStep(stepIndex - 1);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [stepIndex, goToStep]),
+  );
+
+  const { name, Step } = STEPS[stepIndex];
+  const toolbar = <StepToolbar stepIndex={stepIndex} stepCount={STEPS.length} onBack={goBack} />;
+  return <Step name={name} toolbar={toolbar} onNext={goNext} onBack={goBack} />;
+}

@@ -1,0 +1,126 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, ErrorBanner } from '../components/Banner';
+import { Button } from '../components/Button';
+import { Footnote } from '../components/Footnote';
+import { LoadingView } from '../components/LoadingView';
+import { Page } from '../components/Page';
+import { FeatureCard } from '../components/paywall/FeatureCard';
+import { PlanOption } from '../components/paywall/PlanOption';
+import { TextButton } from '../components/TextButton';
+import { showToast } from '../components/toasts';
+import { Toolbar } from '../components/Toolbar';
+import { useInterruptedActionRef } from '../context/ProGateContext';
+import { useSnapshot } from '../context/SnapshotContext';
+import { useAction } from '../context/useAction';
+import { useQuery } from '../context/useQuery';
+import { formatPrice } from '../locales/format';
+import { loadPlans, purchasePlan, restorePurchases } from '../services/entitlementService';
+
+export function PaywallPage({ navigation, route }) {
+  const { t } = useTranslation();
+  const plansQuery = useQuery(loadPlans);
+  const { perform, isPending, error } = useAction({ isErrorInline: true });
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [lastRequest, setLastRequest] = useState(null);
+  const plans = plansQuery.data ?? [];
+  const plan = plans[selectedIndex];
+  const { isPro } = useSnapshot();
+  useResumeOnClose(isPro);
+
+  useEffect(() => {
+    if (!isPro) return;
+    showToast(t('paywall.active'));
+    navigation.goBack();
+  }, [isPro, navigation, t]);
+
+  function sendRequest(request, action) {
+    setLastRequest(request);
+    perform(action);
+  }
+
+  function renderOutcome() {
+    if (error?.code === 'PURCHASE_CANCELLED') {
+      return <Banner role="alert" tone="info" message={t('paywall.cancelled')} />;
+    }
+    if (plansQuery.error) {
+      const actions = [{ label: t('common.retry'), onPress: plansQuery.retry }];
+      return <ErrorBanner error={plansQuery.error} actions={actions} />;
+    }
+    if (error) return <ErrorBanner error={error} />;
+    if (!lastRequest || isPending || isPro) return null;
+    return <Banner role="alert" tone="info" message={t(`paywall.noEntitlement.${lastRequest}`)} />;
+  }
+
+  const toolbar = (
+    <Toolbar isModal>
+      <TextButton
+        label={t(isPending && lastRequest === 'restore' ? 'paywall.restoring' : 'paywall.restore')}
+        disabled={isPending}
+        onPress={() => sendRequest('restore', restorePurchases)}
+        style={styles.restoreButton}
+      />
+    </Toolbar>
+  );
+  const footer = (
+    <View style={styles.stack}>
+      {renderOutcome()}
+      <Button
+        label={
+          plan
+            ? t(`paywall.plan.${plan.period}.action`, {
+                price: formatPrice(plan.price, plan.currencyCode),
+              })
+            : t('paywall.subscribe')
+        }
+        isDisabled={!plan}
+        isBusy={isPending && lastRequest === 'purchase'}
+        onPress={() => sendRequest('purchase', (context) => purchasePlan(context, plan.productId))}
+      />
+    </View>
+  );
+
+  return (
+    <Page toolbar={toolbar} footer={footer}>
+      <FeatureCard reason={route.params.reason} />
+      {!plansQuery.data && !plansQuery.error && <LoadingView />}
+      {plans.length > 0 && (
+        <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.stack}>
+          {plans.map((option, index) => (
+            <PlanOption
+              key={option.productId}
+              plan={option}
+              isSelected={index === selectedIndex}
+              onPress={() => setSelectedIndex(index)}
+            />
+          ))}
+        </View>
+      )}
+      <Footnote>{t('paywall.terms')}</Footnote>
+      <TextButton
+        label={t('privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+        style={styles.privacyButton}
+      />
+    </Page>
+  );
+}
+
+/** Completes the interrupted action once the Paywall has left the screen with Pro active. */
+function useResumeOnClose(isPro) {
+  const interruptedActionRef = useInterruptedActionRef();
+  const resumeAction = useEffectEvent(() => {
+    const action = interruptedActionRef.current;
+    interruptedActionRef.current = null;
+    if (isPro) action?.();
+  });
+  useEffect(() => () => resumeAction(), []);
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: 10 },
+  restoreButton: { flexShrink: 1 },
+  privacyButton: { alignSelf: 'center', marginVertical: -12 },
+});

@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner, ErrorBanner } from '../components/Banner';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { FormGuard } from '../components/LeaveGuard';
+import { NumberField } from '../components/NumberField';
+import { Page } from '../components/Page';
+import { PageTitle } from '../components/PageTitle';
+import { SourcePicker } from '../components/rules/SourcePicker';
+import { useDeleteRule } from '../components/rules/useDeleteRule';
+import { useRuleForm } from '../components/rules/useRuleForm';
+import { WeekdayPicker } from '../components/rules/WeekdayPicker';
+import { TextButton } from '../components/TextButton';
+import { showToast } from '../components/toasts';
+import { Toolbar } from '../components/Toolbar';
+import { useOpenPaywall } from '../context/ProGateContext';
+import { useSnapshot } from '../context/SnapshotContext';
+import { useAction } from '../context/useAction';
+import { ALL_WEEKDAYS, findProRequirement, isThresholdMet } from '../domain/rules';
+import { BREATHWORK_SOURCE_ID } from '../domain/sources';
+import { describeRule } from '../locales/describeRule';
+import { saveRule } from '../services/ruleService';
+import { createId } from '../utils/createId';
+
+const NEW_RULE = {
+  sourceId: BREATHWORK_SOURCE_ID,
+  threshold: 10,
+  rewardCredits: 10,
+  weekdays: ALL_WEEKDAYS,
+};
+
+export function RuleFormPage({ route }) {
+  const { t } = useTranslation();
+  const snapshot = useSnapshot();
+  const { ruleId, template } = route.params;
+  const [storedRule] = useState(() => snapshot.rules.find(({ id }) => id === ruleId));
+  const [initialRule] = useState(() => storedRule ?? { ...NEW_RULE, ...template, id: createId() });
+  const form = useRuleForm(initialRule);
+  const { perform, isPending, error } = useAction({ isErrorInline: true });
+  const openPaywall = useOpenPaywall();
+  const deleteWithUndo = useDeleteRule();
+  const [isFinished, setIsFinished] = useState(false);
+  const { draft, source } = form;
+  const proRequirement = findProRequirement({ id: initialRule.id, source }, snapshot);
+
+  function storeDraft() {
+    perform(
+      (context) => saveRule(context, draft),
+      ({ startsTomorrow }) => {
+        showToast(t(startsTomorrow ? 'rules.savedForTomorrow' : 'rules.saved'));
+        setIsFinished(true);
+      },
+    );
+  }
+
+  function submit() {
+    if (!draft) form.revealErrors();
+    else if (proRequirement) openPaywall(proRequirement, storeDraft);
+    else storeDraft();
+  }
+
+  function describeNotice() {
+    if (proRequirement) return t(`rules.form.needsPro.${proRequirement}`);
+    if (source.accessProblem || source.needsApps) {
+      return t(`rules.form.willPause.${source.accessProblem ? 'access' : 'needsApps'}`);
+    }
+    const isAlreadyMet = draft && isThresholdMet(draft, source) && storedRule?.state !== 'paid';
+    return isAlreadyMet ? t('rules.form.startsTomorrow') : null;
+  }
+
+  const notice = describeNotice();
+  const toolbar = (
+    <Toolbar isModal>
+      {storedRule && (
+        <TextButton
+          label={t('rules.delete')}
+          color="danger"
+          onPress={async () => setIsFinished(await deleteWithUndo(storedRule))}
+        />
+      )}
+    </Toolbar>
+  );
+
+  return (
+    <Page
+      toolbar={toolbar}
+      footer={<Button label={t('rules.form.save')} isBusy={isPending} onPress={submit} />}
+    >
+      <PageTitle
+        title={t(storedRule ? 'rules.form.editTitle' : 'rules.form.newTitle')}
+        description={draft ? describeRule(draft) : t('rules.form.incomplete')}
+      />
+      <ErrorBanner error={error} />
+      {notice && <Banner tone="info" message={notice} />}
+      <SourcePicker
+        sources={snapshot.sources}
+        selectedId={source.id}
+        onChange={form.selectSource}
+      />
+      <Card style={styles.card}>
+        <NumberField
+          label={t('rules.form.threshold')}
+          unit={t(`common.unit.${source.unit}`)}
+          field={form.threshold}
+        />
+        <NumberField
+          label={t('rules.form.reward')}
+          unit={t('common.unit.credits')}
+          field={form.reward}
+        />
+      </Card>
+      <WeekdayPicker weekdays={form.weekdays} onChange={form.setWeekdays} />
+      <FormGuard isDirty={form.isDirty} isSaved={isFinished} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginVertical: 4 },
+});

@@ -1,0 +1,62 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '../components/Card';
+import { Footnote } from '../components/Footnote';
+import { Page } from '../components/Page';
+import { PageTitle } from '../components/PageTitle';
+import { Row } from '../components/Row';
+import { SectionHeader } from '../components/SectionHeader';
+import { DeleteDataRow } from '../components/settings/DeleteDataRow';
+import { PermissionsSection } from '../components/settings/PermissionsSection';
+import { SubscriptionSection } from '../components/settings/SubscriptionSection';
+import { Toolbar } from '../components/Toolbar';
+import { useSnapshot } from '../context/SnapshotContext';
+import { describeSelectionCounts } from '../locales/describeSelection';
+import { formatCredits, formatDuration, formatQuantity } from '../locales/format';
+
+export function SettingsPage({ navigation }) {
+  const { t } = useTranslation();
+  const { profile, blockSet } = useSnapshot();
+  return (
+    <Page toolbar={<Toolbar />}>
+      <PageTitle title={t('settings.title')} />
+      <ListCard>
+        <Row
+          icon="lock-closed"
+          title={t('settings.lockedApps')}
+          subtitle={blockSet ? describeSelectionCounts(blockSet) : t('picker.emptyTitle')}
+          onPress={() => navigation.navigate('AppPicker')}
+        />
+        <Row
+          icon="flag"
+          title={t('settings.goals.title')}
+          subtitle={t('settings.goals.summary', {
+            steps: formatQuantity(profile.dailyStepGoal, 'steps'),
+            duration: formatDuration(profile.dailyUnlockTargetMin),
+          })}
+          onPress={() => navigation.navigate('Goals')}
+        />
+        <Row
+          icon="swap-horizontal"
+          title={t('settings.rate.title')}
+          subtitle={t('settings.rate.value', { credits: formatCredits(profile.creditsPerMinute) })}
+          onPress={() => navigation.navigate('ConversionRate')}
+        />
+      </ListCard>
+      <PermissionsSection />
+      <SubscriptionSection />
+      <SectionHeader title={t('settings.yourData')} />
+      <ListCard>
+        <Row
+          icon="shield-checkmark"
+          title={t('privacy.title')}
+          subtitle={t('privacy.summary')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <DeleteDataRow />
+      </ListCard>
+      <Footnote>{t('settings.version', { version: Constants.expoConfig.version })}</Footnote>
+    </Page>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner } from '../components/Banner';
+import { FormSheet } from '../components/FormSheet';
+import { NumberField } from '../components/NumberField';
+import { useSnapshot } from '../context/SnapshotContext';
+import { useAction } from '../context/useAction';
+import { useNumberField, validateFields } from '../context/useNumberField';
+import { GOAL_LIMITS_BY_KIND } from '../domain/limits';
+import { getSourceName } from '../locales/describeSource';
+import { formatQuantity, formatValue } from '../locales/format';
+import { setSourceGoal } from '../services/sourceService';
+
+export function SourceGoalSheet({ route }) {
+  const { t } = useTranslation();
+  const { id, kind, goal, unit } = useSnapshot().sources.find(
+    (source) => source.id === route.params.sourceId,
+  );
+  const limits = GOAL_LIMITS_BY_KIND[kind];
+  const goalField = useNumberField(goal, limits);
+  const { perform, isPending, error } = useAction({ isErrorInline: true });
+
+  function submit(onSaved) {
+    if (!validateFields(goalField)) return;
+    perform((context) => setSourceGoal(context, id, goalField.value), onSaved);
+  }
+
+  return (
+    <FormSheet
+      title={getSourceName(id)}
+      subtitle={t('settings.appliesAtOnce')}
+      isDirty={goalField.isDirty}
+      isPending={isPending}
+      onSubmit={submit}
+    >
+      <NumberField
+        label={t('source.dailyGoal')}
+        unit={t(`common.unit.${unit}`)}
+        hint={t('source.goalRange', {
+          min: formatValue(limits.min, unit),
+          max: formatQuantity(limits.max, unit),
+        })}
+        field={goalField}
+      />
+      <ErrorBanner error={error} />
+    </FormSheet>
+  );
+}
