@@ -1,0 +1,60 @@
+const TAPPABLE_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
+
+/** Locates the app's control whose accessible name starts with `name`. */
+function findControl(page, name) {
+  const pattern = new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+  const app = page.locator('body');
+  return TAPPABLE_ROLES.map((role) => app.getByRole(role, { name: pattern }))
+    .reduce((union, locator) => union.or(locator))
+    .first();
+}
+
+/** Taps each named control in order. */
+async function tap(page, ...names) {
+  for (const name of names) await findControl(page, name).click();
+}
+
+async function openTab(page, name) {
+  await page.getByRole('tab', { name, exact: true }).click();
+}
+
+function waitForText(page, text) {
+  return page.locator('body').getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+function fillField(page, name, text) {
+  return page.getByRole('textbox', { name }).fill(text);
+}
+
+/** Runs `change(window.fakeDevice, argument)` in the page, then simulates a return to the app. */
+async function changeDevice(page, change, argument) {
+  await (await page.evaluateHandle(() => window.fakeDevice)).evaluate(change, argument);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+function advanceMinutes(page, minutes) {
+  return changeDevice(
+    page,
+    ({ adapters }, durationMs) => adapters.clock.advance(durationMs),
+    minutes * 60_000,
+  );
+}
+
+async function earnWithBreathwork(page) {
+  await openTab(page, 'Earn');
+  await tap(page, 'Start breathwork', 'Start');
+  await waitForText(page, 'Breathe in');
+  await advanceMinutes(page, 5);
+  await waitForText(page, 'Credits earned');
+}
+
+module.exports = {
+  advanceMinutes,
+  changeDevice,
+  earnWithBreathwork,
+  fillField,
+  findControl,
+  openTab,
+  tap,
+  waitForText,
+};

@@ -1,0 +1,1 @@
+require('./preview').exportPreview();
