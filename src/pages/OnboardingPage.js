@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { AppsStep } from '../components/onboarding/AppsStep';
 import { GoalsStep } from '../components/onboarding/GoalsStep';
@@ -52,7 +52,7 @@ function OnboardingSteps({ initialStepIndex }) {
 
   useFocusEffect(
     useCallback(() => {
-      if (stepIndex === 0) return undefined;
+      if (Platform.OS !== 'android' || stepIndex === 0) return undefined;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         goToStep(stepIndex - 1);
         return true;
