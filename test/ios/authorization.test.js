@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '../../src/domain/dates';
 import { createSimulatedIphone } from './support/simulatedIphone';
 import { AUTHORIZATION_STATUS } from './support/simulatedScreenTimeSystem';
+import { createToken } from './support/simulatedSelections';
 
 let screenTime;
 let system;
@@ -41,6 +43,35 @@ test('sees access that arrives after the poll', async () => {
   await readStatusAfterPolling();
   system.authorizationStatus = AUTHORIZATION_STATUS.approved;
   expect(await screenTime.getAccessStatus()).toMatchObject({ isGranted: true });
+});
+
+describe('a status that is still notDetermined after the poll', () => {
+  const token = createToken('Clips');
+
+  beforeEach(async () => {
+    system.authorizationStatus = AUTHORIZATION_STATUS.approved;
+    await screenTime.shield(token);
+  });
+
+  function readUndeterminedStatus() {
+    system.authorizationStatus = AUTHORIZATION_STATUS.notDetermined;
+    return readStatusAfterPolling();
+  }
+
+  test('counts as access while the shield is up', async () => {
+    expect(await readUndeterminedStatus()).toMatchObject({ isGranted: true });
+  });
+
+  test('counts as access during an unlock', async () => {
+    await screenTime.scheduleEnd(Date.now() + 30 * MINUTE_MS, token);
+    await screenTime.unshield();
+    expect(await readUndeterminedStatus()).toMatchObject({ isGranted: true });
+  });
+
+  test('counts as revoked once iOS has removed the shield', async () => {
+    system.revokeAccess();
+    expect(await readUndeterminedStatus()).toMatchObject({ isGranted: false });
+  });
 });
 
 test.each([

@@ -1,7 +1,10 @@
 import { AppError } from '../../domain/errors';
 
-/** Reads and requests the Family Controls authorization. */
-export function createAuthorization(deviceActivity) {
+/**
+ * Reads and requests the Family Controls authorization. `isEnforcing()` tells whether the shield or
+ * a relock monitor is in place.
+ */
+export function createAuthorization({ deviceActivity, isEnforcing }) {
   const { approved, notDetermined } = deviceActivity.AuthorizationStatus;
   let lastStatus = null;
 
@@ -12,7 +15,9 @@ export function createAuthorization(deviceActivity) {
       lastStatus === notDetermined
         ? deviceActivity.getAuthorizationStatus()
         : await deviceActivity.pollAuthorizationStatus();
-    return lastStatus === approved;
+    // The status can outlast the poll, as in a background launch. Revoking access removes the shield
+    // and the monitors, so either one shows that access is still granted.
+    return lastStatus === notDetermined ? isEnforcing() : lastStatus === approved;
   }
 
   async function assertAccess() {

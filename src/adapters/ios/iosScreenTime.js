@@ -18,14 +18,11 @@ import { USAGE_STEP_MINUTES } from './usageTally';
  * `nativeModule` is modules/fairtime-ios.
  */
 export function createIosScreenTime({ deviceActivity, nativeModule, clock }) {
-  const authorization = createAuthorization(deviceActivity);
   const relockMonitors = createRelockMonitors(deviceActivity, clock);
   const usageMonitors = createUsageMonitors(deviceActivity, clock);
-  const interruptionLog = createInterruptionLog({
-    deviceActivity,
-    clock,
-    isEnforcing: () => deviceActivity.isShieldActive() || relockMonitors.isRelockScheduled(),
-  });
+  const isEnforcing = () => deviceActivity.isShieldActive() || relockMonitors.isRelockScheduled();
+  const authorization = createAuthorization({ deviceActivity, isEnforcing });
+  const interruptionLog = createInterruptionLog({ deviceActivity, clock, isEnforcing });
   // A registration spans several native calls, which another operation must not interleave.
   const enqueueOperation = createQueue();
 
