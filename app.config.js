@@ -36,7 +36,11 @@ module.exports = {
     './plugins/withoutPushEntitlement',
     [
       'expo-build-properties',
-      { ios: { deploymentTarget: '18.0' }, android: { minSdkVersion: 26 } },
+      {
+        // An app built with the iOS 27 SDK crashes at launch without the scene life cycle.
+        ios: { deploymentTarget: '18.0', enableSceneSupport: true },
+        android: { minSdkVersion: 26 },
+      },
     ],
     ['expo-font', { android: { fonts: SHIELD_FONTS } }],
     ['expo-notifications', { icon: './assets/notification.png', color: '#10b981' }],

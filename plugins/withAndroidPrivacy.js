@@ -40,6 +40,11 @@ function createRemovalElement(name) {
   return { $: { 'android:name': name, 'tools:node': 'remove' } };
 }
 
+// Firebase is not on the app's compile classpath, so release lint cannot resolve these classes.
+function createComponentRemovalElement(name) {
+  return { $: { ...createRemovalElement(name).$, 'tools:ignore': 'Instantiatable,MissingClass' } };
+}
+
 function withAppSourceXml(config, relativePath, xml) {
   return withDangerousMod(config, [
     'android',
@@ -89,7 +94,7 @@ function withoutPushComponents(config) {
       const otherElements = (application[tag] ?? []).filter(
         (element) => !names.includes(element.$['android:name']),
       );
-      application[tag] = [...otherElements, ...names.map(createRemovalElement)];
+      application[tag] = [...otherElements, ...names.map(createComponentRemovalElement)];
     }
   });
 }
