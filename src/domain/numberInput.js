@@ -1,6 +1,7 @@
 import { AppError } from './errors';
 
-const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+// The code points of zero in the Arabic, Persian, Devanagari, Bengali and Myanmar scripts.
+const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x1040];
 const GROUPED_INTEGER = /^-?[1-9]\d{0,2}([ ,.'’])(\d{2,3}\1)*\d{3}$/;
 const INTEGER_AND_FRACTION = /^(.*)[.,](\d*)$/;
 
@@ -37,12 +38,18 @@ function findNumberProblem(value, { min, max, decimalCount }) {
 function normalizeText(text) {
   return text
     .normalize('NFKC')
-    .replace(ARABIC_DIGITS, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/\D/g, convertNativeDigit)
     .replace(/\u066b/g, '.')
     .replace(/\u066c/g, ',')
     .replace(/\s+/g, ' ')
     .replace(/ ?([.,]) ?/g, '$1')
     .trim();
+}
+
+/** Returns the ASCII form of a digit from another script, and any other `character` unchanged. */
+function convertNativeDigit(character) {
+  const offsets = ZERO_CODE_POINTS.map((zeroCodePoint) => character.charCodeAt(0) - zeroCodePoint);
+  return offsets.find((offset) => offset >= 0 && offset <= 9) ?? character;
 }
 
 function parseInteger(text) {

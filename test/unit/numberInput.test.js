@@ -1,0 +1,93 @@
+import { GOAL_LIMITS_BY_KIND } from '../../src/domain/limits';
+import { parseNumberInput } from '../../src/domain/numberInput';
+
+const { steps: STEP_LIMITS, sleep: SLEEP_LIMITS } = GOAL_LIMITS_BY_KIND;
+
+describe.each(['.', ','])('with "%s" as the decimal separator', (decimalSeparator) => {
+  const parseSteps = (text) => parseNumberInput(text, STEP_LIMITS, decimalSeparator);
+  const parseHours = (text) => parseNumberInput(text, SLEEP_LIMITS, decimalSeparator);
+
+  test.each([
+    '7000',
+    '7,000',
+    '7.000',
+    '7 000',
+    '7\u00a0000',
+    '7\u202f000',
+    '7’000',
+    "7'000",
+    '  7000 ',
+    '7, 000',
+    '07000',
+    '7000.',
+    '7,000.00',
+    '7.000,00',
+    '７０００',
+    '٧٬٠٠٠',
+    '۷۰۰۰',
+  ])('"%s" is 7,000 steps', (text) => {
+    expect(parseSteps(text)).toEqual({ value: 7000 });
+  });
+
+  test.each(['7.5', '7,5', '7.50', ' 7 , 5 ', '٧٫٥'])('"%s" is 7.5 hours', (text) => {
+    expect(parseHours(text)).toEqual({ value: 7.5 });
+  });
+
+  test('three digits after the decimal separator are decimals in a field that takes them', () => {
+    expect(parseHours(`7${decimalSeparator}250`)).toEqual({ value: 7.25 });
+  });
+
+  test('a third decimal is too precise', () => {
+    expect(parseHours(`7${decimalSeparator}125`)).toEqual({ problem: 'tooPrecise' });
+  });
+
+  test.each([
+    ['', 'empty'],
+    ['   ', 'empty'],
+    ['7k', 'notNumber'],
+    ['7e3', 'notNumber'],
+    ['0x1B58', 'notNumber'],
+    ['Infinity', 'notNumber'],
+    ['.', 'notNumber'],
+    ['-', 'notNumber'],
+    ['70 00', 'notNumber'],
+    ['7,,000', 'notNumber'],
+    ['7.0.0', 'notNumber'],
+    ['7000,5', 'notWhole'],
+    ['-7000', 'outOfRange'],
+    ['499', 'outOfRange'],
+    ['50,001', 'outOfRange'],
+  ])('"%s" steps has the problem %s', (text, problem) => {
+    expect(parseSteps(text)).toEqual({ problem });
+  });
+
+  test.each([STEP_LIMITS.min, STEP_LIMITS.max])('the limit %d is accepted', (value) => {
+    expect(parseSteps(String(value))).toEqual({ value });
+  });
+});
+
+// A field starts with its value formatted for the device's locale.
+test.each([
+  'en-US',
+  'en-IN',
+  'de-DE',
+  'de-CH',
+  'fr-FR',
+  'es-ES',
+  'pl-PL',
+  'ar-EG',
+  'fa-IR',
+  'bn-BD',
+  'mr-IN',
+  'ne-NP',
+  'my-MM',
+])('numbers formatted for %s are read back', (languageTag) => {
+  const formatter = new Intl.NumberFormat(languageTag);
+  const decimalSeparator = formatter
+    .formatToParts(0.5)
+    .find(({ type }) => type === 'decimal').value;
+  const limits = { min: 0, max: 200_000, decimalCount: 2 };
+  for (const value of [0.25, 7.25, 6000, 98_765, 134_000]) {
+    expect(parseNumberInput(formatter.format(value), limits, decimalSeparator)).toEqual({ value });
+  }
+});
