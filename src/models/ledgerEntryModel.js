@@ -18,6 +18,12 @@ export function listLatestEntries(connection, limit) {
   ]);
 }
 
+export function findLatestSpend(connection) {
+  return connection.getFirstAsync(
+    "SELECT * FROM ledgerEntry WHERE type = 'spend' ORDER BY sequence DESC LIMIT 1",
+  );
+}
+
 /** Returns entries from `fromDate` on, newest first, that follow the entry `cursor`. */
 export function listEntries(connection, { fromDate, cursor, limit }) {
   const { date, sequence } = cursor ?? { date: '9999-12-31', sequence: 0 };

@@ -1,10 +1,9 @@
 // The state changes of an unlock session. Each function runs inside the caller's transaction.
 
 import { MINUTE_MS } from '../domain/dates';
-import { appendEntry } from '../models/ledgerEntryModel';
+import { appendEntry, findLatestSpend } from '../models/ledgerEntryModel';
 import { insertSession, updateSession } from '../models/unlockSessionModel';
 import { createId } from '../utils/createId';
-import { createEntryTimestamp } from './clockService';
 
 export async function startSession(connection, { startAt, deadline, minutes, cost }) {
   const session = {
@@ -38,10 +37,13 @@ export function confirmPendingPurchase(connection, session) {
 }
 
 /** Refunds the unconfirmed purchase and takes its minutes off the session. */
-export async function refundPendingPurchase(connection, clock, session) {
+export async function refundPendingPurchase(connection, session) {
   const { pendingMinutes, pendingCost } = session;
+  // The refund takes the purchase's timestamp, so that no date shows negative spending.
+  const { at, date } = await findLatestSpend(connection);
   await appendEntry(connection, {
-    ...createEntryTimestamp(clock),
+    at,
+    date,
     type: 'refundExpired',
     amount: pendingCost,
     minutes: -pendingMinutes,
@@ -58,10 +60,10 @@ export async function refundPendingPurchase(connection, clock, session) {
 }
 
 /** Sets the final `state`. A session that never lifted the shield is refunded instead. */
-export function closeSession(connection, clock, session, state) {
+export function closeSession(connection, session, state) {
   return wasShieldLifted(session)
     ? updateSession(connection, session.id, { state })
-    : refundPendingPurchase(connection, clock, session);
+    : refundPendingPurchase(connection, session);
 }
 
 function wasShieldLifted(session) {

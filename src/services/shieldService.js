@@ -26,13 +26,13 @@ export function runShieldOperation(context, operation) {
 }
 
 /** Lifts the shield for a paid `session`, and refunds its pending purchase if that fails. */
-export async function liftShield({ screenTime, database, clock }, session) {
+export async function liftShield({ screenTime, database }, session) {
   const isPending = session.pendingCost > 0;
   try {
     await screenTime.unshield();
   } catch (cause) {
     if (!isPending) throw cause;
-    await database.write((connection) => refundPendingPurchase(connection, clock, session));
+    await database.write((connection) => refundPendingPurchase(connection, session));
     throw new AppError('UNLOCK_REFUNDED', 'screenTime.unshield failed', { cause });
   }
   if (!isPending) return;
@@ -83,7 +83,7 @@ async function applyStoredState(context) {
   // Neither step waits for the other: a full disk must not leave the apps open.
   await settleAll([
     isGranted && screenTime.shield(token),
-    session && database.write((connection) => closeSession(connection, clock, session, 'ended')),
+    session && database.write((connection) => closeSession(connection, session, 'ended')),
   ]);
 }
 

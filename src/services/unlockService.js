@@ -38,7 +38,7 @@ export function purchaseUnlock(context, { minutes, purchaseId }) {
       const entry = { type: 'spend', amount: -cost, minutes, idempotencyKey };
       await appendEntry(connection, { ...createEntryTimestamp(clock), ...entry });
       if (remainingMs > 0) return extendSession(connection, session, { deadline, minutes, cost });
-      if (session) await closeSession(connection, clock, session, 'ended');
+      if (session) await closeSession(connection, session, 'ended');
       return startSession(connection, { startAt: clocks.nowMs, deadline, minutes, cost });
     });
     await liftShield(context, paidSession);
@@ -47,7 +47,7 @@ export function purchaseUnlock(context, { minutes, purchaseId }) {
 
 /** Locks the apps now, without a refund. If the shield fails, the session continues. */
 export function cancelUnlock(context) {
-  const { database, screenTime, clock } = context;
+  const { database, screenTime } = context;
   return runShieldOperation(context, async () => {
     const session = await database.read(getActiveSession);
     if (!session) return;
@@ -55,7 +55,7 @@ export function cancelUnlock(context) {
     await screenTime.shield(blockSet.selectionToken).catch((cause) => {
       throw new AppError('SHIELD_FAILED', 'screenTime.shield failed', { cause });
     });
-    await database.write((connection) => closeSession(connection, clock, session, 'cancelled'));
+    await database.write((connection) => closeSession(connection, session, 'cancelled'));
   });
 }
 
