@@ -1,8 +1,11 @@
 import { insertRow } from '../database/rows';
 
-export function insertBreathworkSession(connection, { id, startAt, date, lengthMin, completed }) {
+/** Resolves to `false` when a session with this `id` is already stored. */
+export async function insertBreathworkSession(connection, session) {
+  const { id, startAt, date, lengthMin, completed } = session;
   const row = { id, startAt, date, lengthMin, completed };
-  return insertRow(connection, 'breathworkSession', row, 'ON CONFLICT (id) DO NOTHING');
+  const result = await insertRow(connection, 'breathworkSession', row, 'ON CONFLICT DO NOTHING');
+  return result.changes > 0;
 }
 
 /** Returns `null` for a date without a completed session. */

@@ -30,14 +30,17 @@ export async function completeBreathwork(context, session) {
   if (elapsedMs < lengthMs) {
     throw new AppError('INVALID_INPUT', `elapsedMs ${elapsedMs} is less than lengthMs ${lengthMs}`);
   }
+  let isNewSession = false;
   const credits = await changeAndBookEarnings(context, async (connection, date) => {
-    await insertBreathworkSession(connection, { ...session, date, completed: true });
+    isNewSession = await insertBreathworkSession(connection, { ...session, date, completed: true });
     const value = await sumCompletedMinutes(connection, date);
     const fetchedAt = context.clock.getNowMs();
     await saveMetric(connection, { source: BREATHWORK_SOURCE, date, value, fetchedAt });
   });
-  // Credits never depend on the health store, so its result is neither awaited nor reported.
-  context.healthSource.writeMindful(session.startAt, session.startAt + lengthMs).catch(() => {});
+  if (isNewSession) {
+    // Credits never depend on the health store, so its result is neither awaited nor reported.
+    context.healthSource.writeMindful(session.startAt, session.startAt + lengthMs).catch(() => {});
+  }
   return credits;
 }
 
