@@ -68,9 +68,10 @@ export function changeAndBookEarnings(context, change = async () => {}) {
 }
 
 /** Applies a lapse, a renewal or a new date to the sources. Resolves to whether any changed. */
-async function updateOutdatedSources(connection, { sources, isPro, today }) {
-  const hasLapsed = !isPro && sources.some((source) => source.proOnly && source.enabled);
-  const hasRenewed = isPro && sources.some((source) => source.enabledBeforeLapse !== null);
+async function updateOutdatedSources(connection, { sources, entitlement, isPro, today }) {
+  const isSuspended = sources.some((source) => source.enabledBeforeLapse !== null);
+  const hasLapsed = !isPro && entitlement.productId !== null && !isSuspended;
+  const hasRenewed = isPro && isSuspended;
   const outdatedSources = sources.filter((source) => source.baselineDate !== today);
   if (hasLapsed) await suspendProSources(connection);
   if (hasRenewed) await restoreSuspendedSources(connection);

@@ -42,14 +42,14 @@ function storeEntitlementFrom(context, request) {
   return context.enqueueStoreTask(async () => {
     const entitlement = await callStore(context, request);
     const lastCheckedAt = context.clock.getNowMs();
-    const isPro = isProActive(entitlement, lastCheckedAt);
-    const { productId, expiresAt } = entitlement;
+    // The store's own isPro is saved, so that a wrong clock suspends Pro only while it is wrong.
+    const { isPro, productId, expiresAt } = entitlement;
     // After a lapse the stored productId stays: it tells a former subscriber from a free user.
     const changes = isPro ? { productId, expiresAt, isLapseAcknowledged: false } : {};
     await changeAndBookEarnings(context, (connection) =>
       updateEntitlement(connection, { ...changes, isPro, lastCheckedAt }),
     );
-    return isPro;
+    return isProActive(entitlement, lastCheckedAt);
   });
 }
 

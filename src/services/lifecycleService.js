@@ -1,6 +1,7 @@
 import { getProfile } from '../models/profileModel';
 import { settleAll } from '../utils/async';
 import { grantDailyCredits } from './dailyGrantService';
+import { refreshEntitlement } from './entitlementService';
 import { refreshEarnings } from './refreshService';
 import { openServiceContext } from './serviceContext';
 import { checkForInterruption, reconcileShield } from './shieldService';
@@ -25,6 +26,8 @@ export async function runBackgroundRefresh(adapters) {
   const context = await openServiceContext(adapters);
   const { onboardingDone } = await context.database.read(getProfile);
   if (!onboardingDone) return;
+  // Without the store's answer, a subscription that renewed while the app was closed would lapse.
+  await refreshEntitlement(context);
   await refreshEarnings(context);
   await syncSystemState(context);
 }
