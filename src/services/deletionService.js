@@ -3,35 +3,25 @@ import { runShieldOperation } from './shieldService';
 
 const DELETION_FLAG = 'deletionPending';
 
-/** Records the intent, lifts the shield and closes the database, so nothing can write afterwards. */
+/**
+ * Lifts the shield, records the intent and closes the database, so nothing can write afterwards.
+ * The shield goes first: while it may be up, the data that can lift it must stay.
+ */
 export function startDeletion(context) {
   return runShieldOperation(context, async () => {
+    await context.screenTime.clearAll().catch((cause) => {
+      throw new AppError('DELETION_FAILED', 'screenTime.clearAll failed', { cause });
+    });
     await context.flagStore.setItem(DELETION_FLAG, 'true');
-    if (!(await clearScreenTimeOrAbort(context))) {
-      throw new AppError('DELETION_FAILED', 'screenTime.clearAll failed; no data was deleted');
-    }
     await context.database.close();
   });
 }
 
 /** Completes a deletion that was started, also when the process was killed part-way. */
-export async function finishPendingDeletion(adapters) {
-  const { flagStore, notifier, backgroundTask, databaseFile } = adapters;
+export async function finishPendingDeletion({ flagStore, notifier, backgroundTask, databaseFile }) {
   if (!(await flagStore.getItem(DELETION_FLAG))) return;
-  if (!(await clearScreenTimeOrAbort(adapters))) return;
   // syncSystemState cancels these again on the empty database, so a failure must not stop the app.
   await Promise.allSettled([notifier.cancelAll(), backgroundTask.unregister()]);
   await databaseFile.remove();
   await flagStore.clear();
-}
-
-/** While the shield may be up, the data that can lift it must stay: a failure aborts the deletion. */
-async function clearScreenTimeOrAbort({ screenTime, flagStore }) {
-  try {
-    await screenTime.clearAll();
-    return true;
-  } catch {
-    await flagStore.removeItem(DELETION_FLAG);
-    return false;
-  }
 }
