@@ -1,0 +1,101 @@
+import * as fc from 'fast-check';
+
+import { HOUR_MS } from '../../src/domain/dates';
+import { handleAppOpen } from '../../src/services/lifecycleService';
+import { openServiceContext } from '../../src/services/serviceContext';
+import { loadSnapshot } from '../../src/services/snapshotService';
+import { instrumentAdapters } from '../support/faultInjection';
+import { expectConsistentLedger, queryEntries } from '../support/storedData';
+import { createProUser } from '../support/users';
+import { applyAction, createActionArbitrary, REFUSAL_CODES } from './actions';
+import {
+  createClosedDateCheck,
+  expectDailyLimitsToHold,
+  expectShieldToMatchSession,
+} from './invariants';
+
+const DAY_COUNT = 365;
+const DAY_MS = 24 * HOUR_MS;
+const ACTION_WEIGHTS = {
+  changeSteps: 20,
+  useApp: 12,
+  breathe: 8,
+  buyUnlock: 24,
+  cancelUnlock: 4,
+  open: 8,
+  refreshInBackground: 4,
+  restart: 4,
+  toggleSource: 4,
+  saveRule: 2,
+  saveGoals: 2,
+  saveLockList: 2,
+  travel: 3,
+  shiftClock: 1,
+  checkStore: 2,
+};
+const FAILURE_CODES = [
+  'SHIELD_FAILED',
+  'STORE_UNAVAILABLE',
+  'UNLOCK_FAILED',
+  'UNLOCK_REFUNDED',
+  'WRITE_FAILED',
+  'INJECTED',
+];
+// The subscription lasts a month, so renewing at this interval leaves a lapse in between.
+const RENEWAL_INTERVAL_DAYS = 45;
+
+// A step is an action, and the index of the adapter call or SQL write in it that fails, if any.
+const stepArbitrary = fc.record({
+  action: createActionArbitrary(ACTION_WEIGHTS),
+  failingCallIndex: fc.option(fc.integer({ min: 0, max: 7 }), { freq: 2 }),
+});
+const dayArbitrary = fc.array(stepArbitrary, { minLength: 4, maxLength: 4 });
+
+async function createFaultyUser() {
+  const user = await createProUser(['steps', 'reading'], { productId: 'pro.monthly' });
+  user.state.health.supportedKinds = ['steps'];
+  user.callsUntilFailure = null;
+  const adapters = instrumentAdapters(user.context.adapters, (stepName) => {
+    if (user.callsUntilFailure === null) return;
+    user.callsUntilFailure -= 1;
+    if (user.callsUntilFailure !== -1) return;
+    throw Object.assign(new Error(`Injected failure at ${stepName}`), { code: 'INJECTED' });
+  });
+  user.context = await openServiceContext(adapters);
+  return user;
+}
+
+async function applyStep(user, { action, failingCallIndex }) {
+  user.callsUntilFailure = failingCallIndex;
+  await applyAction(user, action, [...REFUSAL_CODES, ...FAILURE_CODES]);
+  user.callsUntilFailure = null;
+}
+
+test('a year with failures, restarts, lapses and travel keeps every invariant', async () => {
+  const user = await createFaultyUser();
+  const expectClosedDatesUnchanged = createClosedDateCheck(user.context);
+  const days = fc.sample(dayArbitrary, { numRuns: DAY_COUNT, unbiased: true });
+  let lapseCount = 0;
+
+  for (const [dayIndex, steps] of days.entries()) {
+    if (dayIndex % RENEWAL_INTERVAL_DAYS === 0) {
+      if ((await loadSnapshot(user.context)).hasLapsed) lapseCount += 1;
+      await applyAction(user, ['buyPro']);
+    }
+    for (const step of steps) await applyStep(user, step);
+    await handleAppOpen(user.context);
+    expectShieldToMatchSession(user);
+    expectClosedDatesUnchanged();
+    if (dayIndex % 7 === 0) expectConsistentLedger(user.context);
+    user.context.clock.advance(DAY_MS);
+  }
+
+  expectConsistentLedger(user.context);
+  expectDailyLimitsToHold(user.context);
+
+  // The invariants mean something only if the year reached these cases.
+  expect(lapseCount).toBeGreaterThan(5);
+  const types = new Set(queryEntries(user.context).map((entry) => entry.type));
+  expect([...types].sort()).toEqual(['earn', 'preload', 'refundExpired', 'spend']);
+  expect(queryEntries(user.context, 'ruleId IS NOT NULL')).not.toEqual([]);
+});

@@ -1,0 +1,88 @@
+import { describeRule } from '../../src/locales/describeRule';
+import {
+  configureFormats,
+  formatCompactDuration,
+  formatCountdown,
+  formatCredits,
+  formatDate,
+  formatDuration,
+  formatList,
+  formatNumber,
+  formatQuantity,
+  formatRelativeDate,
+  formatSignedNumber,
+  formatTime,
+  getFormatSettings,
+} from '../../src/locales/format';
+
+const DEFAULT_SETTINGS = getFormatSettings();
+const GERMAN_SETTINGS = {
+  languageTag: 'de-DE',
+  decimalSeparator: ',',
+  uses24HourClock: true,
+  firstWeekday: 1,
+};
+const READING_RULE = { sourceId: 'reading', threshold: 30, unit: 'min', rewardCredits: 15 };
+
+afterEach(() => configureFormats(DEFAULT_SETTINGS));
+
+test.each([
+  ['1 Credit', formatCredits, [1]],
+  ['123,456 Credits', formatCredits, [123_456]],
+  ['+10', formatSignedNumber, [10]],
+  ['−1,200', formatSignedNumber, [-1200]],
+  ['59 min', formatDuration, [59]],
+  ['1 h', formatDuration, [60]],
+  ['2 h 5 min', formatDuration, [125]],
+  ['4h 15m', formatCompactDuration, [255]],
+  ['100 h', formatCompactDuration, [6015]],
+  ['0:09', formatCountdown, [9]],
+  ['59:59', formatCountdown, [3599]],
+  ['1:00:00', formatCountdown, [3600]],
+  ['1 step', formatQuantity, [1, 'steps']],
+  ['7.25 h', formatQuantity, [7.25, 'h']],
+  ['Clips', formatList, [['Clips']]],
+  ['Clips, Feed and Mail', formatList, [['Clips', 'Feed', 'Mail']]],
+  ['Today', formatRelativeDate, ['2027-01-10', '2027-01-10']],
+  ['Yesterday', formatRelativeDate, ['2026-12-31', '2027-01-01']],
+  ['Friday, January 8', formatRelativeDate, ['2027-01-08', '2027-01-10']],
+  ['Wednesday, December 30, 2026', formatRelativeDate, ['2026-12-30', '2027-01-10']],
+])('formats "%s"', (expected, formatFunction, args) => {
+  expect(formatFunction(...args)).toBe(expected);
+});
+
+test('numbers follow a change of locale', () => {
+  expect(formatNumber(7000.5, 1)).toBe('7,000.5');
+  configureFormats(GERMAN_SETTINGS);
+  expect(formatNumber(7000.5, 1)).toBe('7.000,5');
+});
+
+test('times follow the 24-hour setting', () => {
+  const timestampMs = new Date(2027, 0, 10, 21, 5).getTime();
+  expect(formatTime(timestampMs)).toMatch(/^9:05\sPM$/);
+  configureFormats(GERMAN_SETTINGS);
+  expect(formatTime(timestampMs)).toBe('21:05');
+});
+
+test('times follow a change of time zone', () => {
+  const timestampMs = Date.UTC(2027, 0, 10, 14);
+  expect(formatTime(timestampMs)).toMatch(/^9:00\sAM$/);
+  setTimeZone('Asia/Kolkata');
+  expect(formatTime(timestampMs)).toMatch(/^7:30\sPM$/);
+});
+
+test.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])('a date keeps its day in %s', (timeZone) => {
+  setTimeZone(timeZone);
+  expect(formatDate('2027-01-10', 'dayMonth')).toBe('Jan 10');
+});
+
+test('a rule reads as a sentence', () => {
+  expect(describeRule({ ...READING_RULE, weekdays: [1, 2, 3, 4, 5] })).toBe(
+    'Read 30 min on weekdays, earn 15 Credits',
+  );
+});
+
+test("a rule lists its weekdays in the locale's order", () => {
+  configureFormats({ ...DEFAULT_SETTINGS, firstWeekday: 1 });
+  expect(describeRule({ ...READING_RULE, weekdays: [0, 1, 3] })).toContain('Mon, Wed and Sun');
+});
