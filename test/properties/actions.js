@@ -41,6 +41,10 @@ function defineAction(argument, apply) {
   return { argument, apply: (user, value) => apply(user.context, value, user) };
 }
 
+function shiftWallClockByDays(context, days) {
+  shiftWallClock(context, { days });
+}
+
 const ACTIONS = {
   open: defineAction(noArgument, (context) => handleAppOpen(context)),
   refresh: defineAction(noArgument, (context) => refreshEarnings(context)),
@@ -59,9 +63,8 @@ const ACTIONS = {
   shiftClock: defineAction(fc.constantFrom(-1440, -90, -3, 3, 90, 1440), (context, minutes) =>
     shiftWallClock(context, { minutes }),
   ),
-  shiftClockByYear: defineAction(fc.constantFrom(-365, 365), (context, days) =>
-    shiftWallClock(context, { days }),
-  ),
+  shiftClockByDay: defineAction(fc.constantFrom(-1, 1), shiftWallClockByDays),
+  shiftClockByYear: defineAction(fc.constantFrom(-365, 365), shiftWallClockByDays),
   travel: defineAction(fc.constantFrom(...TIME_ZONES), (_, timeZone) => setTimeZone(timeZone)),
 
   changeSteps: defineAction(fc.constantFrom(-3000, 900, 2500, 4200, 9000), (context, stepCount) =>

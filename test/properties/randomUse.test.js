@@ -47,6 +47,7 @@ const EARNING_WEIGHTS = {
   shiftClockByYear: 1,
   travel: 1,
 };
+const CLOCK_WEIGHTS = { ...EARNING_WEIGHTS, shiftClockByDay: 12, open: 10, breathe: 6 };
 const APP_TIME_WEIGHTS = { useApp: 3, selectApps: 4, refresh: 2, restart: 1 };
 
 /** Checks `run(user, actions)` over random lists of actions, each time on a new user. */
@@ -129,7 +130,7 @@ describe('over random refreshes, values, toggles, goals, restarts and clock chan
     }));
 
   test('a closed date never earns', () =>
-    assertOverActions(setUp, async (user, actions) => {
+    assertOverActions({ ...setUp, weightsByName: CLOCK_WEIGHTS }, async (user, actions) => {
       const expectClosedDatesUnchanged = createClosedDateCheck(user.context);
       for (const action of actions) {
         await applyAction(user, action);
