@@ -47,7 +47,7 @@ const EARNING_WEIGHTS = {
   shiftClockByYear: 1,
   travel: 1,
 };
-const CLOCK_WEIGHTS = { ...EARNING_WEIGHTS, shiftClockByDay: 12, open: 10, breathe: 6 };
+const CLOCK_WEIGHTS = { ...EARNING_WEIGHTS, shiftClockByDay: 20, open: 20, changeSteps: 20 };
 const APP_TIME_WEIGHTS = { useApp: 3, selectApps: 4, refresh: 2, restart: 1 };
 
 /** Checks `run(user, actions)` over random lists of actions, each time on a new user. */
@@ -63,7 +63,7 @@ function assertOverActions({ createUser, weightsByName, numRuns }, run) {
     user.state.health.supportedKinds = ['steps'];
     await run(user, actions);
   });
-  return fc.assert(property, { numRuns });
+  return fc.assert(property, { numRuns, unbiased: true });
 }
 
 describe('over random purchases, cancellations, restarts and clock changes', () => {
