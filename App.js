@@ -17,7 +17,7 @@ import { ServiceContext, useServiceStartup } from './src/context/ServiceContext'
 import { SnapshotProvider } from './src/context/SnapshotContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { StartupErrorPage } from './src/pages/StartupErrorPage';
-import { createThemedStyles } from './src/styles/useTheme';
+import { createThemedStyles, ThemeProvider } from './src/styles/useTheme';
 
 const FONT_FILES = {
   Manrope_500Medium,
@@ -29,6 +29,14 @@ const FONT_FILES = {
 
 /** `adapters` holds every connection to the device; see src/adapters/README.md. */
 export function App({ adapters }) {
+  return (
+    <ThemeProvider>
+      <AppFrame adapters={adapters} />
+    </ThemeProvider>
+  );
+}
+
+function AppFrame({ adapters }) {
   const styles = useStyles();
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const startup = useServiceStartup(adapters);

@@ -3,19 +3,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAppListPicker } from '../src/adapters/appListPicker';
 import { databaseFile } from '../src/adapters/databaseFile';
 import { createDeviceState, createFakeAdapters } from './fakes/fakeDevice';
-import { SCENARIOS } from './scenarios/scenarios';
+import { seedScenario } from './seedScenario';
 
-// The app clears localStorage in "Delete all data", which must not reset the simulated phone, so
-// the state is written again whenever the page closes.
 const STATE_KEY = 'fakeDeviceState';
 
 /** Returns `{ state, adapters }`: the stored fake phone, or a new one seeded with `scenarioName`. */
 export async function openPreviewDevice(scenarioName) {
-  if (scenarioName && !SCENARIOS[scenarioName]) {
-    throw new Error(
-      `Unknown scenario "${scenarioName}". Use one of: ${Object.keys(SCENARIOS).join(', ')}`,
-    );
-  }
   const storedState = scenarioName ? null : JSON.parse(localStorage.getItem(STATE_KEY));
   const state = storedState ?? createDeviceState(Date.now(), Date.now());
   const fakeAdapters = createFakeAdapters(state, Date.now);
@@ -26,14 +19,9 @@ export async function openPreviewDevice(scenarioName) {
     databaseFile,
     flagStore: AsyncStorage,
   };
+  const device = { state, adapters };
 
-  if (scenarioName) {
-    await databaseFile.remove();
-    await AsyncStorage.clear();
-    await SCENARIOS[scenarioName]({ state, adapters });
-  }
-  const saveState = () => localStorage.setItem(STATE_KEY, JSON.stringify(state));
-  saveState();
-  window.addEventListener('pagehide', saveState);
-  return { state, adapters };
+  if (scenarioName) await seedScenario(scenarioName, device);
+  window.addEventListener('pagehide', () => localStorage.setItem(STATE_KEY, JSON.stringify(state)));
+  return device;
 }

@@ -21,4 +21,4 @@ export const INSTALLED_APPS = [
     labels.map((label) => createInstalledApp(label, category)),
   ),
   ...UNCATEGORIZED_LABELS.map((label) => createInstalledApp(label, null)),
-];
+].sort((first, second) => first.label.localeCompare(second.label));

@@ -9,6 +9,7 @@ import { useColors } from '../styles/useTheme';
 // The library pads its plot by these amounts; the margins cancel them to align it with the card.
 const PLOT_PADDING = { left: 18, right: 14 };
 const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_WIDTH = 16;
 const MUTED_OPACITY = 0.45;
 
 /**
@@ -41,16 +42,17 @@ export function BarChart({
     const isMissing = points[bar.dataIndex].values[bar.seriesIndex] === null;
     const isMuted = highlightedIndex !== null && bar.dataIndex !== highlightedIndex;
     const barHeight = isEmpty ? MIN_BAR_HEIGHT : Math.max(bar.height, MIN_BAR_HEIGHT);
+    const barWidth = Math.min(bar.width, MAX_BAR_WIDTH);
     const isLastBar = bar.dataIndex === points.length - 1 && bar.seriesIndex === series.length - 1;
     const goalY = bar.baselineY - (bar.height / bar.value) * goal;
     return (
       <G>
         <Rect
-          x={bar.x}
+          x={bar.x + (bar.width - barWidth) / 2}
           y={bar.baselineY - barHeight}
-          width={bar.width}
+          width={barWidth}
           height={barHeight}
-          rx={Math.min(bar.width, barHeight, 16) / 2}
+          rx={Math.min(barWidth, barHeight) / 2}
           fill={isMissing ? colors.border : bar.color}
           opacity={(isMuted || isEmpty) && !isMissing ? MUTED_OPACITY : 1}
         />

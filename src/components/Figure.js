@@ -4,14 +4,14 @@ import { Text } from './Text';
 
 const MAX_FULL_SIZE_LENGTH = 5;
 
-/** A screen's main number with its `caption` on the same baseline. */
+/** A screen's main number with its `caption` on the same baseline. A centred one follows a slider. */
 export function Figure({ value, caption, color, captionColor = 'textMuted', isCentered }) {
   return (
     <View accessible style={[styles.row, isCentered && styles.centered]}>
       <Text
         variant="figure"
         color={color}
-        isTabular
+        isTabular={isCentered}
         style={value.length > MAX_FULL_SIZE_LENGTH && styles.compact}
       >
         {value}

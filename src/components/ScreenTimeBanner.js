@@ -17,7 +17,7 @@ export function ScreenTimeBanner({ message }) {
       message={message ?? t('home.banner.screenTimeOff')}
       actions={[
         {
-          label: t(`onboarding.screenTime.step.${missingStep.id}.action`),
+          label: t(`onboarding.screenTime.step.${missingStep.id}.shortAction`),
           onPress: () => perform(requestScreenTimeAccess),
         },
         {

@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
     minHeight: 44,
-    marginBottom: -10,
+    marginBottom: -8,
   },
   title: { flexShrink: 1 },
 });

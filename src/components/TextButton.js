@@ -15,6 +15,11 @@ export function TextButton({ label, color = 'accentText', isUnderlined, style, .
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: layout.touchTarget, minWidth: layout.touchTarget, justifyContent: 'center' },
+  button: {
+    minHeight: layout.touchTarget,
+    minWidth: layout.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -28,7 +28,7 @@ export function describeRule(rule) {
   });
 }
 
-function describeSchedule(weekdays) {
+export function describeSchedule(weekdays) {
   const isSameSet = (candidate) =>
     candidate.length === weekdays.length && candidate.every((day) => weekdays.includes(day));
   const name = Object.keys(NAMED_SCHEDULES).find((key) => isSameSet(NAMED_SCHEDULES[key]));

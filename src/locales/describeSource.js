@@ -46,6 +46,10 @@ export function describeSourceStatus(source, day) {
     return i18n.t('earn.status.dailyMaximum');
   }
   if (value >= goal) return i18n.t('earn.status.goalReached');
+  if (source.kind === 'breathwork') {
+    const option = day.breathworkOptions.find(({ credits }) => credits > 0);
+    if (option) return i18n.t('earn.status.nextBreathwork', option);
+  }
   const amount = valueToFirstCredit > 0 ? valueToFirstCredit : goal - value;
   return i18n.t(valueToFirstCredit > 0 ? 'earn.status.toStart' : 'earn.status.toGoal', {
     quantity: i18n.t(`earn.more.${unit}`, { count: amount, amount: formatValue(amount, unit) }),

@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 import { MINUTE_MS, shiftDate } from '../domain/dates';
@@ -89,8 +90,9 @@ export function formatQuantity(value, unit) {
 }
 
 export function formatTime(timestampMs) {
-  const hourCycle = settings.uses24HourClock ? 'h23' : 'h12';
-  const options = { hour: 'numeric', minute: '2-digit', hourCycle };
+  // With Intl's h23 cycle, Hermes on Android prints five past midnight as "24:05".
+  if (settings.uses24HourClock) return lightFormat(timestampMs, 'HH:mm');
+  const options = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
   return formatWallTime(new Date(timestampMs), options);
 }
 

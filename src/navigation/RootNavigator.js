@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useServiceContext } from '../context/ServiceContext';
@@ -19,7 +18,7 @@ import { SettingsPage } from '../pages/SettingsPage';
 import { SourceDetailPage } from '../pages/SourceDetailPage';
 import { SourceGoalSheet } from '../pages/SourceGoalSheet';
 import { UnlockSheet } from '../pages/UnlockSheet';
-import { useColors } from '../styles/useTheme';
+import { useColors, useIsDark } from '../styles/useTheme';
 import { createLinking } from './linking';
 import { createSheetOptions, MODAL_OPTIONS, PAGE_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
@@ -33,7 +32,7 @@ export function RootNavigator() {
 
 const RootStack = memo(function RootStack({ isOnboarded }) {
   const { links } = useServiceContext();
-  const linking = useMemo(() => createLinking(links), [links]);
+  const linking = useMemo(() => createLinking(links, isOnboarded), [links, isOnboarded]);
   const colors = useColors();
   const theme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
@@ -71,7 +70,7 @@ const RootStack = memo(function RootStack({ isOnboarded }) {
 });
 
 function useNavigationTheme() {
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const baseTheme = useIsDark() ? DarkTheme : DefaultTheme;
   const { background, surface, text, border, accentText } = useColors();
   return {
     ...baseTheme,

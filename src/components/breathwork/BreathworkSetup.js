@@ -81,7 +81,8 @@ function LengthOption({ option, isSelected, onPress }) {
 
 const styles = StyleSheet.create({
   option: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '30%',
     paddingVertical: 14,
     borderRadius: layout.cardRadius,
     backgroundColor: brandColors.shade,

@@ -9,6 +9,7 @@ import { Card } from '../Card';
 import { GoalFields, useGoalsForm } from '../GoalFields';
 import { Page } from '../Page';
 import { PageTitle } from '../PageTitle';
+import { NotificationsCard } from '../settings/NotificationsCard';
 
 export function GoalsStep({ toolbar, onNext }) {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function GoalsStep({ toolbar, onNext }) {
       <Card style={styles.card}>
         <GoalFields form={form} />
       </Card>
+      <NotificationsCard />
       <Banner
         tone="info"
         icon="sunny"

@@ -12,7 +12,7 @@ export function HealthStep(stepProps) {
   const { t } = useTranslation();
   const status = useSnapshot().deviceStatus.healthAccess?.status ?? 'denied';
   const { perform, isPending } = useAction();
-  const canRequest = status === 'denied';
+  const canRequest = status === 'denied' || isPending;
 
   const request = canRequest && {
     label: t('onboarding.health.action'),

@@ -150,6 +150,6 @@ export function SceneIllustration({ name }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: 150, maxHeight: 420, marginTop: 4, marginBottom: 8 },
+  card: { flexGrow: 1, minHeight: 150, maxHeight: 460, marginTop: 4, marginBottom: 8 },
   drawing: { position: 'absolute', inset: 16 },
 });

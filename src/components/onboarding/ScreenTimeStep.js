@@ -16,9 +16,10 @@ export function ScreenTimeStep(stepProps) {
   const { perform, isPending } = useAction();
   const [wasRefused, setWasRefused] = useState(false);
   const missingStep = steps.find((step) => !step.isGranted);
+  const requestedStep = missingStep ?? (isPending ? steps[steps.length - 1] : null);
 
-  const request = missingStep && {
-    label: t(`onboarding.screenTime.step.${missingStep.id}.action`),
+  const request = requestedStep && {
+    label: t(`onboarding.screenTime.step.${requestedStep.id}.action`),
     isBusy: isPending,
     onPress: () =>
       perform(requestScreenTimeAccess, (isGranted) =>

@@ -57,5 +57,5 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  texts: { flexShrink: 1 },
+  texts: { flexGrow: 1, flexBasis: '55%' },
 }));

@@ -19,7 +19,7 @@ export const AppListRow = memo(function AppListRow({ app, isSelected, isFirst, i
         style={styles.row}
       >
         <AppIcon app={app} />
-        <Text variant="label" numberOfLines={2} style={styles.label}>
+        <Text variant="label" style={styles.label}>
           {app.label}
         </Text>
         <SelectionMark isSelected={isSelected} />

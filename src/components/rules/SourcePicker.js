@@ -20,6 +20,7 @@ export function SourcePicker({ sources, selectedId, onChange }) {
             label={getSourceName(source.id)}
             isSelected={source.id === selectedId}
             onPress={() => onChange(source)}
+            style={styles.chip}
           />
         ))}
       </ChipGroup>
@@ -30,4 +31,5 @@ export function SourcePicker({ sources, selectedId, onChange }) {
 const styles = StyleSheet.create({
   field: { gap: 8 },
   group: { gap: 6 },
+  chip: { flexGrow: 0, paddingHorizontal: 11 },
 });

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnapshot } from '../../context/SnapshotContext';
 import { ALL_WEEKDAYS, WORKING_WEEKDAYS } from '../../domain/rules';
-import { describeRule } from '../../locales/describeRule';
+import { describeRule, describeRuleGoal, describeSchedule } from '../../locales/describeRule';
+import { formatCredits } from '../../locales/format';
 import { ListCard } from '../Card';
 import { ORIGIN_ICONS } from '../originIcons';
 import { Pill } from '../Pill';
@@ -28,7 +29,12 @@ export function StarterRules({ onChoose }) {
             <Row
               key={id}
               icon={ORIGIN_ICONS[id]}
-              title={describeRule({ ...template, unit })}
+              aria-label={describeRule({ ...template, unit })}
+              title={describeRuleGoal({ ...template, unit })}
+              subtitle={t('rules.starterReward', {
+                reward: formatCredits(template.rewardCredits),
+                schedule: describeSchedule(template.weekdays),
+              })}
               trailing={needsPro && <Pill icon="lock-closed" label={t('common.pro')} />}
               onPress={() => onChoose(template)}
             />

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatCompactDuration, formatNumber } from '../../locales/format';
 import { Card } from '../Card';
 import { Text } from '../Text';
+
+const LARGE_CHARACTER_WIDTH = 13;
+// The page's margins, the gaps, and the padding of the three tiles.
+const HORIZONTAL_SPACING = 150;
 
 export function TotalTiles({ totals }) {
   const { t } = useTranslation();
@@ -12,6 +16,9 @@ export function TotalTiles({ totals }) {
     { label: t('stats.spent'), value: formatNumber(totals.spent) },
     { label: t('stats.unlocked'), value: formatCompactDuration(totals.minutes) },
   ];
+  const { width } = useWindowDimensions();
+  const characterCount = tiles.reduce((count, { value }) => count + value.length, 0);
+  const fitsLargeFigures = characterCount * LARGE_CHARACTER_WIDTH < width - HORIZONTAL_SPACING;
   return (
     <View style={styles.row}>
       {tiles.map(({ label, value }) => (
@@ -19,7 +26,7 @@ export function TotalTiles({ totals }) {
           <Text variant="caption" color="textMuted">
             {label}
           </Text>
-          <Text variant="heading" isTabular>
+          <Text variant={fitsLargeFigures ? 'heading' : 'label'} isTabular>
             {value}
           </Text>
         </Card>
@@ -30,5 +37,5 @@ export function TotalTiles({ totals }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: { flexGrow: 1, minWidth: 80, gap: 0, padding: 14 },
+  tile: { flexGrow: 1, minWidth: '25%', gap: 0, paddingHorizontal: 12, paddingVertical: 14 },
 });

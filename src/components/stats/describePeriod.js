@@ -5,8 +5,8 @@ const MAX_WEEKDAY_LABEL_COUNT = 7;
 const LABEL_INTERVAL_BY_UNIT = { day: 7, week: 4, month: 3 };
 
 export function describePeriod({ fromDate, toDate }, unit, today) {
-  if (unit === 'day') return formatRelativeDate(fromDate, today);
   if (unit === 'month') return formatDate(fromDate, 'monthYear');
+  if (fromDate === toDate) return formatRelativeDate(fromDate, today);
   return i18n.t('stats.dateRange', {
     from: formatDate(fromDate, 'dayMonth'),
     to: formatDate(toDate, 'dayMonth'),

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServiceContext } from '../../context/ServiceContext';
 import { usePolledValue } from '../../context/usePolledValue';
@@ -46,6 +46,7 @@ export function DurationPicker({ minutes, session, onChange }) {
           <Chip
             key={presetMinutes}
             isOnSurface
+            style={styles.preset}
             label={formatDuration(presetMinutes)}
             isSelected={presetMinutes === minutes}
             onPress={() => onChange(presetMinutes)}
@@ -55,3 +56,7 @@ export function DurationPicker({ minutes, session, onChange }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  preset: { minWidth: '22%', paddingHorizontal: 6 },
+});

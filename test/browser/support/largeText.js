@@ -11,6 +11,10 @@ function enlargeText(page) {
         const { fontSize, lineHeight } = getComputedStyle(element);
         return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
       });
+    // Row multiplies the basis of its texts by the font scale.
+    for (const element of document.body.querySelectorAll('[style*="flex-basis"]')) {
+      element.style.flexBasis = `calc(2 * ${element.style.flexBasis})`;
+    }
     for (const { element, fontSize, lineHeight } of measurements) {
       element.style.fontSize = `${fontSize * getScale(fontSize)}px`;
       if (lineHeight) element.style.lineHeight = `${lineHeight * getScale(fontSize)}px`;

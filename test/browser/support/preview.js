@@ -34,7 +34,10 @@ async function startPreview() {
   const server = http.createServer(serveFiles).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const origin = process.env.PREVIEW_URL ?? `http://127.0.0.1:${server.address().port}`;
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--font-render-hinting=none'],
+  });
 
   return {
     origin,

@@ -1,0 +1,58 @@
+const assert = require('node:assert/strict');
+
+const axe = require('axe-core');
+
+const { openScreen, SCREENS } = require('./screens');
+const { enlargeText } = require('./support/largeText');
+const { setUpPhoneTests } = require('./support/phoneTests');
+
+const testOnPhone = setUpPhoneTests();
+
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+const MIN_TOUCH_TARGET = 44;
+
+async function findAxeViolations(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run(document.body));
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+}
+
+function findSmallTouchTargets(page) {
+  const selector = 'button, input, [role=tab], [role=radio], [role=checkbox], [role=switch]';
+  return page
+    .locator('body')
+    .locator(selector)
+    .evaluateAll(
+      (elements, minSize) =>
+        elements
+          .filter((element) => element.checkVisibility({ visibilityProperty: true }))
+          .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
+          .map((element) => `Small touch target: ${element.ariaLabel ?? element.textContent}`),
+      MIN_TOUCH_TARGET,
+    );
+}
+
+function findTextOutsideViewport(page) {
+  return page.locator('body [dir="auto"]').evaluateAll((elements) =>
+    elements
+      .filter((element) => !element.closest('[aria-hidden="true"]'))
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return left < 0 || right > window.innerWidth;
+      })
+      .map((element) => `Text outside the screen: ${element.textContent}`),
+  );
+}
+
+for (const screen of SCREENS) {
+  const openPhone = (preview) => openScreen(preview, screen, { viewport: NARROW_VIEWPORT });
+
+  testOnPhone(`${screen.name} is accessible on a narrow phone`, openPhone, async (page) => {
+    const findings = [...(await findAxeViolations(page)), ...(await findSmallTouchTargets(page))];
+    await enlargeText(page);
+    findings.push(...(await findTextOutsideViewport(page)));
+    assert.deepEqual(findings, []);
+  });
+}
