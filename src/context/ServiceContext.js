@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 
 import { openServiceContext } from '../services/serviceContext';
 
@@ -17,17 +17,32 @@ export function useReopenServices() {
 export function useServiceStartup(adapters) {
   const [startup, setStartup] = useState({ attemptIndex: 0, context: null, error: null });
   const { attemptIndex, context, error } = startup;
+  const links = useMemo(() => reportLaunchUrlOnce(adapters.links), [adapters]);
 
   useEffect(() => {
     openServiceContext(adapters).then(
-      (openedContext) => setStartup({ attemptIndex, context: openedContext, error: null }),
+      (opened) => setStartup({ attemptIndex, context: { ...opened, links }, error: null }),
       (openError) => setStartup({ attemptIndex, context: null, error: openError }),
     );
-  }, [adapters, attemptIndex]);
+  }, [adapters, links, attemptIndex]);
 
   const reopen = useCallback(
     () => setStartup({ attemptIndex: attemptIndex + 1, context: null, error: null }),
     [attemptIndex],
   );
   return { context, error, reopen };
+}
+
+/**
+ * The system reports the launch URL for as long as the app runs. The navigator asks for it on each
+ * mount, so it would follow the link again after a deletion or a Retry.
+ */
+function reportLaunchUrlOnce(links) {
+  let wasReported = false;
+  async function getInitialURL() {
+    if (wasReported) return null;
+    wasReported = true;
+    return links.getInitialURL();
+  }
+  return { ...links, getInitialURL };
 }
