@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
+import { AccessibilityInfo } from 'react-native';
+
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/dates';
+import { setSourceEnabled } from '../../src/services/sourceService';
+import { failNextCall, injectSqlFault } from '../support/ui/faults';
+import { breathe, openBreathwork } from '../support/ui/flows';
+import { tap } from '../support/ui/gestures';
+import { getHeading, readBalance, readGroup, readTimer } from '../support/ui/queries';
+import { launchApp } from '../support/ui/renderApp';
+import { seedFreeUser } from '../support/ui/seeds';
+import {
+  advanceClock,
+  leaveAndReturn,
+  pressSystemBack,
+  setAppState,
+} from '../support/ui/systemEvents';
+
+async function openSetup(...seeds) {
+  const device = await launchApp(seedFreeUser, ...seeds);
+  await openBreathwork();
+  return device;
+}
+
+async function startSession(...seeds) {
+  const device = await openSetup(...seeds);
+  await breathe(device, { lengthMin: 3, elapsedMin: 0 });
+  return device;
+}
+
+describe('set-up', () => {
+  test('shows what each length pays', async () => {
+    await openSetup();
+    expect(['3 min', '5 min', '10 min'].map((length) => readGroup(length)[1])).toEqual([
+      '+28 cr',
+      '+60 cr',
+      '+90 cr',
+    ]);
+  });
+
+  test('says when the source is off, and turns it on', async () => {
+    await openSetup((context) => setSourceEnabled(context, 'breathwork', false));
+    expect(screen.getByText(/^Breathwork is off as a source/)).toBeVisible();
+    expect(readGroup('5 min')).toContain('+0 cr');
+
+    await tap('Turn on');
+    expect(readGroup('5 min')).toContain('+60 cr');
+  });
+});
+
+describe('the guide', () => {
+  test('marks each phase with one haptic and one announcement', async () => {
+    const device = await startSession();
+    for (const seconds of [3, 1, 5, 1]) await advanceClock(device, seconds * SECOND_MS);
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([
+      'Breathe in',
+      'Breathe out',
+      'Breathe in',
+    ]);
+    expect(impactAsync).toHaveBeenCalledTimes(3);
+  });
+
+  test('keeps the screen awake only once it has started', async () => {
+    await openSetup();
+    expect(useKeepAwake).not.toHaveBeenCalled();
+    await tap('Start');
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  test('ignores a wall clock that was set forward', async () => {
+    const device = await startSession();
+    const { clock } = device.adapters;
+    clock.setWallTime(clock.getNowMs() + HOUR_MS);
+    await advanceClock(device, SECOND_MS);
+    expect(readTimer()).toBe('2:59 left');
+  });
+});
+
+describe('leaving', () => {
+  test.each([
+    ['the Close button', () => tap('Close')],
+    ['the Android back button', pressSystemBack],
+  ])('by %s asks first, and the session can continue', async (name, leave) => {
+    const device = await startSession();
+    await leave();
+    expect(getHeading('End this session?')).toBeVisible();
+
+    await tap('Keep breathing');
+    await advanceClock(device, 3 * MINUTE_MS);
+    expect(getHeading('28 Credits earned')).toBeVisible();
+  });
+
+  test('the app ends the session without Credits, even after its full length', async () => {
+    const { adapters } = await startSession();
+    await leaveAndReturn(() => adapters.clock.advance(3 * MINUTE_MS));
+    expect(getHeading('Session ended early')).toBeVisible();
+
+    await tap('Done');
+    await tap('Home');
+    expect(readBalance()).toBe('10');
+  });
+
+  test('does not include a system overlay such as Control Centre', async () => {
+    const device = await startSession();
+    await setAppState('inactive');
+    await setAppState('active');
+    await advanceClock(device, 3 * MINUTE_MS);
+    expect(getHeading('28 Credits earned')).toBeVisible();
+  });
+});
+
+describe('saving', () => {
+  async function failToSave() {
+    const fault = { pattern: /INTO breathworkSession/ };
+    const device = await startSession(injectSqlFault(fault));
+    await advanceClock(device, 3 * MINUTE_MS);
+    fault.pattern = null;
+  }
+
+  test('can be retried after a failure, and then pays in full', async () => {
+    await failToSave();
+    expect(getHeading('Session not saved yet')).toBeVisible();
+    await tap('Retry');
+    expect(screen.getByText('You breathed for 3 min. Your balance is 38 Credits.')).toBeVisible();
+  });
+
+  test('pays even if the mindful session cannot be written', async () => {
+    const device = await startSession();
+    failNextCall(device.adapters.healthSource, 'writeMindful');
+    await advanceClock(device, 3 * MINUTE_MS);
+    expect(getHeading('28 Credits earned')).toBeVisible();
+  });
+});

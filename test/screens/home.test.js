@@ -1,0 +1,226 @@
+import { screen } from '@testing-library/react-native';
+
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/dates';
+import * as textModule from '../../src/components/Text';
+import { failNextCall } from '../support/ui/faults';
+import { subscribe, toggleApps } from '../support/ui/flows';
+import { pullToRefresh, tap, typeText } from '../support/ui/gestures';
+import {
+  getButton,
+  getHeading,
+  queryButton,
+  readBalance,
+  readGroup,
+  readTimer,
+} from '../support/ui/queries';
+import { launchApp, restartApp } from '../support/ui/renderApp';
+import {
+  addRule,
+  startUnlock,
+  enableReading,
+  enableSteps,
+  revokeScreenTimeAccess,
+  seedFreeUser,
+  seedProUser,
+  skipDays,
+} from '../support/ui/seeds';
+import { advanceClock, leaveAndReturn, pressSystemBack } from '../support/ui/systemEvents';
+import { addAppTime } from '../support/userActions';
+
+describe('without screen-time access', () => {
+  test('shows a banner and no Unlock button', async () => {
+    await launchApp(seedFreeUser, revokeScreenTimeAccess);
+    expect(screen.getByText('Screen-time access off')).toBeVisible();
+    expect(queryButton('Unlock')).toBeNull();
+  });
+
+  test('locks the apps again once the banner has obtained access', async () => {
+    const { adapters } = await launchApp(seedFreeUser, revokeScreenTimeAccess);
+    await tap('Allow access');
+    expect(getButton('Unlock')).toBeVisible();
+    expect(adapters.screenTime.isShielded('Clips')).toBe(true);
+  });
+
+  test('notices a revocation on returning to the app', async () => {
+    const { adapters } = await launchApp(seedFreeUser);
+    await leaveAndReturn(() => revokeScreenTimeAccess(adapters));
+    expect(screen.getByText('Screen-time access off')).toBeVisible();
+  });
+});
+
+describe('during an unlock', () => {
+  const launchUnlockedApp = () => launchApp(seedFreeUser, startUnlock(10));
+
+  test('each tick renders only the countdown', async () => {
+    const device = await launchUnlockedApp();
+    const renderText = jest.spyOn(textModule, 'Text');
+    await restartApp(device);
+    renderText.mockClear();
+    await advanceClock(device, SECOND_MS);
+
+    expect(renderText.mock.calls.map(([props]) => props.children)).toEqual(['9', ':59']);
+    renderText.mockRestore();
+  });
+
+  test('the locked state returns when the countdown ends', async () => {
+    const device = await launchUnlockedApp();
+    await advanceClock(device, 10 * MINUTE_MS);
+    expect(screen.getByText('2 apps locked')).toBeVisible();
+    expect(device.adapters.screenTime.isShielded('Clips')).toBe(true);
+  });
+
+  test('"Lock now" names the minutes lost, then locks without a refund', async () => {
+    const device = await launchUnlockedApp();
+    await advanceClock(device, 3 * MINUTE_MS);
+    await tap('Lock now');
+    expect(screen.getByText(/give up the 7 min/)).toBeVisible();
+    await tap('Lock apps');
+
+    expect(readBalance()).toBe('0');
+    expect(device.adapters.screenTime.isShielded('Clips')).toBe(true);
+  });
+
+  test('declining "Lock now" keeps the apps open', async () => {
+    const { adapters } = await launchUnlockedApp();
+    await tap('Lock now');
+    await tap('Keep them open');
+    expect(readTimer()).toBe('10:00');
+    expect(adapters.screenTime.isShielded('Clips')).toBe(false);
+  });
+});
+
+describe('refreshing', () => {
+  test('a pull books new app time and says what it added', async () => {
+    const { adapters } = await launchApp(seedProUser, enableReading);
+    addAppTime(adapters, 'Books', 20);
+    await pullToRefresh();
+
+    expect(screen.getByText('30 Credits added')).toBeOnTheScreen();
+    expect(readGroup('20 / 20 min')).toEqual(expect.arrayContaining(['30 cr', 'Goal reached']));
+    expect(readBalance()).toBe('40');
+  });
+
+  test('a pull that finds nothing new only updates the read time', async () => {
+    const device = await launchApp(seedProUser, enableReading);
+    await advanceClock(device, 5 * MINUTE_MS);
+    await pullToRefresh();
+
+    expect(screen.getByText(/^Read at 9:05 AM/)).toBeVisible();
+    expect(screen.queryByText(/added$/)).toBeNull();
+  });
+
+  test('midnight starts the new day while Home is visible', async () => {
+    const device = await launchApp(seedFreeUser);
+    await advanceClock(device, 15 * HOUR_MS);
+    expect(screen.getByText('Monday, January 11')).toBeVisible();
+    expect(readBalance()).toBe('20');
+  });
+});
+
+describe('banners', () => {
+  test('an interruption of locking is reported until it is dismissed', async () => {
+    const { state } = await launchApp(seedFreeUser);
+    await leaveAndReturn(() => {
+      state.screenTime.interruptedAt = new Date(2027, 0, 10, 8, 15).getTime();
+    });
+    expect(screen.getByText(/^It stopped after 8:15 AM on Jan 10/)).toBeVisible();
+
+    await tap('Dismiss');
+    expect(screen.queryByText('Locking had stopped')).toBeNull();
+  });
+
+  test('a shield that the phone refused can be retried', async () => {
+    const { adapters } = await launchApp(seedFreeUser);
+    await leaveAndReturn(() => failNextCall(adapters.screenTime, 'shield'));
+    expect(screen.getByText('The lock may be out of date')).toBeVisible();
+
+    await tap('Retry');
+    expect(screen.queryByText('The lock may be out of date')).toBeNull();
+  });
+});
+
+describe('after Pro has lapsed', () => {
+  const launchLapsedApp = () =>
+    launchApp(seedProUser, enableSteps, addRule(), addRule({ id: 'secondRule' }), skipDays(32));
+
+  test('a notice names what stopped', async () => {
+    await launchLapsedApp();
+    expect(screen.getByText(/^Now paused: Steps and 1 rule\./)).toBeVisible();
+  });
+
+  test('a dismissed notice stays dismissed after a restart', async () => {
+    const device = await launchLapsedApp();
+    await tap('Dismiss');
+    await restartApp(device);
+    expect(getHeading('Today')).toBeVisible();
+    expect(screen.queryByText('Pro has ended')).toBeNull();
+  });
+
+  test('renewing brings the sources back', async () => {
+    await launchLapsedApp();
+    expect(screen.queryByText('0 / 7,000')).toBeNull();
+    await tap('Renew Pro');
+    await subscribe();
+    expect(screen.getByText('0 / 7,000')).toBeVisible();
+  });
+});
+
+describe('App Picker', () => {
+  async function openAppList(...seeds) {
+    const device = await launchApp(...seeds);
+    await tap('2 apps locked');
+    await tap('Change selection');
+    return device;
+  }
+
+  test('an empty selection keeps the previous list', async () => {
+    const { adapters } = await openAppList(seedFreeUser);
+    await toggleApps('Clips', 'Feed');
+    expect(getHeading('Nothing locked yet')).toBeVisible();
+    expect(queryButton('Save')).toBeNull();
+
+    await tap('Back');
+    expect(screen.getByText('2 apps locked')).toBeVisible();
+    expect(adapters.screenTime.isShielded('Clips')).toBe(true);
+  });
+
+  test('search lists only the matching apps', async () => {
+    await openAppList(seedFreeUser);
+    await typeText('Search apps', 'FO');
+    const labels = screen.getAllByRole('checkbox').map((row) => row.props.accessibilityLabel);
+    expect(labels).toEqual(['Forum', 'Longform', 'Focus Timer']);
+  });
+
+  test('search says when no app matches', async () => {
+    await openAppList(seedFreeUser);
+    await typeText('Search apps', 'zzz');
+    expect(getHeading('No app found')).toBeVisible();
+  });
+
+  test('a category locks each of its apps', async () => {
+    const { adapters } = await openAppList(seedFreeUser);
+    await tap('Lock category: Games');
+    await tap('Done');
+    await tap('Save');
+
+    expect(screen.getByText(/1 category locked$/)).toBeVisible();
+    expect(['Block Puzzle', 'Word Grid'].map(adapters.screenTime.isShielded)).toEqual([true, true]);
+  });
+
+  test('an app that earns is refused, with the reason', async () => {
+    const { adapters } = await openAppList(seedProUser, enableReading);
+    await toggleApps('Books');
+    await tap('Save');
+
+    expect(screen.getByText(/earns Credits for Reading, so it can’t be locked/)).toBeVisible();
+    expect(adapters.screenTime.isShielded('Books')).toBe(false);
+  });
+
+  test('an unsaved selection is discarded only after a question', async () => {
+    await openAppList(seedFreeUser);
+    await toggleApps('Forum');
+    await pressSystemBack();
+    await tap('Discard');
+    expect(screen.getByText('2 apps locked')).toBeVisible();
+  });
+});

@@ -1,0 +1,154 @@
+import { screen } from '@testing-library/react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { injectSqlFault } from '../support/ui/faults';
+import { sendEvent, tap, typeText } from '../support/ui/gestures';
+import { getButton, getHeading, readGroup } from '../support/ui/queries';
+import { launchApp } from '../support/ui/renderApp';
+import {
+  addRule,
+  finishBreathwork,
+  seedFreeUser,
+  seedProUser,
+  skipDays,
+} from '../support/ui/seeds';
+import { pressSystemBack } from '../support/ui/systemEvents';
+
+const STORED_RULE = 'Breathe 10 min any day, earn 10 Credits';
+
+async function openRules(...seeds) {
+  await launchApp(...seeds);
+  await tap('Rules');
+}
+
+async function openStoredRule(...seeds) {
+  await openRules(seedFreeUser, addRule(), ...seeds);
+  await tap(STORED_RULE);
+}
+
+function deleteWithScreenReader() {
+  const rule = getButton(STORED_RULE);
+  const { name } = rule.props.accessibilityActions.find(({ label }) => label === 'Delete rule');
+  return sendEvent(rule, 'accessibilityAction', { nativeEvent: { actionName: name } });
+}
+
+describe('the list', () => {
+  test('starts empty, with starter rules that fill the form', async () => {
+    await openRules(seedFreeUser);
+    expect(getHeading('No rules yet')).toBeVisible();
+    await tap(STORED_RULE);
+    await tap('Save rule');
+    expect(readGroup('Active today')).toContain('0 / 10 min');
+  });
+
+  test.each([
+    { state: 'Paid today', seeds: [addRule(), finishBreathwork(10)] },
+    { state: 'Starts tomorrow', seeds: [finishBreathwork(10), addRule()] },
+    { state: 'Not active today', seeds: [addRule({ weekdays: [1] })] },
+    { state: 'Paused: choose its apps in Earn', seeds: [addRule({ sourceId: 'reading' })] },
+    {
+      state: 'Paused: more rules need Pro',
+      seeds: [addRule(), addRule({ id: 'secondRule' }), skipDays(32)],
+    },
+  ])('shows "$state"', async ({ state, seeds }) => {
+    await openRules(seedProUser, ...seeds);
+    expect(screen.getByText(state)).toBeVisible();
+  });
+
+  test('turns a rule off', async () => {
+    await openRules(seedFreeUser, addRule());
+    await tap(`Use rule: ${STORED_RULE}`, 'switch');
+    expect(screen.getByRole('switch')).not.toBeChecked();
+    expect(screen.getByText('Off')).toBeVisible();
+  });
+});
+
+describe('the form', () => {
+  test('edits the only rule of a free user without the Paywall', async () => {
+    await openStoredRule();
+    await typeText('Reward', '15');
+    await tap('Saturday', 'checkbox');
+    await tap('Sunday', 'checkbox');
+    await tap('Save rule');
+
+    expect(getButton('Breathe 10 min on weekdays, earn 15 Credits')).toBeVisible();
+    expect(screen.queryByText(STORED_RULE)).toBeNull();
+  });
+
+  test('takes the unit and the goal of a newly chosen source', async () => {
+    await openStoredRule();
+    await tap('Steps', 'radio');
+    expect(screen.getByText('Walk 7,000 steps any day, earn 10 Credits')).toBeVisible();
+  });
+
+  test('refuses a reward above 240', async () => {
+    await openStoredRule();
+    await typeText('Reward', '241');
+    await tap('Save rule');
+    expect(screen.getByText('That’s out of range. Enter 1 to 240.')).toBeVisible();
+  });
+
+  test('refuses a rule without a weekday', async () => {
+    await openRules(seedFreeUser, addRule({ weekdays: [1] }));
+    await tap(/^Breathe 10 min on Mon/);
+    await tap('Monday', 'checkbox');
+    await tap('Save rule');
+    expect(screen.getByText('Choose at least one day.')).toBeVisible();
+  });
+
+  test('keeps the draft when saving fails', async () => {
+    await openStoredRule(injectSqlFault({ pattern: /UPDATE earnRule/ }));
+    await typeText('Reward', '15');
+    await tap('Save rule');
+    expect(screen.getByText(/^That couldn’t be saved/)).toBeVisible();
+    expect(screen.getByLabelText('Reward')).toHaveDisplayValue('15');
+  });
+
+  test('closes without a question when nothing changed', async () => {
+    await openStoredRule();
+    await tap('Close');
+    expect(getHeading('Rules')).toBeVisible();
+  });
+
+  test('keeps its changes when discarding is declined', async () => {
+    await openStoredRule();
+    await typeText('Reward', '15');
+    await pressSystemBack();
+    await tap('Keep editing');
+    expect(screen.getByLabelText('Reward')).toHaveDisplayValue('15');
+  });
+
+  test('leaves the rule as it was when its changes are discarded', async () => {
+    await openStoredRule();
+    await typeText('Reward', '15');
+    await tap('Close');
+    await tap('Discard');
+    expect(getButton(STORED_RULE)).toBeVisible();
+  });
+});
+
+describe('deleting', () => {
+  test.each([
+    ['a swipe', () => sendEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableOpen')],
+    ['the screen reader’s action', deleteWithScreenReader],
+    ['the form', () => tap(STORED_RULE).then(() => tap('Delete rule'))],
+  ])('works through %s', async (name, deleteRule) => {
+    await openRules(seedFreeUser, addRule());
+    await deleteRule();
+    expect(getHeading('No rules yet')).toBeVisible();
+  });
+
+  test('is reversed by Undo', async () => {
+    await openRules(seedFreeUser, addRule());
+    await deleteWithScreenReader();
+    await tap('Undo');
+    expect(screen.getByRole('switch', { name: `Use rule: ${STORED_RULE}` })).toBeChecked();
+  });
+
+  test('keeps the ledger entry of the rule readable', async () => {
+    await openRules(seedFreeUser, addRule(), finishBreathwork(10));
+    await deleteWithScreenReader();
+    await tap('Home');
+    expect(readGroup('Rule: Breathe 10 min')).toContain('+10');
+  });
+});

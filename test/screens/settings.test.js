@@ -1,0 +1,174 @@
+import { screen } from '@testing-library/react-native';
+
+import { version } from '../../package.json';
+import { setNotificationsOn } from '../../src/services/profileService';
+import { failNextCall } from '../support/ui/faults';
+import { confirmUnlock } from '../support/ui/flows';
+import { dragSlider, tap, typeText } from '../support/ui/gestures';
+import { getHeading, readBalance, readGroup } from '../support/ui/queries';
+import { createSeededDevice, launchApp, renderApp } from '../support/ui/renderApp';
+import { enableReading, seedFreeUser, seedProUser } from '../support/ui/seeds';
+import { leaveAndReturn, pressSystemBack } from '../support/ui/systemEvents';
+
+const FIRST_PANEL_TITLE = 'Lock the apps that take your time';
+
+const turnOnNotifications = (context) => setNotificationsOn(context, true);
+
+async function openSettings(...seeds) {
+  const device = await launchApp(...seeds);
+  await tap('Settings');
+  return device;
+}
+
+test('shows the version', async () => {
+  await openSettings(seedFreeUser);
+  expect(screen.getByText(`Fairtime ${version}`)).toBeVisible();
+});
+
+describe('goals', () => {
+  async function editStepGoal(text) {
+    await openSettings(seedFreeUser);
+    await tap('Daily goals');
+    await typeText('Daily step goal', text);
+  }
+
+  test('show their new values after saving', async () => {
+    await editStepGoal('8,500');
+    await tap('Save');
+    expect(readGroup('Daily goals')).toContain('8,500 steps · 1 h unlocked');
+  });
+
+  test('refuse text that is not a number', async () => {
+    await editStepGoal('many');
+    await tap('Save');
+    expect(screen.getByText(/^That isn’t a number/)).toBeVisible();
+  });
+
+  test('ask before a change is discarded', async () => {
+    await editStepGoal('8500');
+    await pressSystemBack();
+    await tap('Discard');
+    expect(readGroup('Daily goals')).toContain('7,000 steps · 1 h unlocked');
+  });
+});
+
+describe('the conversion rate', () => {
+  async function dragRateToTenths(tenths) {
+    await openSettings(seedFreeUser);
+    await tap('Conversion rate');
+    await dragSlider('Conversion rate', tenths);
+  }
+
+  test('shows an example of its effect', async () => {
+    await dragRateToTenths(5);
+    expect(screen.getByText(/30 min costs 15 Credits, your balance buys 20 min/)).toBeVisible();
+  });
+
+  test('prices the next unlock', async () => {
+    await dragRateToTenths(15);
+    await tap('Save');
+    await tap('Back');
+    await tap('Unlock');
+    expect(readGroup('Cost')).toContain('8 Credits');
+  });
+});
+
+describe('permissions', () => {
+  test('follow a change in the system settings', async () => {
+    const { state } = await openSettings(seedFreeUser);
+    expect(readGroup('Health data')).toContain('Allowed');
+    await leaveAndReturn(() => (state.health.deniedKinds = ['sleep']));
+    expect(readGroup('Health data')).toContain('4 of 5 types allowed');
+  });
+
+  test.each([
+    { row: 'Screen time', adapterName: 'screenTime', method: 'openSettings' },
+    { row: 'Health data', adapterName: 'healthSource', method: 'openSettings' },
+    { row: 'Manage subscription', adapterName: 'links', method: 'openSubscriptionSettings' },
+  ])('"$row" opens the system settings', async ({ row, adapterName, method }) => {
+    const openSystemSettings = jest.fn();
+    await openSettings(seedFreeUser, (context) => {
+      context[adapterName][method] = openSystemSettings;
+    });
+    await tap(row);
+    expect(openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('notifications', () => {
+  test('stay off after a denial, with the way to the system settings', async () => {
+    const { state, adapters } = await openSettings(seedFreeUser);
+    const openSystemSettings = jest.spyOn(adapters.notifier, 'openSettings');
+    state.notifier.grantsRequests = false;
+    await tap('Notifications', 'switch');
+    await tap('Open Settings');
+
+    expect(screen.getByRole('switch', { name: 'Notifications' })).not.toBeChecked();
+    expect(openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('schedule the evening reminder only while they are on', async () => {
+    const { state } = await openSettings(seedProUser, enableReading);
+    await tap('Notifications', 'switch');
+    expect(state.notifier.scheduledById).toMatchObject({ eveningReminder: { hour: 21 } });
+    await tap('Notifications', 'switch');
+    expect(state.notifier.scheduledById).toEqual({});
+  });
+
+  test('follow an unlock through its extension and its cancellation', async () => {
+    const { state } = await launchApp(seedFreeUser, turnOnNotifications);
+    const getNoticeText = () => state.notifier.scheduledById.unlockEnded?.body;
+    await tap('Unlock');
+    await confirmUnlock('5 min');
+    expect(getNoticeText()).toContain('9:05');
+    await tap('Add time');
+    await confirmUnlock('5 min');
+    expect(getNoticeText()).toContain('9:10');
+    await tap('Lock now');
+    await tap('Lock apps');
+    expect(getNoticeText()).toBeUndefined();
+  });
+});
+
+describe('deleting all data', () => {
+  async function deleteAllData() {
+    await tap('Delete all data');
+    await tap('Delete everything');
+  }
+
+  test('releases the phone, wipes the ledger and returns to onboarding', async () => {
+    const { state, adapters } = await openSettings(seedProUser, enableReading, turnOnNotifications);
+    await deleteAllData();
+
+    expect(getHeading(FIRST_PANEL_TITLE)).toBeVisible();
+    expect(adapters.databaseFile.query('SELECT * FROM ledgerEntry')).toEqual([]);
+    expect(state.screenTime).toMatchObject({ shieldedToken: null, trackedSelections: [] });
+    expect(state.notifier.scheduledById).toEqual({});
+    expect(state.isBackgroundTaskRegistered).toBe(false);
+  });
+
+  test('does not reopen the link that launched the app', async () => {
+    await renderApp(await createSeededDevice(seedFreeUser), 'fairtime://privacy');
+    await tap('Back');
+    await tap('Settings');
+    await deleteAllData();
+    expect(getHeading(FIRST_PANEL_TITLE)).toBeVisible();
+  });
+
+  test('does nothing when it is cancelled', async () => {
+    await openSettings(seedFreeUser);
+    await tap('Delete all data');
+    await tap('Cancel');
+    await tap('Back');
+    expect(readBalance()).toBe('10');
+  });
+
+  test('keeps the data when the shield cannot be lifted', async () => {
+    const { adapters } = await openSettings(seedFreeUser);
+    failNextCall(adapters.screenTime, 'clearAll');
+    await deleteAllData();
+    expect(screen.getByText(/so nothing was deleted/)).toBeOnTheScreen();
+    await tap('Back');
+    expect(readBalance()).toBe('10');
+  });
+});

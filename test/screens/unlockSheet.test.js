@@ -1,0 +1,164 @@
+import { screen } from '@testing-library/react-native';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+import { MINUTE_MS } from '../../src/domain/dates';
+import { failNextCall } from '../support/ui/faults';
+import { breathe, confirmUnlock } from '../support/ui/flows';
+import { doubleTap, dragSlider, tap } from '../support/ui/gestures';
+import {
+  getButton,
+  getHeading,
+  queryButton,
+  readBalance,
+  readGroup,
+  readTimer,
+} from '../support/ui/queries';
+import { createSeededDevice, launchApp, renderApp } from '../support/ui/renderApp';
+import { startUnlock, revokeScreenTimeAccess, seedFreeUser } from '../support/ui/seeds';
+import { advanceClock, openLink, pressSystemBack } from '../support/ui/systemEvents';
+
+const UNLOCK_LINK = 'fairtime://unlock';
+
+async function openSheet() {
+  const device = await launchApp(seedFreeUser);
+  await tap('Unlock');
+  return device;
+}
+
+describe('buying time', () => {
+  test('takes two taps from Home', async () => {
+    const { adapters } = await openSheet();
+    await tap('Confirm');
+    expect(readTimer()).toBe('5:00');
+    expect(adapters.screenTime.isShielded('Clips')).toBe(false);
+  });
+
+  test('names the locked apps', async () => {
+    await openSheet();
+    expect(screen.getByText('Clips and Feed')).toBeVisible();
+  });
+
+  test('charges once for a double tap', async () => {
+    await openSheet();
+    await doubleTap('Confirm');
+    expect(readTimer()).toBe('5:00');
+    expect(screen.getByText('5 Credits')).toBeVisible();
+  });
+
+  test('is confirmed by one haptic', async () => {
+    await openSheet();
+    await tap('Confirm');
+    expect(notificationAsync.mock.calls).toEqual([[NotificationFeedbackType.Success]]);
+  });
+
+  test('starts a new session if the old one ended while the sheet was open', async () => {
+    const device = await launchApp(seedFreeUser, startUnlock(5));
+    await tap('Add time');
+    await advanceClock(device, 6 * MINUTE_MS);
+    await tap('Confirm');
+    expect(screen.getByText('Unlocked until 9:11 AM')).toBeVisible();
+  });
+
+  test('costs nothing when the sheet is dismissed', async () => {
+    await openSheet();
+    await pressSystemBack();
+    expect(readBalance()).toBe('10');
+  });
+});
+
+describe.each([
+  { method: 'scheduleEnd', message: /you weren’t charged/ },
+  { method: 'unshield', message: /your Credits were returned/ },
+])('when $method fails', ({ method, message }) => {
+  async function failPurchase() {
+    const device = await openSheet();
+    failNextCall(device.adapters.screenTime, method);
+    await tap('Confirm');
+    return device;
+  }
+
+  test('the sheet says so, and the apps and the Credits stay as they were', async () => {
+    const { adapters } = await failPurchase();
+    expect(screen.getByText(message)).toBeVisible();
+    expect(readGroup('Credits left afterwards')).toContain('5');
+    expect(adapters.screenTime.isShielded('Clips')).toBe(true);
+    expect(notificationAsync).not.toHaveBeenCalled();
+  });
+
+  test('Confirm works on the next attempt', async () => {
+    const { adapters } = await failPurchase();
+    await tap('Confirm');
+    expect(screen.getByText('5 Credits')).toBeVisible();
+    expect(adapters.screenTime.isShielded('Clips')).toBe(false);
+  });
+});
+
+describe('the slider', () => {
+  test('runs from 5 to 240 min in steps of 5', async () => {
+    await openSheet();
+    expect(screen.getByLabelText('Unlock duration').props).toMatchObject({
+      minimumValue: 5,
+      maximumValue: 240,
+      step: 5,
+    });
+  });
+
+  test('updates the cost and the time at which the apps lock again', async () => {
+    await openSheet();
+    await dragSlider('Unlock duration', 95);
+    expect(readGroup('Cost')).toContain('95 Credits');
+    expect(screen.getByText('Locks again at 10:35 AM')).toBeVisible();
+  });
+});
+
+describe('a shortfall', () => {
+  test('offers the shortest breathwork that covers it, then returns to the sheet', async () => {
+    const device = await openSheet();
+    await tap('1 h', 'radio');
+    await tap('Breathe 5 min, +60');
+    expect(screen.getByRole('radio', { name: '5 min' })).toBeChecked();
+    await breathe(device, { lengthMin: 5 });
+    await tap('Done');
+
+    expect(screen.getByRole('radio', { name: '1 h' })).toBeChecked();
+    await confirmUnlock('1 h');
+    expect(readTimer()).toBe('1:00:00');
+  });
+
+  test('leads to Earn when no breathwork covers it', async () => {
+    await openSheet();
+    await dragSlider('Unlock duration', 240);
+    await tap('See ways to earn');
+    expect(getHeading('Earn')).toBeVisible();
+  });
+});
+
+describe(UNLOCK_LINK, () => {
+  test('launches the app with the sheet over Home', async () => {
+    await renderApp(await createSeededDevice(seedFreeUser), UNLOCK_LINK);
+    expect(getHeading('Unlock 2 apps')).toBeVisible();
+    await pressSystemBack();
+    expect(getButton('Unlock')).toBeVisible();
+  });
+
+  test('opens the sheet over any page of the running app, and Confirm ends on Home', async () => {
+    const device = await launchApp(seedFreeUser);
+    await tap('Settings');
+    await openLink(device, UNLOCK_LINK);
+    await tap('Confirm');
+    expect(readTimer()).toBe('5:00');
+  });
+
+  test('opens no second sheet', async () => {
+    const device = await openSheet();
+    await openLink(device, UNLOCK_LINK);
+    await pressSystemBack();
+    expect(getButton('Unlock')).toBeVisible();
+  });
+
+  test('offers no purchase without screen-time access', async () => {
+    await renderApp(await createSeededDevice(seedFreeUser, revokeScreenTimeAccess), UNLOCK_LINK);
+    expect(screen.getByText('Screen-time access off')).toBeVisible();
+    expect(queryButton('Confirm')).toBeNull();
+  });
+});
