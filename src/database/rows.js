@@ -11,7 +11,7 @@ export function insertRow(connection, table, row, conflictClause = '') {
   );
 }
 
-/** Updates the row with this `id`, or the table's single row when `id` is omitted. */
+/** Updates the row with this `id`, or every row when `id` is omitted. */
 export function updateRow(connection, table, changes, id) {
   const assignments = Object.keys(changes).map((column) => `${column} = ?`);
   const statement = `UPDATE ${table} SET ${assignments.join(', ')}`;

@@ -1,24 +1,35 @@
-import { insertRow } from '../database/rows';
-
-export function listMetrics(connection, { sourceId, fromDate, toDate }) {
+export function listMetrics(connection, { sourceIds, fromDate, toDate }) {
   return connection.getAllAsync(
-    'SELECT date, value, fetchedAt FROM dailyMetric WHERE sourceId = ? AND date BETWEEN ? AND ?',
-    [sourceId, fromDate, toDate],
+    `SELECT sourceId, date, value, fetchedAt FROM dailyMetric
+     WHERE sourceId IN (SELECT value FROM json_each(?)) AND date BETWEEN ? AND ?`,
+    [JSON.stringify(sourceIds), fromDate, toDate],
   );
 }
 
-/** Stores a reading. A `null` value keeps the stored one, and app time never decreases. */
-export function saveMetric(connection, { source, date, value, fetchedAt }) {
-  return insertRow(
-    connection,
-    'dailyMetric',
-    { sourceId: source.id, sourceKind: source.kind, date, value, verified: true, fetchedAt },
-    `ON CONFLICT (sourceId, date) DO UPDATE SET
+/**
+ * Stores `{ source, date, value, fetchedAt }` readings in one statement. A `null` value keeps the
+ * stored one, and app time never decreases.
+ */
+export function saveMetrics(connection, metrics) {
+  const rows = metrics.map(({ source, date, value, fetchedAt }) => [
+    source.id,
+    source.kind,
+    date,
+    value,
+    fetchedAt,
+  ]);
+  // SQLite needs the WHERE clause to parse ON CONFLICT after a SELECT.
+  return connection.runAsync(
+    `INSERT INTO dailyMetric (sourceId, sourceKind, date, value, fetchedAt, verified)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, 1
+     FROM json_each(?) WHERE true
+     ON CONFLICT (sourceId, date) DO UPDATE SET
        fetchedAt = excluded.fetchedAt,
        value = CASE
          WHEN excluded.value IS NULL THEN value
          WHEN sourceKind = 'appTime' AND value > excluded.value THEN value
          ELSE excluded.value
        END`,
+    [JSON.stringify(rows)],
   );
 }

@@ -17,6 +17,11 @@ export function updateSource(connection, id, changes) {
   return updateRow(connection, 'earnSource', changes, id);
 }
 
+/** Makes the next booking recompute every baseline. */
+export function invalidateBaselines(connection) {
+  return updateRow(connection, 'earnSource', { baselineDate: null });
+}
+
 /** Remembers which sources are enabled, then leaves only the free one on. */
 export function suspendProSources(connection) {
   return connection.runAsync(

@@ -3,16 +3,28 @@ import { listDatesBefore } from '../domain/dates';
 import { listMetrics } from '../models/dailyMetricModel';
 import { updateSource } from '../models/earnSourceModel';
 
-/** Returns `{ date, value, fetchedAt }` for the 14 dates before `today`, `null` where unread. */
-export async function listBaselineDays(connection, sourceId, today) {
+/**
+ * Maps each source's id to `{ date, value, fetchedAt }` for the 14 dates before `today`, oldest
+ * first. Both fields of an unread date are `null`.
+ */
+export async function loadBaselineDays(connection, sources, today) {
   const dates = listDatesBefore(today, BASELINE_DAY_COUNT);
-  const metrics = await listMetrics(connection, { sourceId, fromDate: dates[0], toDate: today });
-  const metricsByDate = new Map(metrics.map((metric) => [metric.date, metric]));
-  return dates.map((date) => metricsByDate.get(date) ?? { date, value: null, fetchedAt: null });
+  const sourceIds = sources.map((source) => source.id);
+  const daysBySourceId = Object.fromEntries(
+    sourceIds.map((id) => [id, dates.map((date) => ({ date, value: null, fetchedAt: null }))]),
+  );
+  const range = { fromDate: dates[0], toDate: dates[dates.length - 1] };
+  for (const metric of await listMetrics(connection, { sourceIds, ...range })) {
+    daysBySourceId[metric.sourceId][dates.indexOf(metric.date)] = metric;
+  }
+  return daysBySourceId;
 }
 
-export async function recomputeBaseline(connection, { id, goal }, today) {
-  const days = await listBaselineDays(connection, id, today);
-  const baseline = calculateBaseline({ dailyValues: days.map((day) => day.value), goal });
-  await updateSource(connection, id, { baseline, baselineDate: today });
+export async function recomputeBaselines(connection, sources, today) {
+  const daysBySourceId = await loadBaselineDays(connection, sources, today);
+  for (const { id, goal } of sources) {
+    const dailyValues = daysBySourceId[id].map((day) => day.value);
+    const baseline = calculateBaseline({ dailyValues, goal });
+    await updateSource(connection, id, { baseline, baselineDate: today });
+  }
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../domain/dates';
 import { AppError } from '../domain/errors';
 import { BREATHWORK_LENGTHS_MIN, BREATHWORK_SOURCE_ID } from '../domain/sources';
 import { insertBreathworkSession, sumCompletedMinutes } from '../models/breathworkSessionModel';
-import { saveMetric } from '../models/dailyMetricModel';
+import { saveMetrics } from '../models/dailyMetricModel';
 import { createId } from '../utils/createId';
 import { getToday, readClocks } from './clockService';
 import { changeAndBookEarnings } from './earningService';
@@ -35,7 +35,7 @@ export async function completeBreathwork(context, session) {
     isNewSession = await insertBreathworkSession(connection, { ...session, date, completed: true });
     const value = await sumCompletedMinutes(connection, date);
     const fetchedAt = context.clock.getNowMs();
-    await saveMetric(connection, { source: BREATHWORK_SOURCE, date, value, fetchedAt });
+    await saveMetrics(connection, [{ source: BREATHWORK_SOURCE, date, value, fetchedAt }]);
   });
   if (isNewSession) {
     // Credits never depend on the health store, so its result is neither awaited nor reported.

@@ -12,7 +12,7 @@ import {
 import { getEntitlement } from '../models/entitlementModel';
 import { appendEntry, listPaidRuleIds } from '../models/ledgerEntryModel';
 import { getProfile } from '../models/profileModel';
-import { recomputeBaseline } from './baselineService';
+import { recomputeBaselines } from './baselineService';
 import { isDateOpen, recordDate } from './calendarService';
 import { getToday } from './clockService';
 
@@ -72,11 +72,11 @@ async function updateOutdatedSources(connection, { sources, entitlement, isPro, 
   const isSuspended = sources.some((source) => source.enabledBeforeLapse !== null);
   const hasLapsed = !isPro && entitlement.productId !== null && !isSuspended;
   const hasRenewed = isPro && isSuspended;
-  const outdatedSources = sources.filter((source) => source.baselineDate !== today);
+  const hasOldBaseline = sources.some((source) => source.baselineDate !== today);
   if (hasLapsed) await suspendProSources(connection);
   if (hasRenewed) await restoreSuspendedSources(connection);
-  for (const source of outdatedSources) await recomputeBaseline(connection, source, today);
-  return hasLapsed || hasRenewed || outdatedSources.length > 0;
+  if (hasOldBaseline) await recomputeBaselines(connection, sources, today);
+  return hasLapsed || hasRenewed || hasOldBaseline;
 }
 
 async function storeChangedRates(connection, storedSources, evaluatedSources) {

@@ -1,50 +1,92 @@
-import { getLocalDate, shiftDate } from '../domain/dates';
-import { findAccessProblem, isAppTimeSource, isHealthSource } from '../domain/sources';
-import { saveMetric } from '../models/dailyMetricModel';
-import { listSources, updateSource } from '../models/earnSourceModel';
-import { applyTimeout, settleAll } from '../utils/async';
+import { findAccessProblem, isHealthSource } from '../domain/sources';
+import { saveMetrics } from '../models/dailyMetricModel';
+import { invalidateBaselines, listSources } from '../models/earnSourceModel';
+import { applyTimeout, coalesceCalls, settleAll } from '../utils/async';
 import { READ_TIMEOUT_MS, readHealthAccess, readScreenTimeAccess } from './accessService';
-import { listBaselineDays } from './baselineService';
+import { loadBaselineDays } from './baselineService';
 import { getToday } from './clockService';
 import { changeAndBookEarnings } from './earningService';
+import { readSourceMetrics } from './metricReader';
+
+const APP_TIME_GROUP = { includesSource: hasSelectedApps, prepareReads: prepareUsageReads };
+const HEALTH_GROUP = { includesSource: isHealthSource, prepareReads: readHealthAccess };
 
 /**
  * Reads every health and app-time source and books what it earned. A failed or slow read keeps the
  * stored metric, marks its source in `failedSourceIds`, and delays no other source. Resolves to the
  * Credits booked.
  */
-export async function refreshEarnings(context) {
+export function refreshEarnings(context) {
+  return refreshGroups(context, [APP_TIME_GROUP, HEALTH_GROUP]);
+}
+
+export function refreshAppTime(context) {
+  return refreshGroups(context, [APP_TIME_GROUP]);
+}
+
+async function refreshGroups(context, groups) {
   const today = getToday(context.clock);
-  const sources = await context.database.read((connection) => listSources(connection, today));
-  const appTimeSources = sources.filter(hasSelectedApps);
-  const amounts = await settleAll([
-    changeAndBookEarnings(context),
-    refreshSourceGroup(context, appTimeSources, today, prepareUsageReads),
-    refreshSourceGroup(context, sources.filter(isHealthSource), today, readHealthAccess),
-  ]);
-  return sumAmounts(amounts);
-}
-
-/** Makes the system measure exactly the stored app selections. */
-export function trackSelectedApps(context) {
-  const { database, screenTime, clock } = context;
-  // Reading inside the queue guarantees that no monitor starts after "Delete all data".
-  return context.enqueueSystemTask(async () => {
-    const sources = await database.read((connection) => listSources(connection, getToday(clock)));
-    const selections = sources
-      .filter(hasSelectedApps)
-      .map((source) => ({ sourceId: source.id, token: source.appSelectionToken }));
-    await applyTimeout(screenTime.trackUsage(selections), READ_TIMEOUT_MS);
+  const { sources, daysBySourceId } = await context.database.read(async (connection) => {
+    const storedSources = await listSources(connection, today);
+    return {
+      sources: storedSources,
+      daysBySourceId: await loadBaselineDays(connection, storedSources, today),
+    };
   });
+  const batch = createBookingBatch(context);
+
+  async function refreshSource(source) {
+    const reading = await readSourceMetrics(context, source, daysBySourceId[source.id], today);
+    setSourceFailed(context, source, reading.metric === null);
+    await batch.add(reading);
+  }
+
+  async function refreshGroup(group) {
+    const readableSources = await prepareGroup(context, group, sources);
+    await settleAll(readableSources.map(refreshSource));
+  }
+
+  // The first flush applies a new date or a lapse, even when there is nothing to read.
+  await settleAll([batch.flush(), ...groups.map(refreshGroup)]);
+  return batch.getBookedCredits();
 }
 
-/** Resolves to the Credits booked. */
-export async function refreshSource(context, source, today) {
-  await storeMissingHistory(context, source, today);
-  const metric = await readMetric(context, source, today).catch(() => null);
-  setSourcesFailed(context, [source], metric === null);
-  if (!metric) return 0;
-  return changeAndBookEarnings(context, (connection) => saveMetric(connection, metric));
+/** Resolves to the group's sources that can be read now. */
+async function prepareGroup(context, { includesSource, prepareReads }, sources) {
+  const groupSources = sources.filter(includesSource);
+  try {
+    await prepareReads(context);
+  } catch {
+    for (const source of groupSources) setSourceFailed(context, source, true);
+    return [];
+  }
+  return groupSources.filter((source) => !findAccessProblem(source, context.status.getState()));
+}
+
+/** Readings that arrive during a booking share the next transaction, which keeps the queue short. */
+function createBookingBatch(context) {
+  const readings = [];
+  let bookedCredits = 0;
+  const flush = coalesceCalls(async () => {
+    bookedCredits += await changeAndBookEarnings(context, (connection) =>
+      storeReadings(connection, readings.splice(0)),
+    );
+  });
+  return {
+    flush,
+    add(reading) {
+      readings.push(reading);
+      return flush();
+    },
+    getBookedCredits: () => bookedCredits,
+  };
+}
+
+async function storeReadings(connection, readings) {
+  const history = readings.flatMap((reading) => reading.history);
+  const metrics = [...history, ...readings.flatMap((reading) => reading.metric ?? [])];
+  if (metrics.length > 0) await saveMetrics(connection, metrics);
+  if (history.length > 0) await invalidateBaselines(connection);
 }
 
 function hasSelectedApps(source) {
@@ -56,66 +98,22 @@ async function prepareUsageReads(context) {
   if (isGranted) await trackSelectedApps(context);
 }
 
-async function refreshSourceGroup(context, sources, today, prepareReads) {
-  try {
-    await prepareReads(context);
-  } catch {
-    setSourcesFailed(context, sources, true);
-    return 0;
-  }
-  const deviceStatus = context.status.getState();
-  const readableSources = sources.filter((source) => !findAccessProblem(source, deviceStatus));
-  return sumAmounts(
-    await settleAll(readableSources.map((source) => refreshSource(context, source, today))),
-  );
-}
-
-async function storeMissingHistory(context, source, today) {
-  const { database } = context;
-  const days = await database.read((connection) => listBaselineDays(connection, source.id, today));
-  const results = await Promise.allSettled(
-    days.filter((day) => needsRead(day, today)).map((day) => readMetric(context, source, day.date)),
-  );
-  const metrics = results.filter(({ status }) => status === 'fulfilled').map(({ value }) => value);
-  if (metrics.length === 0) return;
-  await database.write(async (connection) => {
-    for (const metric of metrics) await saveMetric(connection, metric);
-    // The next booking recomputes the baseline from the new history.
-    await updateSource(connection, source.id, { baselineDate: null });
+/** Makes the system measure exactly the stored app selections. */
+function trackSelectedApps(context) {
+  const { database, screenTime, clock } = context;
+  // Reading inside the queue guarantees that no monitor starts after "Delete all data".
+  return context.enqueueSystemTask(async () => {
+    const sources = await database.read((connection) => listSources(connection, getToday(clock)));
+    const selections = sources
+      .filter(hasSelectedApps)
+      .map((source) => ({ sourceId: source.id, token: source.appSelectionToken }));
+    await applyTimeout(screenTime.trackUsage(selections), READ_TIMEOUT_MS);
   });
 }
 
-/** A past day is read again once a day while it is empty or a watch may still sync data for it. */
-function needsRead({ date, value, fetchedAt }, today) {
-  if (fetchedAt === null) return true;
-  const fetchedDate = getLocalDate(fetchedAt);
-  return fetchedDate !== today && (value === null || fetchedDate <= shiftDate(date, 1));
-}
-
-async function readMetric(context, source, date) {
-  const readValue = isAppTimeSource(source) ? readUsageMinutes : readHealthValue;
-  const value = await applyTimeout(readValue(context, source, date), READ_TIMEOUT_MS);
-  return { source, date, value, fetchedAt: context.clock.getNowMs() };
-}
-
-async function readUsageMinutes({ screenTime }, source, date) {
-  const minutes = await screenTime.usage(source.appSelectionToken, date);
-  if (minutes === null || source.usageOffsetDate !== date) return minutes;
-  return Math.max(0, minutes + source.usageOffsetMin);
-}
-
-async function readHealthValue({ healthSource }, source, date) {
-  const reading = await healthSource.readDaily(source.kind, date);
-  if (!reading.verified) throw new Error(`No verified ${source.kind} reading for ${date}`);
-  return reading.value;
-}
-
-function setSourcesFailed({ status }, sources, hasFailed) {
-  const sourceIds = sources.map((source) => source.id);
-  const otherIds = status.getState().failedSourceIds.filter((id) => !sourceIds.includes(id));
-  status.update({ failedSourceIds: hasFailed ? [...otherIds, ...sourceIds] : otherIds });
-}
-
-function sumAmounts(amounts) {
-  return amounts.reduce((total, amount) => total + amount, 0);
+function setSourceFailed({ status }, { id }, hasFailed) {
+  const { failedSourceIds } = status.getState();
+  if (failedSourceIds.includes(id) === hasFailed) return;
+  const otherIds = failedSourceIds.filter((failedId) => failedId !== id);
+  status.update({ failedSourceIds: hasFailed ? [...otherIds, id] : otherIds });
 }

@@ -3,7 +3,7 @@ import { applyTimeout } from '../utils/async';
 import { READ_TIMEOUT_MS } from './accessService';
 import { getToday } from './clockService';
 import { changeAndBookEarnings } from './earningService';
-import { refreshSource, trackSelectedApps } from './refreshService';
+import { refreshAppTime } from './refreshService';
 import {
   assertNoLockListOverlap,
   assertNoSourceOverlap,
@@ -18,10 +18,9 @@ import { assertSourceUnlocked, loadSource } from './sourceService';
 export async function setSourceApps(context, sourceId, token) {
   const { database, screenTime, clock } = context;
   const today = getToday(clock);
-  const readSource = () =>
-    database.read((connection) => loadSource(connection, context, sourceId, today));
-
-  const source = await readSource();
+  const source = await database.read((connection) =>
+    loadSource(connection, context, sourceId, today),
+  );
   const isEmpty = countSelectedItems(await screenTime.getSelectionSummary(token)) === 0;
   const newToken = isEmpty ? null : token;
   if (newToken === source.appSelectionToken) return 0;
@@ -32,7 +31,7 @@ export async function setSourceApps(context, sourceId, token) {
   }
 
   // Time in the previous apps is booked before the system stops measuring them.
-  let credits = source.needsApps ? 0 : await refreshSource(context, source, today);
+  let credits = source.needsApps ? 0 : await refreshAppTime(context);
   const earlierMinutes = newToken
     ? await applyTimeout(screenTime.usage(newToken, today), READ_TIMEOUT_MS)
     : null;
@@ -45,8 +44,7 @@ export async function setSourceApps(context, sourceId, token) {
       ...chooseUsageOffset({ sources, sourceId, earlierMinutes, today }),
     });
   });
-  await trackSelectedApps(context);
-  return isEmpty ? credits : credits + (await refreshSource(context, await readSource(), today));
+  return credits + (await refreshAppTime(context));
 }
 
 function clearSuspendedFlag(source) {

@@ -3,9 +3,9 @@ import { AppError } from '../domain/errors';
 import { GOAL_LIMITS_BY_KIND } from '../domain/limits';
 import { assertWithinLimits } from '../domain/numberInput';
 import { STEPS_SOURCE_ID } from '../domain/sources';
-import { updateSource } from '../models/earnSourceModel';
+import { listSources, updateSource } from '../models/earnSourceModel';
 import { updateProfile } from '../models/profileModel';
-import { listBaselineDays } from './baselineService';
+import { loadBaselineDays } from './baselineService';
 import { getToday } from './clockService';
 import { changeAndBookEarnings, loadEarningDay } from './earningService';
 
@@ -50,8 +50,9 @@ export async function writeSourceGoal(connection, { id, kind }, goal) {
 export function loadSourceHistory(context, sourceId) {
   return context.database.read(async (connection) => {
     const today = getToday(context.clock);
-    const { goal, value } = await loadSource(connection, context, sourceId, today);
-    const pastDays = await listBaselineDays(connection, sourceId, today);
+    const sources = await listSources(connection, today);
+    const { goal, value } = sources.find(({ id }) => id === sourceId);
+    const { [sourceId]: pastDays } = await loadBaselineDays(connection, [{ id: sourceId }], today);
     const { basis } = explainBaseline({ dailyValues: pastDays.map((day) => day.value), goal });
     return { days: [...pastDays.slice(1), { date: today, value }], basis };
   });

@@ -17,12 +17,12 @@ const DATED_INDEXES = [0, 6];
 export function HistoryCard({ source }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { id, goal, baseline, unit } = source;
+  const { id, goal, baseline, unit, value, fetchedAt } = source;
   const loadHistory = useCallback((context) => loadSourceHistory(context, id), [id]);
-  const { data, error, retry } = useQuery(loadHistory, source);
+  const { data, error, retry } = useQuery(loadHistory, `${goal}:${baseline}:${value}:${fetchedAt}`);
   const days = data?.days ?? [];
   const todayIndex = days.length - 1;
-  const values = days.map((day) => day.value).filter((value) => value !== null);
+  const values = days.flatMap((day) => day.value ?? []);
 
   function getLabel({ date }, index) {
     if (index === todayIndex) return t('common.today');
@@ -47,7 +47,7 @@ export function HistoryCard({ source }) {
         highlightedIndex={todayIndex}
         summary={t('source.history.summary', {
           count: values.length,
-          goalDayCount: values.filter((value) => value >= goal).length,
+          goalDayCount: values.filter((dayValue) => dayValue >= goal).length,
           best: formatQuantity(Math.max(0, ...values), unit),
         })}
       />
