@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { Modal } from 'react-native';
 
+import { i18n } from '../locales/i18n';
 import { createStore } from '../utils/store';
 
 /**
@@ -25,7 +26,12 @@ export function createPickerHost(PickerView) {
     if (!request) return null;
     const cancelRequest = () => finishRequest(null);
     return (
-      <Modal animationType="slide" presentationStyle="pageSheet" onRequestClose={cancelRequest}>
+      <Modal
+        aria-label={i18n.t(`picker.listTitle.${request.purpose}`)}
+        animationType="slide"
+        presentationStyle="pageSheet"
+        onRequestClose={cancelRequest}
+      >
         <PickerView
           token={request.token}
           purpose={request.purpose}

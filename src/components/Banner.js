@@ -6,6 +6,7 @@ import { useColors } from '../styles/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
 
 const TOKENS_BY_TONE = {
   warning: { fill: 'warningSurface', accent: 'warning', text: 'warning', icon: 'alert-circle' },
@@ -16,6 +17,7 @@ const TOKENS_BY_TONE = {
 export function Banner({ tone = 'warning', icon, title, message, actions = [], role }) {
   const colors = useColors();
   const tokens = TOKENS_BY_TONE[tone];
+  useAnnouncement(role === 'alert' && message);
   return (
     <View role={role} style={[styles.banner, { backgroundColor: colors[tokens.fill] }]}>
       <Icon name={icon ?? tokens.icon} color={tokens.accent} />

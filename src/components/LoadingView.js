@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../styles/useTheme';
 
@@ -7,11 +7,9 @@ export function LoadingView() {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={colors.accentText}
-      style={styles.indicator}
-    />
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.indicator}>
+      <ActivityIndicator aria-hidden color={colors.accentText} />
+    </View>
   );
 }
 

@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 import { fonts, layout } from '../styles/theme';
 import { createThemedStyles, useColors } from '../styles/useTheme';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** `field` comes from `useNumberField`. It is drawn for a card or a sheet. */
 export function NumberField({ label, unit, hint, field }) {
@@ -50,6 +51,7 @@ export function NumberField({ label, unit, hint, field }) {
 }
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   return (
     <Text role="alert" variant="captionLabel" color="danger">
       {message}

@@ -19,6 +19,7 @@ export function Page({ toolbar, footer, isTab, isScrollable = true, refreshContr
       {toolbar}
       {isScrollable ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[

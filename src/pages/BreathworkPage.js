@@ -19,7 +19,7 @@ import {
 
 export function BreathworkPage({ route }) {
   const context = useServiceContext();
-  const { perform, error } = useAction({ isErrorInline: true });
+  const { perform, isPending, error } = useAction({ isErrorInline: true });
   const [{ stage, session, credits }, setState] = useState({ stage: 'setup' });
 
   function start(lengthMin) {
@@ -31,6 +31,11 @@ export function BreathworkPage({ route }) {
       () => completeBreathwork(context, session),
       (bookedCredits) => setState({ stage: 'completed', session, credits: bookedCredits }),
     );
+  }
+
+  function retry() {
+    setState({ stage: 'retrying', session });
+    complete();
   }
 
   function abandon() {
@@ -48,6 +53,8 @@ export function BreathworkPage({ route }) {
   if (stage === 'abandoned') {
     return <AbandonedResult onRestart={() => setState({ stage: 'setup', session })} />;
   }
-  if (error) return <UnsavedResult error={error} onRetry={complete} />;
+  if (error || stage === 'retrying') {
+    return <UnsavedResult error={error} isPending={isPending} onRetry={retry} />;
+  }
   return <BreathworkGuide session={session} onComplete={complete} onLeave={abandon} />;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,13 +29,14 @@ export function PaywallPage({ navigation, route }) {
   const plans = plansQuery.data ?? [];
   const plan = plans[selectedIndex];
   const { isPro } = useSnapshot();
+  const isFocused = useIsFocused();
   useResumeOnClose(isPro);
 
   useEffect(() => {
-    if (!isPro) return;
+    if (!isPro || !isFocused) return;
     showToast(t('paywall.active'));
     navigation.goBack();
-  }, [isPro, navigation, t]);
+  }, [isPro, isFocused, navigation, t]);
 
   function sendRequest(request, action) {
     setLastRequest(request);

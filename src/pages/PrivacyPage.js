@@ -22,7 +22,7 @@ export function PrivacyPage() {
     <Page toolbar={<Toolbar />}>
       <PageTitle title={t('privacy.title')} description={t('privacy.description')} />
       {Object.entries(SECTION_ICONS).map(([section, icon]) => (
-        <Card key={section} tabIndex={0}>
+        <Card key={section}>
           <View style={styles.header}>
             <IconTile icon={icon} />
             <Text variant="label" role="heading" style={styles.title}>

@@ -50,7 +50,7 @@ export const brandColors = {
   onMint: '#0b1524',
   onGradient: '#ffffff',
   onGradientMuted: '#e2eef0',
-  glass: 'rgba(255, 255, 255, 0.14)',
+  glass: 'rgba(255, 255, 255, 0.09)',
   shade: 'rgba(11, 21, 36, 0.35)',
 };
 

@@ -13,7 +13,11 @@ const MIN_TOUCH_TARGET = 44;
 
 async function findAxeViolations(page) {
   await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run(document.body));
+  const { violations } = await page.evaluate(() => {
+    // React Navigation hides the screens behind the current one in markup of its own.
+    const exclude = document.querySelectorAll('[aria-hidden="true"]:has(h1)');
+    return window.axe.run({ include: [document.body], exclude: [...exclude] });
+  });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));

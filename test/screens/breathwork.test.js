@@ -127,6 +127,12 @@ describe('saving', () => {
     expect(screen.getByText('You breathed for 3 min. Your balance is 38 Credits.')).toBeVisible();
   });
 
+  test('asks before an unsaved session is closed', async () => {
+    await failToSave();
+    await tap('Close');
+    expect(getHeading('End this session?')).toBeVisible();
+  });
+
   test('pays even if the mindful session cannot be written', async () => {
     const device = await startSession();
     failNextCall(device.adapters.healthSource, 'writeMindful');

@@ -29,6 +29,7 @@ const BRAND_PAIRS = [
   ...gradient.colors.flatMap((stop) => [
     { text: 'onGradient', layers: [stop] },
     { text: 'onGradientMuted', layers: [stop] },
+    { text: 'onGradient', layers: [stop, brandColors.glass] },
     { text: 'onGradient', layers: [stop, brandColors.shade] },
   ]),
 ];

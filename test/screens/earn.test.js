@@ -242,4 +242,15 @@ describe('Paywall', () => {
     await tap('Retry');
     expect(getButton('Subscribe for $29.99 a year')).toBeEnabled();
   });
+
+  test('completes the action when a deferred purchase arrives while Privacy is open', async () => {
+    const { adapters } = await openPaywall();
+    await tap('Privacy');
+    await adapters.billing.purchase('pro.yearly');
+    await leaveAndReturn();
+    expect(getHeading('Privacy')).toBeVisible();
+
+    await tap('Back');
+    expect(getSourceSwitch('Steps')).toBeChecked();
+  });
 });

@@ -36,7 +36,7 @@ describe('the list', () => {
   test('starts empty, with starter rules that fill the form', async () => {
     await openRules(seedFreeUser);
     expect(getHeading('No rules yet')).toBeVisible();
-    await tap(STORED_RULE);
+    await tap(/^Breathe 10 min/);
     await tap('Save rule');
     expect(readGroup('Active today')).toContain('0 / 10 min');
   });

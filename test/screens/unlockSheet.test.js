@@ -103,6 +103,15 @@ describe('the slider', () => {
     });
   });
 
+  test('gives a phone’s screen reader its label and its value in words', async () => {
+    await openSheet();
+    // React Native translates aria-* props only for its own components.
+    expect(screen.getByLabelText('Unlock duration').props).toMatchObject({
+      accessibilityLabel: 'Unlock duration',
+      accessibilityValue: { text: '5 min' },
+    });
+  });
+
   test('updates the cost and the time at which the apps lock again', async () => {
     await openSheet();
     await dragSlider('Unlock duration', 95);

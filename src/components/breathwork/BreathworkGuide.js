@@ -2,7 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AppState } from 'react-native';
 
 import { useServiceContext } from '../../context/ServiceContext';
 import { useSnapshot } from '../../context/SnapshotContext';
@@ -12,11 +12,12 @@ import { SECOND_MS } from '../../domain/dates';
 import { formatCountdown } from '../../locales/format';
 import { getBreathworkElapsedMs } from '../../services/breathworkService';
 import { brandColors } from '../../styles/theme';
-import { LeaveGuard } from '../LeaveGuard';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 import { BreathOrb } from './BreathOrb';
 import { BreathworkLayout } from './BreathworkLayout';
+import { SessionGuard } from './SessionGuard';
 
 export function BreathworkGuide({ session, onComplete, onLeave }) {
   const { t } = useTranslation();
@@ -35,11 +36,11 @@ export function BreathworkGuide({ session, onComplete, onLeave }) {
   const phase = getBreathPhase(Math.min(elapsedSeconds, totalSeconds - 1) * SECOND_MS);
   const instruction = t(`breathwork.${phase.name}.title`);
   useKeepAwake('breathwork', { suppressDeactivateWarnings: true });
+  useAnnouncement(instruction);
 
   useEffect(() => {
     impactAsync(ImpactFeedbackStyle.Soft);
-    AccessibilityInfo.announceForAccessibility(instruction);
-  }, [instruction]);
+  }, [phase]);
 
   const completeSession = useEffectEvent(onComplete);
   useEffect(() => {
@@ -67,14 +68,7 @@ export function BreathworkGuide({ session, onComplete, onLeave }) {
         })}
       </Text>
       <ProgressBar isOnGradient progress={elapsedSeconds / totalSeconds} />
-      <LeaveGuard
-        isActive={!isComplete}
-        title={t('breathwork.leaveDialog.title')}
-        message={t('breathwork.leaveDialog.message')}
-        confirmLabel={t('breathwork.leaveDialog.confirm')}
-        cancelLabel={t('breathwork.leaveDialog.cancel')}
-        onLeave={onLeave}
-      />
+      <SessionGuard isActive={!isComplete} onLeave={onLeave} />
     </BreathworkLayout>
   );
 }

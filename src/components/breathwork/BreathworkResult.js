@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { BreathOrb } from './BreathOrb';
 import { BreathworkLayout } from './BreathworkLayout';
+import { SessionGuard } from './SessionGuard';
 
 export function CompletedResult({ lengthMin, credits }) {
   const { t } = useTranslation();
@@ -33,15 +34,16 @@ export function AbandonedResult({ onRestart }) {
   );
 }
 
-export function UnsavedResult({ error, onRetry }) {
+export function UnsavedResult({ error, isPending, onRetry }) {
   const { t } = useTranslation();
   return (
     <BreathworkLayout
       orb={<ResultOrb icon="alert" />}
       title={t('breathwork.unsavedTitle')}
-      message={describeError(error)}
+      message={error && describeError(error)}
     >
-      <Button variant="mint" label={t('common.retry')} onPress={onRetry} />
+      <Button variant="mint" label={t('common.retry')} isBusy={isPending} onPress={onRetry} />
+      <SessionGuard isActive />
     </BreathworkLayout>
   );
 }

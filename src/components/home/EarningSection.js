@@ -29,8 +29,7 @@ export function EarningSection({ onRefresh }) {
             +{formatNumber(todayTotals.earned)}
           </Text>{' '}
           {t('home.earned')} ·{' '}
-          <Text variant="secondaryLabel">{formatNumber(Math.max(0, todayTotals.spent))}</Text>{' '}
-          {t('home.spent')}
+          <Text variant="secondaryLabel">{formatNumber(todayTotals.spent)}</Text> {t('home.spent')}
         </Text>
       </SectionHeader>
       <ListCard>

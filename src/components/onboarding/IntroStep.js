@@ -15,7 +15,11 @@ export function IntroStep({ name, toolbar, onNext, onBack }) {
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => (translationX < 0 ? onNext() : onBack()));
+    .onEnd(({ translationX }, isCompleted) => {
+      if (!isCompleted) return;
+      if (translationX < 0) onNext();
+      else onBack();
+    });
   const footer = (
     <>
       <Button label={t('common.continue')} onPress={onNext} />

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -25,6 +25,8 @@ export function RuleCard({ rule, onEdit, onDelete }) {
   const styles = useStyles();
   const { perform } = useAction();
   const swipeableRef = useRef(null);
+  // The card moves with the pointer, so the end of a swipe can also register as a press on it.
+  const [isSwiping, setIsSwiping] = useState(false);
   const { id, source, state, threshold, unit, pauseReason } = rule;
   const sentence = describeRule(rule);
   const isInForce = state === 'active' || state === 'paid';
@@ -47,6 +49,8 @@ export function RuleCard({ rule, onEdit, onDelete }) {
       ref={swipeableRef}
       renderRightActions={renderDeletePanel}
       rightThreshold={DELETE_PANEL_WIDTH * 0.75}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleSwipe}
       containerStyle={styles.swipeable}
     >
@@ -57,7 +61,7 @@ export function RuleCard({ rule, onEdit, onDelete }) {
             accessibilityHint={t('rules.editHint')}
             accessibilityActions={[{ name: 'delete', label: t('rules.delete') }]}
             onAccessibilityAction={onDelete}
-            onPress={onEdit}
+            onPress={() => !isSwiping && onEdit()}
             style={styles.summary}
           >
             <IconTile icon={ORIGIN_ICONS[source.id]} tone={isInForce ? 'accent' : 'neutral'} />
@@ -68,7 +72,9 @@ export function RuleCard({ rule, onEdit, onDelete }) {
           <Toggle
             label={t('rules.toggle', { rule: sentence })}
             isOn={rule.enabled}
-            onChange={(enabled) => perform((context) => setRuleEnabled(context, id, enabled))}
+            onChange={(enabled) =>
+              !isSwiping && perform((context) => setRuleEnabled(context, id, enabled))
+            }
           />
         </View>
         {isInForce && <ProgressBar progress={(source.value ?? 0) / threshold} />}

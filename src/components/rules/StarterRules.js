@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnapshot } from '../../context/SnapshotContext';
 import { ALL_WEEKDAYS, WORKING_WEEKDAYS } from '../../domain/rules';
-import { describeRule, describeRuleGoal, describeSchedule } from '../../locales/describeRule';
+import { describeRuleGoal, describeSchedule } from '../../locales/describeRule';
 import { formatCredits } from '../../locales/format';
 import { ListCard } from '../Card';
 import { ORIGIN_ICONS } from '../originIcons';
@@ -29,7 +29,6 @@ export function StarterRules({ onChoose }) {
             <Row
               key={id}
               icon={ORIGIN_ICONS[id]}
-              aria-label={describeRule({ ...template, unit })}
               title={describeRuleGoal({ ...template, unit })}
               subtitle={t('rules.starterReward', {
                 reward: formatCredits(template.rewardCredits),

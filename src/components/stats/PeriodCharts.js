@@ -9,6 +9,7 @@ import { BarChart } from '../BarChart';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 import { describePeriod, listAxisLabels } from './describePeriod';
 import { PeriodStepper } from './PeriodStepper';
 
@@ -39,6 +40,13 @@ export function PeriodCharts({ stats }) {
     onSelect: (index) => setChosenIndex(pageStart + index),
   };
   const target = profile.dailyUnlockTargetMin;
+  const title = describePeriod(selected, unit, today);
+  const detail = t('stats.periodFigures', {
+    earned: formatNumber(selected.earned),
+    spent: formatNumber(selected.spent),
+    duration: formatDuration(selected.minutes),
+  });
+  useAnnouncement(chosenIndex !== null && `${title}: ${detail}`);
 
   return (
     <>
@@ -60,12 +68,8 @@ export function PeriodCharts({ stats }) {
           })}
         />
         <PeriodStepper
-          title={describePeriod(selected, unit, today)}
-          detail={t('stats.periodFigures', {
-            earned: formatNumber(selected.earned),
-            spent: formatNumber(selected.spent),
-            duration: formatDuration(Math.max(0, selected.minutes)),
-          })}
+          title={title}
+          detail={detail}
           unit={unit}
           index={selectedIndex}
           lastIndex={lastIndex}

@@ -22,7 +22,7 @@ export function PeriodStepper({ title, detail, unit, index, lastIndex, pageSize,
           isDisabled={index === 0}
           onPress={() => moveBy(-1)}
         />
-        <View accessible aria-live="polite" style={styles.texts}>
+        <View accessible style={styles.texts}>
           <Text variant="secondaryLabel" isCentered>
             {title}
           </Text>

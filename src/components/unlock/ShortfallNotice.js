@@ -8,6 +8,7 @@ import { createThemedStyles } from '../../styles/useTheme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** Names the missing Credits, and the shortest breathwork that covers them or else the way to Earn. */
 export function ShortfallNotice({ missingCredits }) {
@@ -15,6 +16,11 @@ export function ShortfallNotice({ missingCredits }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const option = useSnapshot().breathworkOptions.find(({ credits }) => credits >= missingCredits);
+  const shortfall = t('unlock.shortfall', {
+    count: missingCredits,
+    amount: formatNumber(missingCredits),
+  });
+  useAnnouncement(shortfall);
 
   function openEarningRoute() {
     if (option) navigation.navigate('Breathwork', { lengthMin: option.lengthMin });
@@ -23,8 +29,8 @@ export function ShortfallNotice({ missingCredits }) {
 
   return (
     <Touchable onPress={openEarningRoute} style={styles.notice}>
-      <Text variant="secondaryLabel" color="warning" aria-live="polite" style={styles.text}>
-        {t('unlock.shortfall', { count: missingCredits, amount: formatNumber(missingCredits) })}
+      <Text variant="secondaryLabel" color="warning" style={styles.text}>
+        {shortfall}
       </Text>
       <View style={styles.suggestion}>
         <Text variant="secondaryLabel" color="warning" style={styles.text}>
