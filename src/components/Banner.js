@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 20,
-    marginBottom: -12,
+    marginBottom: -8,
     marginTop: -4,
   },
 });

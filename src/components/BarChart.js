@@ -7,7 +7,7 @@ import { fonts } from '../styles/theme';
 import { useColors } from '../styles/useTheme';
 
 // The library pads its plot by these amounts; the margins cancel them to align it with the card.
-const PLOT_PADDING = { left: 18, right: 14 };
+const PLOT_PADDING = { left: 10, right: 14 };
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_WIDTH = 16;
 const MUTED_OPACITY = 0.45;

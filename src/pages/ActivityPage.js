@@ -50,7 +50,7 @@ export function ActivityPage() {
         keyExtractor={(entry) => entry.id}
         tabIndex={0}
         initialNumToRender={12}
-        windowSize={7}
+        windowSize={5}
         onEndReached={loadNextPage}
         contentContainerStyle={[styles.list, { paddingBottom: insets.bottom }]}
         ListHeaderComponent={<PageTitle title={t('activity.title')} />}

@@ -12,7 +12,7 @@ import { CardHeader } from '../CardHeader';
 import { Text } from '../Text';
 
 const CHART_HEIGHT = 156;
-const DATED_INDEXES = [0, 6];
+const DATED_INDEXES = [1, 7];
 
 export function HistoryCard({ source }) {
   const { t } = useTranslation();

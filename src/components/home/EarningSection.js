@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     minHeight: layout.touchTarget,
+    paddingVertical: 10,
     marginTop: -12,
     marginBottom: -16,
   },

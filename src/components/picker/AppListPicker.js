@@ -99,8 +99,8 @@ export function AppListPicker({ appsQuery, initialSelection, purpose, onDone, on
         keyExtractor={(app) => app.packageName}
         keyboardShouldPersistTaps="handled"
         stickySectionHeadersEnabled={false}
-        initialNumToRender={18}
-        windowSize={7}
+        initialNumToRender={14}
+        windowSize={3}
         contentContainerStyle={styles.list}
         ListEmptyComponent={renderEmptyList()}
         renderSectionHeader={renderSectionHeader}

@@ -25,10 +25,10 @@ export function useLockListDraft() {
     isSaving: saveAction.isPending,
     error: token === submittedToken ? saveAction.error : null,
     pick: () =>
-      pickAction.perform(
-        ({ screenTime }) => screenTime.pickApps({ token, purpose: 'lock' }),
-        (pickedToken) => pickedToken !== null && setToken(pickedToken),
-      ),
+      pickAction.perform(async ({ screenTime }) => {
+        const pickedToken = await screenTime.pickApps({ token, purpose: 'lock' });
+        if (pickedToken !== null) setToken(pickedToken);
+      }),
     save(onSaved) {
       setSubmittedToken(token);
       saveAction.perform((context) => saveLockList(context, token), onSaved);

@@ -1,9 +1,7 @@
-const { openTab, tap } = require('../support/actions');
+const { openTab, tap, waitForIdleDatabase } = require('../support/actions');
 const earnScreens = require('./earnScreens');
 const lockScreens = require('./lockScreens');
 const reviewScreens = require('./reviewScreens');
-
-const RENDER_DELAY_MS = 500;
 
 /** Every screen and state. Each is reached from its `scenario` by `tab`, then `taps`, then `open`. */
 const SCREENS = [...lockScreens, ...earnScreens, ...reviewScreens];
@@ -11,11 +9,12 @@ const SCREENS = [...lockScreens, ...earnScreens, ...reviewScreens];
 async function openScreen(preview, { scenario, tab, taps = [], open }, contextOptions) {
   const phone = await preview.openScenario(scenario, contextOptions);
   const { page } = phone;
+  await waitForIdleDatabase(page);
   if (tab) await openTab(page, tab);
   await tap(page, ...taps);
   await open?.(page);
   await page.addStyleTag({ content: '#dev-panel { display: none }' });
-  await page.waitForTimeout(RENDER_DELAY_MS);
+  await waitForIdleDatabase(page);
   return phone;
 }
 

@@ -1,3 +1,4 @@
+const IDLE_DURATION_MS = 600;
 const TAPPABLE_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
 /** Locates the app's control whose accessible name starts with `name`. */
@@ -40,6 +41,27 @@ function advanceMinutes(page, minutes) {
   );
 }
 
+/** Waits until the app has sent nothing to expo-sqlite's worker for `IDLE_DURATION_MS`. */
+function waitForIdleDatabase(page) {
+  return page.evaluate(
+    (idleDurationMs) =>
+      new Promise((resolve) => {
+        const { postMessage } = Worker.prototype;
+        function finish() {
+          Worker.prototype.postMessage = postMessage;
+          resolve();
+        }
+        let timer = setTimeout(finish, idleDurationMs);
+        Worker.prototype.postMessage = function postAndRestartTimer(...args) {
+          clearTimeout(timer);
+          timer = setTimeout(finish, idleDurationMs);
+          postMessage.apply(this, args);
+        };
+      }),
+    IDLE_DURATION_MS,
+  );
+}
+
 async function earnWithBreathwork(page) {
   await openTab(page, 'Earn');
   await tap(page, 'Start breathwork', 'Start');
@@ -56,5 +78,6 @@ module.exports = {
   findControl,
   openTab,
   tap,
+  waitForIdleDatabase,
   waitForText,
 };
