@@ -29,6 +29,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

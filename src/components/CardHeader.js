@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { splitRow } from '../styles/theme';
 import { Text } from './Text';
 
 export function CardHeader({ title, note, children }) {
@@ -20,10 +21,7 @@ export function CardHeader({ title, note, children }) {
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    ...splitRow,
     columnGap: 12,
   },
   text: { flexShrink: 1 },

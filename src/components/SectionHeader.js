@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { splitRow } from '../styles/theme';
 import { Text } from './Text';
 
 export function SectionHeader({ title, children }) {
@@ -15,11 +16,9 @@ export function SectionHeader({ title, children }) {
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    ...splitRow,
     alignContent: 'center',
-    justifyContent: 'space-between',
+
     columnGap: 12,
     minHeight: 44,
     marginBottom: -8,

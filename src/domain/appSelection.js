@@ -1,7 +1,7 @@
 // A selection from a list of installed apps is `{ packageNames, categories }`.
 // An installed app is `{ packageName, label, category, iconUri }`; the last two can be null.
 
-export function isInSelectedCategory(selection, app) {
+function isInSelectedCategory(selection, app) {
   return selection.categories.includes(app.category);
 }
 

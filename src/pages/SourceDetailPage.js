@@ -21,6 +21,7 @@ import { useSnapshot } from '../context/SnapshotContext';
 import { BREATHWORK_SOURCE_ID, isAppTimeSource } from '../domain/sources';
 import { describeRate, describeSourceStatus, getSourceName } from '../locales/describeSource';
 import { formatQuantity, formatSignedNumber, formatValue } from '../locales/format';
+import { splitRow } from '../styles/theme';
 
 export function SourceDetailPage({ navigation, route }) {
   const { t } = useTranslation();
@@ -113,10 +114,7 @@ function SourceHeadline({ source, day }) {
 
 const styles = StyleSheet.create({
   titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    ...splitRow,
     paddingTop: 4,
   },
   title: { flexShrink: 1 },

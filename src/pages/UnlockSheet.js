@@ -19,6 +19,7 @@ import { chooseDefaultMinutes, quoteUnlock } from '../domain/unlock';
 import { describeSelectionCounts, describeSelectionNames } from '../locales/describeSelection';
 import { formatCredits, formatNumber } from '../locales/format';
 import { purchaseUnlock } from '../services/unlockService';
+import { splitRow } from '../styles/theme';
 import { createId } from '../utils/createId';
 
 export function UnlockSheet({ navigation }) {
@@ -118,10 +119,7 @@ function PurchaseSheet({ navigation }) {
 
 const styles = StyleSheet.create({
   amountRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    ...splitRow,
   },
   // As high as the notice that replaces it, so the slider stays under the finger.
   balanceRow: { minHeight: 56, marginTop: -8, alignItems: 'flex-start' },

@@ -91,3 +91,11 @@ export const layout = {
   buttonHeight: 54,
   touchTarget: 44,
 };
+
+/** Puts two items at opposite ends of a row, and on separate lines when large text needs it. */
+export const splitRow = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+};

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { brandColors } from '../../styles/theme';
+import { brandColors, splitRow } from '../../styles/theme';
 import { Text } from '../Text';
 
 export function HeroHeader({ title, children }) {
@@ -16,10 +16,7 @@ export function HeroHeader({ title, children }) {
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    ...splitRow,
     gap: 6,
   },
   title: { flexShrink: 1 },

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatPrice } from '../../locales/format';
-import { layout } from '../../styles/theme';
+import { layout, splitRow } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
 import { SelectionMark } from '../SelectionMark';
 import { Text } from '../Text';
@@ -52,10 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
   selected: { borderColor: colors.accentFill },
   body: {
     flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    ...splitRow,
   },
   texts: { flexGrow: 1, flexBasis: '55%' },
 }));

@@ -100,7 +100,7 @@ export function AppListPicker({ appsQuery, initialSelection, purpose, onDone, on
         keyboardShouldPersistTaps="handled"
         stickySectionHeadersEnabled={false}
         initialNumToRender={14}
-        windowSize={3}
+        windowSize={5}
         contentContainerStyle={styles.list}
         ListEmptyComponent={renderEmptyList()}
         renderSectionHeader={renderSectionHeader}

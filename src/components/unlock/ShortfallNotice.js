@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useSnapshot } from '../../context/SnapshotContext';
 import { formatNumber } from '../../locales/format';
+import { splitRow } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -44,10 +45,7 @@ export function ShortfallNotice({ missingCredits }) {
 
 const useStyles = createThemedStyles((colors) => ({
   notice: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    ...splitRow,
     columnGap: 10,
     padding: 14,
     borderRadius: 14,
