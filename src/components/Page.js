@@ -42,5 +42,5 @@ export function Page({ toolbar, footer, isTab, isScrollable = true, refreshContr
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: 12, paddingHorizontal: layout.pageMargin },
-  footer: { gap: 4, paddingTop: 10, paddingHorizontal: layout.pageMargin },
+  footer: { gap: 8, paddingTop: 10, paddingHorizontal: layout.pageMargin },
 }));

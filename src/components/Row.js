@@ -6,7 +6,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const MIN_TEXT_WIDTH = 110;
+const MIN_TEXT_WIDTH = 100;
 
 /**
  * A row of a `ListCard`. `trailing` sits opposite the title and wraps below it at large text sizes;

@@ -67,7 +67,7 @@ export function PaywallPage({ navigation, route }) {
     </Toolbar>
   );
   const footer = (
-    <View style={styles.stack}>
+    <>
       {renderOutcome()}
       <Button
         label={
@@ -81,7 +81,7 @@ export function PaywallPage({ navigation, route }) {
         isBusy={isPending && lastRequest === 'purchase'}
         onPress={() => sendRequest('purchase', (context) => purchasePlan(context, plan.productId))}
       />
-    </View>
+    </>
   );
 
   return (
@@ -89,7 +89,7 @@ export function PaywallPage({ navigation, route }) {
       <FeatureCard reason={route.params.reason} />
       {!plansQuery.data && !plansQuery.error && <LoadingView />}
       {plans.length > 0 && (
-        <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.stack}>
+        <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.plans}>
           {plans.map((option, index) => (
             <PlanOption
               key={option.productId}
@@ -122,7 +122,7 @@ function useResumeOnClose(isPro) {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: 10 },
+  plans: { gap: 10 },
   restoreButton: { flexShrink: 1 },
   privacyButton: { alignSelf: 'center', marginVertical: -12 },
 });

@@ -83,17 +83,19 @@ export function RuleFormPage({ route }) {
       )}
     </Toolbar>
   );
+  const footer = (
+    <>
+      <ErrorBanner error={error} />
+      <Button label={t('rules.form.save')} isBusy={isPending} onPress={submit} />
+    </>
+  );
 
   return (
-    <Page
-      toolbar={toolbar}
-      footer={<Button label={t('rules.form.save')} isBusy={isPending} onPress={submit} />}
-    >
+    <Page toolbar={toolbar} footer={footer}>
       <PageTitle
         title={t(storedRule ? 'rules.form.editTitle' : 'rules.form.newTitle')}
         description={draft ? describeRule(draft) : t('rules.form.incomplete')}
       />
-      <ErrorBanner error={error} />
       {notice && <Banner tone="info" message={notice} />}
       <SourcePicker
         sources={snapshot.sources}

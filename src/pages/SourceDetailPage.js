@@ -55,11 +55,17 @@ export function SourceDetailPage({ navigation, route }) {
       />
     </Toolbar>
   );
+  const primaryButton = renderPrimaryButton();
+  const footer = (primaryButton || actions.error) && (
+    <>
+      <ErrorBanner error={actions.error} />
+      {primaryButton}
+    </>
+  );
 
   return (
-    <Page toolbar={toolbar} footer={renderPrimaryButton()}>
+    <Page toolbar={toolbar} footer={footer}>
       <SourceHeadline source={source} day={snapshot} />
-      <ErrorBanner error={actions.error} />
       <SourceNotices source={source} />
       <HistoryCard source={source} />
       <ListCard>

@@ -74,6 +74,7 @@ function PurchaseSheet({ navigation }) {
 
   const footer = (
     <>
+      <ErrorBanner error={error} />
       <Button
         label={t('unlock.confirm')}
         isDisabled={missingCredits > 0}
@@ -112,7 +113,6 @@ function PurchaseSheet({ navigation }) {
           </Text>
         </View>
       )}
-      <ErrorBanner error={error} />
     </Sheet>
   );
 }

@@ -43,5 +43,5 @@ export function IntroStep({ name, toolbar, onNext, onBack }) {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, gap: 12 },
-  footnote: { paddingTop: 8 },
+  footnote: { paddingTop: 4 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSnapshot } from '../../context/SnapshotContext';
-import { formatDuration, formatNumber } from '../../locales/format';
+import { formatCompactDuration, formatDuration, formatNumber } from '../../locales/format';
 import { useColors } from '../../styles/useTheme';
 import { BarChart } from '../BarChart';
 import { Card } from '../Card';
@@ -44,7 +44,7 @@ export function PeriodCharts({ stats }) {
   const detail = t('stats.periodFigures', {
     earned: formatNumber(selected.earned),
     spent: formatNumber(selected.spent),
-    duration: formatDuration(selected.minutes),
+    duration: formatCompactDuration(selected.minutes),
   });
   useAnnouncement(chosenIndex !== null && `${title}: ${detail}`);
 
