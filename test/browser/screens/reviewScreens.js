@@ -21,7 +21,16 @@ module.exports = [
   { name: 'stats-empty', scenario: 'free', tab: 'Stats' },
   { name: 'stats-free', scenario: 'lapsed', tab: 'Stats' },
   { name: 'stats-week', scenario: 'pro', tab: 'Stats' },
-  { name: 'stats-month', scenario: 'pro', tab: 'Stats', taps: ['30 days', 'Previous day'] },
+  {
+    name: 'stats-month',
+    scenario: 'pro',
+    tab: 'Stats',
+    taps: ['30 days'],
+    async open(page) {
+      await waitForText(page, 'Dec 14');
+      await tap(page, 'Previous day');
+    },
+  },
   { name: 'stats-all', scenario: 'pro', tab: 'Stats', taps: ['All'] },
   { name: 'stats-ten-years', scenario: 'ten-years', tab: 'Stats', taps: ['All', 'A year earlier'] },
   { name: 'settings-free', scenario: 'free', taps: ['Settings'] },
