@@ -53,7 +53,6 @@ export function createFakeScreenTime(state, clock) {
     ...createSelectionQueries(listApps),
     capabilities: {
       usageStepMinutes: 1,
-      canCheckCategoryOverlap: true,
       invalidatesTokensOnRevoke: false,
     },
 

@@ -21,7 +21,7 @@ function getPalettes(colors) {
 /** The `mint` and `glass` variants are for use on the gradient. */
 export function Button({ label, icon, variant = 'primary', isDisabled, isBusy, onPress, style }) {
   const palettes = getPalettes(useColors());
-  const palette = palettes[isDisabled && variant !== 'plain' ? 'disabled' : variant];
+  const palette = palettes[isDisabled ? 'disabled' : variant];
   return (
     <Touchable
       aria-label={label}

@@ -11,7 +11,6 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive,
-  isBusy,
   onConfirm,
   onCancel,
 }) {
@@ -40,10 +39,9 @@ export function ConfirmDialog({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
-            isBusy={isBusy}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} variant="plain" isDisabled={isBusy} onPress={onCancel} />
+          <Button label={cancelLabel} variant="plain" onPress={onCancel} />
         </ScrollView>
       </View>
     </Modal>

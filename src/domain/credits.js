@@ -23,7 +23,7 @@ export function calculateSourceCredits({ value, goal, baseline, targetCredits })
 }
 
 /** Returns the notable points on the line that `calculateSourceCredits` follows. */
-export function describeRate({ goal, baseline, targetCredits }) {
+export function calculateRatePoints({ goal, baseline, targetCredits }) {
   const startValue = baseline / 2;
   const ratePerUnit = targetCredits / (goal - startValue);
   return {

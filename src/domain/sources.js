@@ -1,4 +1,4 @@
-import { calculateSourceCredits, calculateTargetCredits, describeRate } from './credits';
+import { calculateSourceCredits, calculateTargetCredits, calculateRatePoints } from './credits';
 import { roundUp } from './rounding';
 
 export const BREATHWORK_SOURCE_ID = 'breathwork';
@@ -43,7 +43,7 @@ export function findAccessProblem(source, { screenTimeAccess, healthAccess }) {
 export function evaluateSource(source, { profile, isPro, enabledCount, deviceStatus }) {
   const shareCount = source.enabled ? enabledCount : enabledCount + 1;
   const targetCredits = calculateTargetCredits(profile, shareCount);
-  const rate = describeRate({ ...source, targetCredits });
+  const rate = calculateRatePoints({ ...source, targetCredits });
   return {
     ...source,
     ...rate,

@@ -3,7 +3,7 @@ import {
   calculateDailyMaximum,
   calculatePreload,
   calculateSourceCredits,
-  describeRate,
+  calculateRatePoints,
 } from '../../src/domain/credits';
 import {
   calculateAffordableMinutes,
@@ -44,7 +44,7 @@ describe('source Credits', () => {
   );
 
   test('the rate names where earning starts and stops', () => {
-    expect(describeRate({ goal: 7000, baseline: 6000, targetCredits: 30 })).toEqual({
+    expect(calculateRatePoints({ goal: 7000, baseline: 6000, targetCredits: 30 })).toEqual({
       ratePerUnit: 0.0075,
       startValue: 3000,
       firstCreditValue: expect.closeTo(3066.67),

@@ -55,7 +55,6 @@ export function createAndroidScreenTime({ nativeModule, clock }) {
     ...createSelectionQueries(listApps),
     capabilities: {
       usageStepMinutes: 1,
-      canCheckCategoryOverlap: true,
       invalidatesTokensOnRevoke: false,
     },
     listApps,

@@ -38,7 +38,6 @@ export function createIosScreenTime({ deviceActivity, nativeModule, clock }) {
   return {
     capabilities: {
       usageStepMinutes: USAGE_STEP_MINUTES,
-      canCheckCategoryOverlap: false,
       invalidatesTokensOnRevoke: true,
     },
 
