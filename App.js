@@ -3,15 +3,17 @@ import { Manrope_600SemiBold } from '@expo-google-fonts/manrope/600SemiBold';
 import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
 import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ToastHost } from './src/components/ToastHost';
 import { AppLifecycle } from './src/context/AppLifecycle';
+import { PickerViewsContext } from './src/context/PickerViewsContext';
 import { ProGateProvider } from './src/context/ProGateContext';
 import { ServiceContext, useServiceStartup } from './src/context/ServiceContext';
 import { SnapshotProvider } from './src/context/SnapshotContext';
@@ -27,11 +29,13 @@ const FONT_FILES = {
   ...Ionicons.font,
 };
 
-/** `adapters` holds every connection to the device; see src/adapters/README.md. */
-export function App({ adapters }) {
+/** `adapters` and `pickerViews` hold every connection to the device; see src/adapters/README.md. */
+export function App({ adapters, pickerViews }) {
   return (
     <ThemeProvider>
-      <AppFrame adapters={adapters} />
+      <PickerViewsContext value={pickerViews}>
+        <AppFrame adapters={adapters} />
+      </PickerViewsContext>
     </ThemeProvider>
   );
 }
@@ -51,25 +55,28 @@ function AppFrame({ adapters }) {
   );
 }
 
-function AppContent({ context, error, reopen }) {
-  const services = useMemo(() => ({ context, reopen }), [context, reopen]);
-  if (error) return <StartupErrorPage error={error} onRetry={reopen} />;
+function AppContent({ context, error, restartServices }) {
+  const services = useMemo(() => ({ context, restartServices }), [context, restartServices]);
+  if (error) return <StartupErrorPage error={error} onRetry={restartServices} />;
   if (!context) return null;
-  const { PickerHost } = context.screenTime;
+  const { logger, queryCache } = context;
   return (
     <ErrorBoundary
-      renderFallback={(failure) => (
-        <StartupErrorPage error={failure.error} onRetry={failure.reset} />
+      onError={(renderError) => logger.logError('render', renderError)}
+      onReset={() => queryCache.client.resetQueries()}
+      fallbackRender={(failure) => (
+        <StartupErrorPage error={failure.error} onRetry={failure.resetErrorBoundary} />
       )}
     >
       <ServiceContext value={services}>
-        <SnapshotProvider>
-          <AppLifecycle />
-          <ProGateProvider>
-            <RootNavigator />
-          </ProGateProvider>
-          <PickerHost />
-        </SnapshotProvider>
+        <QueryClientProvider client={queryCache.client}>
+          <SnapshotProvider>
+            <AppLifecycle />
+            <ProGateProvider>
+              <RootNavigator />
+            </ProGateProvider>
+          </SnapshotProvider>
+        </QueryClientProvider>
       </ServiceContext>
     </ErrorBoundary>
   );

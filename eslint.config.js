@@ -4,12 +4,14 @@ const globals = require('globals');
 
 const FORBIDDEN_IMPORTS_BY_LAYER = {
   components: ['pages', 'navigation', 'models', 'database', 'adapters'],
-  context: ['pages', 'navigation', 'models', 'database', 'adapters'],
+  context: ['pages', 'navigation', 'components', 'models', 'database', 'adapters'],
   pages: ['navigation', 'models', 'database', 'adapters'],
   services: ['pages', 'navigation', 'components', 'context', 'adapters'],
   models: ['pages', 'navigation', 'components', 'context', 'services', 'adapters'],
   database: ['pages', 'navigation', 'components', 'context', 'services', 'models', 'adapters'],
-  adapters: ['pages', 'navigation', 'services', 'models', 'database'],
+  adapters: ['pages', 'navigation', 'components', 'context', 'services', 'models', 'database'],
+  locales: ['pages', 'navigation', 'components', 'context', 'services', 'models', 'adapters'],
+  navigation: ['models', 'database', 'adapters'],
 };
 
 const importZones = [
@@ -18,6 +20,9 @@ const importZones = [
     from: ['./dev', './test', './bench'],
   },
   { target: './src/domain', from: './src', except: ['./domain'] },
+  { target: './src/utils', from: './src', except: ['./utils'] },
+  { target: './src/styles', from: './src', except: ['./styles'] },
+  { target: './src/services/*/*Transactions.js', from: './src/services/*/*Service.js' },
   ...Object.entries(FORBIDDEN_IMPORTS_BY_LAYER).map(([layer, forbiddenLayers]) => ({
     target: `./src/${layer}`,
     from: forbiddenLayers.map((forbiddenLayer) => `./src/${forbiddenLayer}`),

@@ -5,6 +5,10 @@ const UNTRANSPILED_PACKAGES = [
   'expo',
   '@expo',
   'standard-navigation',
+  'p-limit',
+  'p-timeout',
+  'yocto-queue',
+  'react-error-boundary',
 ];
 
 module.exports = {

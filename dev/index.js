@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { App } from '../App';
+import { APP_LIST_VIEWS } from '../src/components/picker/appListViews';
 import { applyDeviceFormats } from '../src/locales/applyDeviceFormats';
 import { mountDevPanel } from './panel/mountDevPanel';
 import { openPreviewDevice } from './previewDevice';
@@ -15,7 +16,7 @@ openPreviewDevice(scenarioName).then(
   (device) => {
     // Without the parameter, a reload keeps the data instead of seeding it again.
     if (scenarioName) window.history.replaceState(null, '', window.location.pathname);
-    registerRootComponent(() => <App adapters={device.adapters} />);
+    registerRootComponent(() => <App adapters={device.adapters} pickerViews={APP_LIST_VIEWS} />);
     mountDevPanel(device);
   },
   (error) => {

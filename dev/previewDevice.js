@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createAppListPicker } from '../src/adapters/appListPicker';
 import { databaseFile } from '../src/adapters/databaseFile';
 import { createDeviceState, createFakeAdapters } from './fakes/fakeDevice';
 import { seedScenario } from './seedScenario';
@@ -11,11 +10,8 @@ const STATE_KEY = 'fakeDeviceState';
 export async function openPreviewDevice(scenarioName) {
   const storedState = scenarioName ? null : JSON.parse(localStorage.getItem(STATE_KEY));
   const state = storedState ?? createDeviceState(Date.now(), Date.now());
-  const fakeAdapters = createFakeAdapters(state, Date.now);
-  const { screenTime } = fakeAdapters;
   const adapters = {
-    ...fakeAdapters,
-    screenTime: { ...screenTime, ...createAppListPicker(screenTime.listApps) },
+    ...createFakeAdapters(state, Date.now),
     databaseFile,
     flagStore: AsyncStorage,
   };

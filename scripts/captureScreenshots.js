@@ -6,7 +6,7 @@ const { enlargeText } = require('../test/browser/support/largeText');
 const { exportPreview, startPreview } = require('../test/browser/support/preview');
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../screenshots');
-const WORKER_COUNT = 3;
+const WORKER_COUNT = Number(process.env.WORKER_COUNT ?? 3);
 const LAYOUT_DELAY_MS = 200;
 const VIEWPORTS = [
   { width: 390, height: 844 },

@@ -1,8 +1,13 @@
-import { HOUR_MS } from '../../src/domain/dates';
+import { getEngineUtcOffsetMs, HOUR_MS } from '../../src/domain/dates';
 
 /** Returns the serializable state of a clock that reads `nowMs` when its source reads `sourceMs`. */
 export function createClockState(nowMs, sourceMs = 0) {
-  return { wallOffsetMs: nowMs - sourceMs, uptimeOffsetMs: HOUR_MS - sourceMs };
+  return {
+    wallOffsetMs: nowMs - sourceMs,
+    uptimeOffsetMs: HOUR_MS - sourceMs,
+    bootCount: 1,
+    utcOffsetMs: null,
+  };
 }
 
 /** A `Clock` that is offset from `getSourceMs`. With the default source it moves only on request. */
@@ -10,6 +15,8 @@ export function createFakeClock(state, getSourceMs = () => 0) {
   return {
     getNowMs: () => getSourceMs() + state.wallOffsetMs,
     getUptimeMs: () => getSourceMs() + state.uptimeOffsetMs,
+    getBootId: () => `boot${state.bootCount}`,
+    getUtcOffsetMs: (timestampMs) => state.utcOffsetMs ?? getEngineUtcOffsetMs(timestampMs),
 
     /** Simulates elapsed time: the wall clock and the uptime both move. */
     advance(durationMs) {
@@ -22,7 +29,13 @@ export function createFakeClock(state, getSourceMs = () => 0) {
       state.wallOffsetMs = nowMs - getSourceMs();
     },
 
+    /** Simulates travel as Hermes sees it: the system's zone changes, and the engine's does not. */
+    setUtcOffset(utcOffsetMs) {
+      state.utcOffsetMs = utcOffsetMs;
+    },
+
     reboot() {
+      state.bootCount += 1;
       state.uptimeOffsetMs = -getSourceMs();
     },
   };

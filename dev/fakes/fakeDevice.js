@@ -1,8 +1,10 @@
+import { createLogger } from '../../src/adapters/logger';
 import { createFakeHealthSource, createHealthState } from '../../test/support/fakeHealthSource';
 import { createBillingState, createFakeBilling } from './fakeBilling';
 import { createClockState, createFakeClock } from './fakeClock';
 import { createFakeNotifier, createNotifierState } from './fakeNotifier';
 import { createFakeScreenTime, createScreenTimeState } from './fakeScreenTime';
+import { createFakeStorage } from './fakeStorage';
 
 /** Returns the serializable state of a phone on which Fairtime has never run. */
 export function createDeviceState(nowMs, sourceMs) {
@@ -12,12 +14,13 @@ export function createDeviceState(nowMs, sourceMs) {
     health: createHealthState(),
     billing: createBillingState(),
     notifier: createNotifierState(),
+    logItems: {},
     isConnected: true,
     isBackgroundTaskRegistered: false,
   };
 }
 
-/** Returns every adapter except the storage and the picker's views, all backed by `state`. */
+/** Returns every adapter except the storage, all backed by `state`. */
 export function createFakeAdapters(state, getSourceMs) {
   const clock = createFakeClock(state.clock, getSourceMs);
   return {
@@ -26,6 +29,7 @@ export function createFakeAdapters(state, getSourceMs) {
     healthSource: createFakeHealthSource(state.health),
     billing: createFakeBilling(state.billing, clock),
     notifier: createFakeNotifier(state.notifier),
+    logger: createLogger({ storage: createFakeStorage(state.logItems), clock }),
     network: { isConnected: async () => state.isConnected },
     backgroundTask: {
       async register() {

@@ -1,16 +1,21 @@
-import {
-  createSelectionQueries,
-  filterSelectedApps,
-  serializeSelection,
-} from '../../src/adapters/appListSelection';
+import { createSelectionQueries } from '../../src/adapters/appListSelection';
+import { createPickerRequests } from '../../src/adapters/pickerRequests';
 import { AppError } from '../../src/domain/errors';
+import { filterSelectedApps, serializeSelection } from '../../src/domain/selectionToken';
+import {
+  CLEARED_USAGE_STATE,
+  createFakeUsage,
+  createUsageState,
+  USAGE_CAPABILITIES,
+} from './fakeUsage';
+import { createFakeUsageHistory } from './fakeUsageHistory';
 import { getPackageName, INSTALLED_APPS } from './installedApps';
 
 const CLEARED_STATE = {
   shieldedToken: null,
   schedule: null,
   shieldMessage: null,
-  trackedSelections: [],
+  ...CLEARED_USAGE_STATE,
 };
 
 export function createScreenTimeState() {
@@ -20,7 +25,7 @@ export function createScreenTimeState() {
     grantsRequests: true,
     interruptedAt: null,
     installedApps: INSTALLED_APPS,
-    minutesByDate: {},
+    ...createUsageState(),
   };
 }
 
@@ -28,7 +33,7 @@ export function createToken(...appLabels) {
   return serializeSelection({ packageNames: appLabels.map(getPackageName) });
 }
 
-/** A `ScreenTime` without the picker. `state` is serializable and stands for the system's state. */
+/** A `ScreenTime`. `state` is serializable and stands for the system's state. */
 export function createFakeScreenTime(state, clock) {
   const listApps = async () => state.installedApps;
 
@@ -51,8 +56,12 @@ export function createFakeScreenTime(state, clock) {
 
   return {
     ...createSelectionQueries(listApps),
+    ...createPickerRequests(),
+    ...createFakeUsage(state, clock),
+    ...createFakeUsageHistory(state, clock),
+    listApps,
     capabilities: {
-      usageStepMinutes: 1,
+      ...USAGE_CAPABILITIES,
       invalidatesTokensOnRevoke: false,
     },
 
@@ -92,31 +101,12 @@ export function createFakeScreenTime(state, clock) {
       Object.assign(state, CLEARED_STATE);
     },
 
-    async trackUsage(selections) {
-      state.trackedSelections = selections;
-    },
-    async usage(token, date) {
-      const minutesByPackageName = state.minutesByDate[date];
-      if (!state.isGranted || !minutesByPackageName) return null;
-      return filterSelectedApps(state.installedApps, token).reduce(
-        (totalMinutes, app) => totalMinutes + (minutesByPackageName[app.packageName] ?? 0),
-        0,
-      );
-    },
-
     // The members below are controls of the fake, outside the interface.
-    listApps,
     setAccess,
     isShielded(appLabel) {
       applyDueSchedule();
       const shieldedApps = filterSelectedApps(state.installedApps, state.shieldedToken);
       return shieldedApps.some((app) => app.label === appLabel);
-    },
-    addUsage(appLabel, date, minutes) {
-      const packageName = getPackageName(appLabel);
-      state.minutesByDate[date] ??= {};
-      const minutesByPackageName = state.minutesByDate[date];
-      minutesByPackageName[packageName] = (minutesByPackageName[packageName] ?? 0) + minutes;
     },
   };
 }

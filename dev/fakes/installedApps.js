@@ -1,3 +1,5 @@
+import { sortApps } from '../../src/domain/appSelection';
+
 const LABELS_BY_CATEGORY = {
   social: ['Chatter', 'Feed', 'Forum', 'Snapshots'],
   video: ['Clips', 'Streamly'],
@@ -16,9 +18,9 @@ export function createInstalledApp(label, category) {
   return { packageName: getPackageName(label), label, category, iconUri: null };
 }
 
-export const INSTALLED_APPS = [
+export const INSTALLED_APPS = sortApps([
   ...Object.entries(LABELS_BY_CATEGORY).flatMap(([category, labels]) =>
     labels.map((label) => createInstalledApp(label, category)),
   ),
   ...UNCATEGORIZED_LABELS.map((label) => createInstalledApp(label, null)),
-].sort((first, second) => first.label.localeCompare(second.label));
+]);

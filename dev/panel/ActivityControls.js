@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { getToday } from '../../src/services/clockService';
+import { getToday } from '../../src/services/system/clock';
 import { Checkbox, NumberInput, Select } from './inputs';
 
 export function AppControls({ device: { state, adapters } }) {

@@ -1,5 +1,5 @@
 import { shiftDate } from '../../src/domain/dates';
-import { getToday } from '../../src/services/clockService';
+import { getToday } from '../../src/services/system/clock';
 
 // Each day has 40 entries: the daily credits, 34 earnings over all sources, and 5 unlocks.
 const INSERT_LEDGER = `
@@ -46,10 +46,10 @@ const INSERT_OTHER_TABLES = `
  * Fills the `dayCount` days before today in SQL, because replaying years through the services would
  * take minutes. The ledger's triggers still check every entry.
  */
-export function insertHistory({ database, clock }, dayCount) {
+export async function insertHistory({ databaseFile, clock }, dayCount) {
   const firstDate = shiftDate(getToday(clock), -dayCount);
-  return database.write(async (connection) => {
-    await connection.execAsync(`
+  const connection = await databaseFile.open();
+  await connection.execAsync(`
       CREATE TABLE historyDay AS
       WITH RECURSIVE day(dayIndex) AS (
         SELECT 0 UNION ALL SELECT dayIndex + 1 FROM day WHERE dayIndex < ${dayCount - 1}
@@ -61,7 +61,6 @@ export function insertHistory({ database, clock }, dayCount) {
         iif(dayIndex % 3 = 2, 15, 10) AS unlockMinutes,
         4 + dayIndex / 30 % 5 AS extraSourceCount
       FROM day`);
-    await connection.execAsync(INSERT_LEDGER);
-    await connection.execAsync(INSERT_OTHER_TABLES);
-  });
+  await connection.execAsync(INSERT_LEDGER);
+  await connection.execAsync(INSERT_OTHER_TABLES);
 }

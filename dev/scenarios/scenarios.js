@@ -1,10 +1,10 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
-import { openServiceContext } from '../../src/services/serviceContext';
+import { openServiceContext } from '../../src/services/system/serviceContext';
 import { insertHistory } from './insertHistory';
 import { onboardFreeUser } from './setUpUser';
-import { advanceClockTo, recordActivity, setUpProRoutine, simulateDays } from './simulateUse';
+import { advanceClockTo, recordActivity, configureProUser, simulateDays } from './simulateUse';
 
 const TODAY_ACTIVITY = {
   stepCount: 6500,
@@ -35,15 +35,16 @@ async function seedSimulatedUse({ adapters }, { productId, dayCount }) {
   const nowMs = clock.getNowMs();
   clock.setWallTime(startOfDay(subDays(nowMs, dayCount)).getTime());
   const context = await openServiceContext(adapters);
-  await setUpProRoutine(context, productId);
+  await configureProUser(context, productId);
   await simulateDays(context, dayCount);
   advanceClockTo(clock, nowMs);
   await recordActivity(context, TODAY_ACTIVITY);
 }
 
 async function seedInsertedHistory({ adapters }, dayCount) {
+  // A context of its own creates the schema, so that the app's context has cached no empty table.
+  await insertHistory(await openServiceContext({ ...adapters }), dayCount);
   const context = await openServiceContext(adapters);
-  await insertHistory(context, dayCount);
-  await setUpProRoutine(context, 'pro.yearly');
+  await configureProUser(context, 'pro.yearly');
   await recordActivity(context, TODAY_ACTIVITY);
 }

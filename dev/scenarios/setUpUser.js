@@ -1,16 +1,19 @@
-import { purchasePlan } from '../../src/services/entitlementService';
-import { completeOnboarding } from '../../src/services/onboardingService';
-import { requestHealthAccess, requestScreenTimeAccess } from '../../src/services/permissionService';
-import { saveLockList } from '../../src/services/selectionService';
-import { setSourceApps } from '../../src/services/sourceAppsService';
-import { setSourceEnabled } from '../../src/services/sourceService';
+import { purchasePlan } from '../../src/services/billing/entitlementService';
+import { completeOnboarding } from '../../src/services/system/onboardingService';
+import {
+  requestHealthAccess,
+  requestScreenTimeAccess,
+} from '../../src/services/system/permissionService';
+import { saveBlockSet } from '../../src/services/unlock/blockSetService';
+import { setSourceApps } from '../../src/services/earning/sourceAppsService';
+import { setSourceEnabled } from '../../src/services/earning/sourceService';
 import { createToken } from '../fakes/fakeScreenTime';
 
 /** Grants both permissions, locks Clips and Feed, and finishes onboarding with 10 Credits. */
 export async function onboardFreeUser(context) {
   await requestScreenTimeAccess(context);
   await requestHealthAccess(context);
-  await saveLockList(context, createToken('Clips', 'Feed'));
+  await saveBlockSet(context, createToken('Clips', 'Feed'));
   await completeOnboarding(context);
 }
 

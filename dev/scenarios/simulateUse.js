@@ -1,11 +1,11 @@
 import { getDayBounds, HOUR_MS, MINUTE_MS, shiftDate } from '../../src/domain/dates';
 import { ALL_WEEKDAYS, WORKING_WEEKDAYS } from '../../src/domain/rules';
-import { getToday } from '../../src/services/clockService';
-import { handleAppOpen } from '../../src/services/lifecycleService';
-import { saveRule } from '../../src/services/ruleService';
-import { loadSnapshot } from '../../src/services/snapshotService';
-import { setSourceEnabled } from '../../src/services/sourceService';
-import { purchaseUnlock } from '../../src/services/unlockService';
+import { getToday } from '../../src/services/system/clock';
+import { handleAppOpen } from '../../src/services/system/lifecycleService';
+import { saveRule } from '../../src/services/earning/ruleService';
+import { loadSnapshot } from '../../src/services/system/snapshotService';
+import { setSourceEnabled } from '../../src/services/earning/sourceService';
+import { purchaseUnlock } from '../../src/services/unlock/unlockService';
 import { enableAppTimeSource, onboardProUser } from './setUpUser';
 
 // The lengths are pairwise coprime, so the days vary without a random generator.
@@ -24,7 +24,7 @@ export function advanceClockTo(clock, timestampMs) {
 }
 
 /** Sets up a Pro user who earns from steps, reading and language apps, with two rules. */
-export async function setUpProRoutine(context, productId) {
+export async function configureProUser(context, productId) {
   await onboardProUser(context, productId);
   await setSourceEnabled(context, 'breathwork', false);
   await setSourceEnabled(context, 'steps', true);
@@ -46,7 +46,7 @@ export async function setUpProRoutine(context, productId) {
   });
 }
 
-/** Lives through `dayCount` days from today, and leaves the clock at the midnight after the last. */
+/** Simulates `dayCount` days from today, and leaves the clock at the midnight after the last. */
 export async function simulateDays(context, dayCount) {
   const firstDate = getToday(context.clock);
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
@@ -81,7 +81,7 @@ export async function recordActivity(context, activity) {
 }
 
 async function unlockIfAffordable(context, minutes) {
-  const { affordableMinutes } = await loadSnapshot(context);
+  const { affordableMinutes } = (await loadSnapshot(context)).unlockPolicy;
   if (affordableMinutes < minutes) return;
   await purchaseUnlock(context, { minutes, purchaseId: context.clock.getNowMs() });
 }

@@ -1,6 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
+// The system holds a registration under this name from version 1, so it cannot change.
 const TASK_NAME = 'bookEarnings';
 const MINIMUM_INTERVAL_MIN = 15;
 

@@ -6,14 +6,17 @@ import { Linking } from 'react-native';
 import { backgroundTask } from './backgroundTask';
 import { databaseFile } from './databaseFile';
 import { createLinks } from './links';
+import { createLogger } from './logger';
 import { createNetwork } from './network';
 import { createNotifier } from './notifier';
 import { createPlatformAdapters, SUBSCRIPTIONS_URL } from './platformAdapters';
 
 /** Returns every adapter of a real phone except `billing`, which the entry point chooses. */
 export function createDeviceAdapters() {
+  const logger = createLogger({ storage: AsyncStorage, clock: { getNowMs: () => Date.now() } });
   return {
-    ...createPlatformAdapters({ openUrl: (url) => Linking.openURL(url) }),
+    ...createPlatformAdapters({ logger, openUrl: (url) => Linking.openURL(url) }),
+    logger,
     backgroundTask,
     databaseFile,
     flagStore: AsyncStorage,

@@ -5,7 +5,7 @@ import { createHealthKitSource } from './ios/healthKitSource';
 
 export const SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
 
-export function createPlatformAdapters({ openUrl }) {
-  const { screenTime, clock } = createIosAdapters();
+export function createPlatformAdapters({ logger, openUrl }) {
+  const { screenTime, clock } = createIosAdapters({ logger });
   return { screenTime, clock, healthSource: createHealthKitSource(healthKit, { clock, openUrl }) };
 }

@@ -6,7 +6,7 @@ import { useColors } from '../styles/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../context/announcements';
 
 const TOKENS_BY_TONE = {
   warning: { fill: 'warningSurface', accent: 'warning', text: 'warning', icon: 'alert-circle' },

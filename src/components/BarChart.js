@@ -34,7 +34,9 @@ export function BarChart({
   const series = seriesColors.map((color, index) => ({ yKey: `series${index}`, color }));
   const data = points.map(({ values }, index) => ({
     index,
-    ...Object.fromEntries(series.map(({ yKey }, at) => [yKey, Math.max(values[at], minValue)])),
+    ...Object.fromEntries(
+      series.map(({ yKey }, seriesIndex) => [yKey, Math.max(values[seriesIndex], minValue)]),
+    ),
   }));
 
   function renderBar({ bar }) {

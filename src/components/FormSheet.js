@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { FormGuard } from './LeaveGuard';
 import { Sheet } from './Sheet';
-import { showEarnedToast } from './toasts';
+import { showEarnedToast } from '../context/toasts';
 
-/** A sheet that edits a setting. `onSubmit(onSaved)` calls `onSaved` with the Credits it booked. */
+/** A sheet that edits a setting. `onSubmit(onSaved)` calls `onSaved` with the Credits it earned. */
 export function FormSheet({ title, subtitle, isDirty, isPending, onSubmit, children }) {
   const { t } = useTranslation();
   const [isSaved, setIsSaved] = useState(false);

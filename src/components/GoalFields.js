@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '../context/SnapshotContext';
 import { useAction } from '../context/useAction';
 import { useNumberField, validateFields } from '../context/useNumberField';
-import { GOAL_LIMITS_BY_KIND, UNLOCK_TARGET_LIMITS } from '../domain/limits';
-import { saveGoals } from '../services/profileService';
+import { GOAL_LIMITS_BY_KIND, UNLOCK_TARGET_LIMITS } from '../domain/inputLimits';
+import { saveGoals } from '../services/earning/targetService';
 import { ErrorBanner } from './Banner';
 import { NumberField } from './NumberField';
 
@@ -13,16 +13,16 @@ export function useGoalsForm() {
   const { profile } = useSnapshot();
   const stepGoal = useNumberField(profile.dailyStepGoal, GOAL_LIMITS_BY_KIND.steps);
   const unlockTarget = useNumberField(profile.dailyUnlockTargetMin, UNLOCK_TARGET_LIMITS);
-  const { perform, isPending, error } = useAction({ isErrorInline: true });
+  const { runAction, isPending, error } = useAction({ isErrorInline: true });
 
-  function submit(onSaved) {
+  function submitForm(onSaved) {
     if (!validateFields(stepGoal, unlockTarget)) return;
     const goals = { dailyStepGoal: stepGoal.value, dailyUnlockTargetMin: unlockTarget.value };
-    perform((context) => saveGoals(context, goals), onSaved);
+    runAction((context) => saveGoals(context, goals), onSaved);
   }
 
   const isDirty = stepGoal.isDirty || unlockTarget.isDirty;
-  return { stepGoal, unlockTarget, isDirty, isPending, error, submit };
+  return { stepGoal, unlockTarget, isDirty, isPending, error, submitForm };
 }
 
 export function GoalFields({ form }) {

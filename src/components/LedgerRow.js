@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeRuleGoal } from '../locales/describeRule';
 import { formatDate, formatDuration, formatSignedNumber, formatTime } from '../locales/format';
 import { ORIGIN_ICONS } from './originIcons';
 import { Row } from './Row';
@@ -8,6 +9,12 @@ import { Text } from './Text';
 function getOrigin({ type, ruleId, sourceId }) {
   if (type !== 'earn') return type;
   return ruleId ? 'rules' : (sourceId ?? 'dailyCredits');
+}
+
+/** A version 1 entry has no threshold, and holds its goal as English text in `note`. */
+function describeRewardedGoal({ sourceId, ruleThreshold, ruleUnit, note }) {
+  if (ruleThreshold === null) return note;
+  return describeRuleGoal({ sourceId, threshold: ruleThreshold, unit: ruleUnit });
 }
 
 export function LedgerRow({ entry, showsDate }) {
@@ -22,7 +29,7 @@ export function LedgerRow({ entry, showsDate }) {
       tone={isSpend ? 'neutral' : 'accent'}
       title={t([`activity.entry.${origin}`, `sources.${origin}.name`], {
         duration: formatDuration(Math.abs(entry.minutes)),
-        note: entry.note,
+        goal: origin === 'rules' && describeRewardedGoal(entry),
       })}
       subtitle={showsDate ? `${formatDate(entry.date, 'dayMonth')}, ${time}` : time}
       trailing={

@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { fonts, layout } from '../styles/theme';
 import { createThemedStyles, useColors } from '../styles/useTheme';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../context/announcements';
 
 /** `field` comes from `useNumberField`. It is drawn for a card or a sheet. */
 export function NumberField({ label, unit, hint, field }) {

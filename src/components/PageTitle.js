@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 
-export function PageTitle({ title, eyebrow, description, isTab, children }) {
+export function PageTitle({ title, overline, description, isTab, children }) {
   return (
     <View style={[styles.row, isTab && styles.tabRow]}>
       <View style={styles.texts}>
-        {eyebrow && (
+        {overline && (
           <Text variant="secondary" color="textMuted">
-            {eyebrow}
+            {overline}
           </Text>
         )}
         <Text variant="title" role="heading">

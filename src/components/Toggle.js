@@ -5,12 +5,12 @@ import { brandColors, layout } from '../styles/theme';
 import { createThemedStyles } from '../styles/useTheme';
 import { Touchable } from './Touchable';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 export function Toggle({ label, isOn, onChange }) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(
-    () => ({ transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }] }),
+    () => ({ transform: [{ translateX: withTiming(isOn ? THUMB_OFFSET : 0, { duration: 150 }) }] }),
     [isOn],
   );
   return (

@@ -1,55 +1,48 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-import { showEarnedToast, showErrorToast } from '../components/toasts';
 import { SECOND_MS } from '../domain/dates';
-import { refreshEntitlement } from '../services/entitlementService';
-import { handleAppOpen } from '../services/lifecycleService';
-import { isSnapshotOutdated } from '../services/snapshotService';
-import { syncSystemState } from '../services/systemSyncService';
+import { refreshEntitlement } from '../services/billing/entitlementService';
+import { handleAppOpen } from '../services/system/lifecycleService';
+import { isSnapshotOutdated } from '../services/system/snapshotService';
 import { useServiceContext } from './ServiceContext';
-import { useReloadSnapshot, useSnapshot } from './SnapshotContext';
+import { useSnapshot } from './SnapshotContext';
+import { showEarnedToast, showErrorToast } from './toasts';
 
-function reportError(error) {
-  // Home shows a banner for a failed shield, and a closed database means that data was deleted.
-  if (error.code !== 'SHIELD_FAILED' && error.code !== 'DATABASE_CLOSED') showErrorToast(error);
-}
+// Home shows a notice for a failed shield, and a closed database means that the data was deleted.
+const SILENT_ERROR_CODES = ['SHIELD_FAILED', 'DATABASE_CLOSED'];
 
 /** Runs the services that follow from time passing and from the app's visibility. */
 export function AppLifecycle() {
   const context = useServiceContext();
   const snapshot = useSnapshot();
-  const reloadSnapshot = useReloadSnapshot();
 
-  const handleOpen = useCallback(() => {
+  function reportError(error) {
+    context.logger.logError('appOpen', error);
+    if (!SILENT_ERROR_CODES.includes(error.code)) showErrorToast(error);
+  }
+
+  const openApp = useEffectEvent(() => {
+    if (isSnapshotOutdated(context, snapshot)) context.queryCache.reportChanges(['clock']);
     handleAppOpen(context).then(showEarnedToast, reportError);
     refreshEntitlement(context).catch(reportError);
-    syncSystemState(context).catch(reportError);
-    reloadSnapshot();
-  }, [context, reloadSnapshot]);
+  });
+
+  const openIfOutdated = useEffectEvent(() => {
+    if (AppState.currentState !== 'background' && isSnapshotOutdated(context, snapshot)) openApp();
+  });
 
   useEffect(() => {
-    handleOpen();
+    openApp();
+    const timer = setInterval(() => openIfOutdated(), SECOND_MS);
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') handleOpen();
+      if (appState === 'active') openApp();
     });
-    return () => subscription.remove();
-  }, [handleOpen]);
-
-  useEffect(() => {
-    const timer = setInterval(() => {
-      const isInBackground = AppState.currentState === 'background';
-      if (!isInBackground && isSnapshotOutdated(context, snapshot)) handleOpen();
-    }, SECOND_MS);
-    return () => clearInterval(timer);
-  }, [context, snapshot, handleOpen]);
-
-  const { balance, profile, session, dependsOnDeviceData } = snapshot;
-  const { creditsPerMinute, notificationsOn } = profile;
-  const endAt = session?.endAt;
-  useEffect(() => {
-    syncSystemState(context).catch(reportError);
-  }, [context, balance, creditsPerMinute, notificationsOn, endAt, dependsOnDeviceData]);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, []);
 
   return null;
 }

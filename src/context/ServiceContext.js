@@ -1,16 +1,16 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 
-import { openServiceContext } from '../services/serviceContext';
+import { openServiceContext } from '../services/system/serviceContext';
 
-/** Provides `{ context, reopen }`, where `context` is the first argument of every service. */
+/** Provides `{ context, restartServices }`, where `context` is the first argument of every service. */
 export const ServiceContext = createContext(null);
 
 export function useServiceContext() {
   return useContext(ServiceContext).context;
 }
 
-export function useReopenServices() {
-  return useContext(ServiceContext).reopen;
+export function useRestartServices() {
+  return useContext(ServiceContext).restartServices;
 }
 
 /** Opens the service context. `context` and `error` are both `null` while it opens. */
@@ -26,11 +26,11 @@ export function useServiceStartup(adapters) {
     );
   }, [adapters, links, attemptIndex]);
 
-  const reopen = useCallback(
+  const restartServices = useCallback(
     () => setStartup({ attemptIndex: attemptIndex + 1, context: null, error: null }),
     [attemptIndex],
   );
-  return { context, error, reopen };
+  return { context, error, restartServices };
 }
 
 /**

@@ -1,31 +1,30 @@
 import { useRef, useState } from 'react';
 
-import { showErrorToast } from '../components/toasts';
+import { showErrorToast } from './toasts';
 import { useServiceContext } from './ServiceContext';
-import { useReloadSnapshot } from './SnapshotContext';
 
 /**
- * Runs a user's action once at a time. `perform(action, onSuccess)` calls `action(context)`, waits
+ * Runs a user's action once at a time. `runAction(action, onSuccess)` calls `action(context)`, waits
  * until the snapshot shows the change, then calls `onSuccess(result)`. A failure appears as a toast,
  * or only as `error` with `isErrorInline`.
  */
 export function useAction({ isErrorInline = false } = {}) {
   const context = useServiceContext();
-  const reloadSnapshot = useReloadSnapshot();
   const [state, setState] = useState({ isPending: false, error: null });
   // State updates after the next render, which is too late for the second tap of a double tap.
   const isRunningRef = useRef(false);
 
-  async function perform(action, onSuccess) {
+  async function runAction(action, onSuccess) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setState({ isPending: true, error: null });
     try {
       const result = await action(context);
-      await reloadSnapshot();
+      await context.queryCache.flushChanges();
       setState({ isPending: false, error: null });
       onSuccess?.(result);
     } catch (error) {
+      context.logger.logError('action', error);
       setState({ isPending: false, error });
       if (!isErrorInline) showErrorToast(error);
     } finally {
@@ -33,5 +32,5 @@ export function useAction({ isErrorInline = false } = {}) {
     }
   }
 
-  return { ...state, perform };
+  return { ...state, runAction };
 }

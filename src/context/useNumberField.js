@@ -12,7 +12,7 @@ export function useNumberField(initialValue, limits) {
   const formatLimit = (number) => formatNumber(number, limits.decimalCount);
   const [text, setText] = useState(formatLimit(initialValue));
   const [isErrorRevealed, setIsErrorRevealed] = useState(false);
-  const { value, problem } = parseNumberInput(text, limits, getFormatSettings().decimalSeparator);
+  const { value, errorCode } = parseNumberInput(text, limits, getFormatSettings().decimalSeparator);
   const range = { min: formatLimit(limits.min), max: formatLimit(limits.max) };
 
   return {
@@ -21,7 +21,7 @@ export function useNumberField(initialValue, limits) {
     value,
     limits,
     isDirty: value !== initialValue,
-    errorMessage: isErrorRevealed && problem ? i18n.t(`errors.number.${problem}`, range) : null,
+    errorMessage: isErrorRevealed && errorCode ? i18n.t(`errors.number.${errorCode}`, range) : null,
     revealError: () => setIsErrorRevealed(true),
   };
 }

@@ -1,12 +1,7 @@
-import { useCallback } from 'react';
-
-import { useQuery } from './useQuery';
+import { useServiceQuery } from './useServiceQuery';
 
 /** Returns the summary of `token`: `null` without a token, and `undefined` until it has loaded. */
 export function useSelectionSummary(token) {
-  const loadSummary = useCallback(
-    async ({ screenTime }) => (token ? screenTime.getSelectionSummary(token) : null),
-    [token],
-  );
-  return useQuery(loadSummary).data;
+  const loadSummary = ({ screenTime }) => (token ? screenTime.getSelectionSummary(token) : null);
+  return useServiceQuery(['selectionSummary', token], loadSummary, { topics: ['appOpen'] }).data;
 }

@@ -1,13 +1,17 @@
+import pLimit from 'p-limit';
+
 import { AppError } from '../domain/errors';
-import { createQueue } from '../utils/async';
 import { migrateDatabase } from './migrate';
 import { MIGRATIONS } from './migrations';
+import { createResultCache } from './resultCache';
+import { trackConnection } from './trackedConnection';
 
 /**
  * Opens and migrates the database. Every operation goes through one queue, because expo-sqlite
- * lets a concurrent query join an open transaction. `onCommit` runs after each write.
+ * lets a concurrent query join an open transaction. A task may await nothing but its `connection`.
+ * `onChange(tables)` runs after each commit that changed a row.
  */
-export async function openDatabase(databaseFile, onCommit) {
+export async function openDatabase(databaseFile, onChange) {
   const connection = await databaseFile.open();
   try {
     await migrateDatabase(connection, MIGRATIONS);
@@ -16,11 +20,53 @@ export async function openDatabase(databaseFile, onCommit) {
     throw error;
   }
 
-  const enqueue = createQueue();
+  const enqueue = pLimit(1);
+  const resultCache = createResultCache();
+  let activeConnection = null;
   let isClosed = false;
 
+  async function runTask(task, trackedConnection = trackConnection(connection)) {
+    activeConnection = trackedConnection;
+    try {
+      return await task(trackedConnection);
+    } finally {
+      activeConnection = null;
+    }
+  }
+
+  async function runTransaction(task) {
+    const trackedConnection = trackConnection(connection);
+    let result;
+    await connection.withTransactionAsync(async () => {
+      result = await runTask(task, trackedConnection);
+    });
+    const changedTables = [...trackedConnection.changedTables];
+    if (changedTables.length > 0) {
+      resultCache.invalidateTables(changedTables);
+      onChange(changedTables);
+    }
+    return result;
+  }
+
+  /** A task that runs no statement for a whole timer tick is waiting for the operation it started. */
+  function enqueueUnlessNested(operation) {
+    const outerConnection = activeConnection;
+    if (!outerConnection?.isIdle()) return enqueue(operation);
+    return new Promise((resolve, reject) => {
+      let isNested = false;
+      const timer = setTimeout(() => {
+        isNested = activeConnection === outerConnection && outerConnection.isIdle();
+        if (isNested) reject(new Error('A database operation was started inside another'));
+      });
+      enqueue(() => {
+        clearTimeout(timer);
+        return isNested ? undefined : operation();
+      }).then(resolve, reject);
+    });
+  }
+
   function runOperation(failureCode, operation) {
-    return enqueue(async () => {
+    return enqueueUnlessNested(async () => {
       if (isClosed) throw new AppError('DATABASE_CLOSED', 'The database is closed');
       try {
         return await operation();
@@ -32,18 +78,16 @@ export async function openDatabase(databaseFile, onCommit) {
   }
 
   return {
-    read: (task) => runOperation('READ_FAILED', () => task(connection)),
+    read: (task) => runOperation('READ_FAILED', () => runTask(task)),
 
-    /** Runs `task(connection)` in a transaction. The task must not call `read` or `write`. */
-    write: (task) =>
-      runOperation('WRITE_FAILED', async () => {
-        let result;
-        await connection.withTransactionAsync(async () => {
-          result = await task(connection);
-        });
-        onCommit();
-        return result;
-      }),
+    /** Like `read`, but runs only the statements whose tables changed since they last ran. */
+    readCached: (task) =>
+      runOperation('READ_FAILED', () =>
+        runTask((trackedConnection) => task(resultCache.wrapConnection(trackedConnection))),
+      ),
+
+    /** Runs `task(connection)` in a transaction. */
+    write: (task) => runOperation('WRITE_FAILED', () => runTransaction(task)),
 
     close: () =>
       enqueue(() => {

@@ -21,9 +21,10 @@ export function updateRow(connection, table, changes, id) {
     : connection.runAsync(`${statement} WHERE id = ?`, [...values, id]);
 }
 
-/** Converts the given 0 or 1 columns of `row` to booleans. A missing row stays `null`. */
+/** Returns `row` with the given 0 or 1 columns as booleans. A missing row stays `null`. */
 export function parseBooleans(row, columns) {
   if (!row) return null;
-  for (const column of columns) row[column] = Boolean(row[column]);
-  return row;
+  const parsedRow = { ...row };
+  for (const column of columns) parsedRow[column] = Boolean(row[column]);
+  return parsedRow;
 }

@@ -46,6 +46,11 @@ export function toggleCategory(selection, category, apps) {
   };
 }
 
+export function sortApps(apps) {
+  const collator = new Intl.Collator();
+  return [...apps].sort((first, second) => collator.compare(first.label, second.label));
+}
+
 /** Lowercases `text` and strips its accents, so that "cafe" finds "Café". */
 export function normalizeSearchText(text) {
   return text

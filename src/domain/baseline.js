@@ -5,11 +5,11 @@ export const BASELINE_DAY_COUNT = 14;
 const MIN_MEASURED_DAY_COUNT = 3;
 
 export function calculateBaseline({ dailyValues, goal }) {
-  return explainBaseline({ dailyValues, goal }).baseline;
+  return evaluateBaseline({ dailyValues, goal }).baseline;
 }
 
 /** Returns the baseline and its `basis`: `default`, `median`, `lowerLimit` or `upperLimit`. */
-export function explainBaseline({ dailyValues, goal }) {
+export function evaluateBaseline({ dailyValues, goal }) {
   const measuredValues = dailyValues.filter((value) => value !== null);
   if (measuredValues.length < MIN_MEASURED_DAY_COUNT) {
     return { baseline: goal / 2, basis: 'default' };

@@ -3,18 +3,53 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-// A `date` is a local calendar date formatted as yyyy-MM-dd, so dates compare as strings.
+// A `date` is a local Gregorian date formatted as yyyy-MM-dd, so dates compare as strings.
+// A wall time is a timestamp plus its UTC offset, so its UTC fields are the local ones.
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+let getUtcOffsetMs = getEngineUtcOffsetMs;
+
+/** Sets the source of UTC offsets. Hermes keeps its first time zone, so a phone asks the system. */
+export function configureTimeZone(getOffsetMs = getEngineUtcOffsetMs) {
+  getUtcOffsetMs = getOffsetMs;
+}
+
+export function getEngineUtcOffsetMs(timestampMs) {
+  return -new Date(timestampMs).getTimezoneOffset() * MINUTE_MS;
+}
+
+export function getWallTimeMs(timestampMs) {
+  return timestampMs + getUtcOffsetMs(timestampMs);
+}
 
 export function getLocalDate(timestampMs) {
-  return lightFormat(timestampMs, 'yyyy-MM-dd');
+  return new Date(getWallTimeMs(timestampMs)).toISOString().slice(0, 10);
+}
+
+/** Returns the local time of day in whole minutes, from 0 to 1439. */
+export function getMinuteOfDay(timestampMs) {
+  const wallTime = new Date(getWallTimeMs(timestampMs));
+  return wallTime.getUTCHours() * 60 + wallTime.getUTCMinutes();
+}
+
+/**
+ * Returns the timestamp of a local time. A time that daylight saving repeats gives the earlier
+ * timestamp, and one that it skips moves forward by the gap.
+ */
+export function getTimestampMs(date, minuteOfDay = 0) {
+  const wallTimeMs = Date.parse(`${date}T00:00:00Z`) + minuteOfDay * MINUTE_MS;
+  const candidates = [-DAY_MS, DAY_MS].map(
+    (shiftMs) => wallTimeMs - getUtcOffsetMs(wallTimeMs + shiftMs),
+  );
+  return candidates.find((candidate) => getWallTimeMs(candidate) === wallTimeMs) ?? candidates[0];
 }
 
 export function shiftDate(date, dayCount) {
-  return getLocalDate(addDays(parseISO(date), dayCount));
+  return lightFormat(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
 }
 
 export function countDaysBetween(earlierDate, laterDate) {
@@ -23,7 +58,7 @@ export function countDaysBetween(earlierDate, laterDate) {
 
 /** Returns the local midnight that starts `date` and the one that ends it (exclusive). */
 export function getDayBounds(date) {
-  return { startMs: parseISO(date).getTime(), endMs: parseISO(shiftDate(date, 1)).getTime() };
+  return { startMs: getTimestampMs(date), endMs: getTimestampMs(shiftDate(date, 1)) };
 }
 
 /** Returns 0 for Sunday through 6 for Saturday. */
@@ -33,8 +68,5 @@ export function getWeekday(date) {
 
 /** Returns the `dayCount` dates before `date`, oldest first. */
 export function listDatesBefore(date, dayCount) {
-  const dayStart = parseISO(date);
-  return Array.from({ length: dayCount }, (_, index) =>
-    getLocalDate(addDays(dayStart, index - dayCount)),
-  );
+  return Array.from({ length: dayCount }, (_, index) => shiftDate(date, index - dayCount));
 }

@@ -7,11 +7,11 @@ const INTEGER_AND_FRACTION = /^(.*)[.,](\d*)$/;
 
 /**
  * Parses a number as people type it, and checks it against `limits`. Returns `{ value }`, or
- * `{ problem }` with `empty`, `notNumber`, `notWhole`, `tooPrecise` or `outOfRange`.
+ * `{ errorCode }` with `empty`, `notNumber`, `notWhole`, `tooPrecise` or `outOfRange`.
  */
 export function parseNumberInput(text, limits, decimalSeparator) {
   const normalizedText = normalizeText(text);
-  if (normalizedText === '') return { problem: 'empty' };
+  if (normalizedText === '') return { errorCode: 'empty' };
 
   // "7.000" is seven thousand, unless the field takes decimals and "." is the decimal separator.
   const groupSeparator = normalizedText.match(GROUPED_INTEGER)?.[1];
@@ -19,16 +19,16 @@ export function parseNumberInput(text, limits, decimalSeparator) {
   const isGrouped = groupSeparator !== undefined && !isDecimal;
   const value = isGrouped ? parseInteger(normalizedText) : parseDecimal(normalizedText);
 
-  const problem = findNumberProblem(value, limits);
-  return problem ? { problem } : { value };
+  const errorCode = findNumberError(value, limits);
+  return errorCode ? { errorCode } : { value };
 }
 
 export function assertWithinLimits(name, value, limits) {
-  const problem = findNumberProblem(value, limits);
-  if (problem) throw new AppError('INVALID_INPUT', `${name} is invalid (${problem}): ${value}`);
+  const errorCode = findNumberError(value, limits);
+  if (errorCode) throw new AppError('INVALID_INPUT', `${name} is invalid (${errorCode}): ${value}`);
 }
 
-function findNumberProblem(value, { min, max, decimalCount }) {
+function findNumberError(value, { min, max, decimalCount }) {
   if (!Number.isFinite(value)) return 'notNumber';
   if (value < min || value > max) return 'outOfRange';
   if (Number(value.toFixed(decimalCount)) === value) return null;

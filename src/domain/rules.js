@@ -1,5 +1,5 @@
 import { shiftDate } from './dates';
-import { FREE_RULE_COUNT } from './limits';
+import { FREE_RULE_COUNT } from './inputLimits';
 import { findUnavailableReason } from './sources';
 
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];

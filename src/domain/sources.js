@@ -8,7 +8,7 @@ export const DEFAULT_BREATHWORK_LENGTH_MIN = 5;
 
 const SLEEP_STEP_HOURS = 0.1;
 
-const PROBLEM_BY_HEALTH_STATUS = {
+const ERROR_BY_HEALTH_STATUS = {
   updateRequired: 'healthUpdateRequired',
   unavailable: 'healthUnavailable',
 };
@@ -21,17 +21,17 @@ export function isHealthSource(source) {
   return source.kind !== 'appTime' && source.kind !== 'breathwork';
 }
 
-export function findHealthStatusProblem(status) {
-  return PROBLEM_BY_HEALTH_STATUS[status] ?? 'healthOff';
+export function findHealthStatusError(status) {
+  return ERROR_BY_HEALTH_STATUS[status] ?? 'healthOff';
 }
 
 /** Returns the permission problem that stops `source` from being read. Unknown access is none. */
-export function findAccessProblem(source, { screenTimeAccess, healthAccess }) {
+export function findAccessError(source, { screenTimeAccess, healthAccess }) {
   if (isAppTimeSource(source)) {
     return screenTimeAccess?.isGranted === false ? 'screenTimeOff' : null;
   }
   if (isHealthSource(source) && healthAccess && !healthAccess.grantedKinds.includes(source.kind)) {
-    return findHealthStatusProblem(healthAccess.status);
+    return findHealthStatusError(healthAccess.status);
   }
   return null;
 }
@@ -53,7 +53,7 @@ export function evaluateSource(source, { profile, isPro, enabledCount, deviceSta
     valueToFirstCredit: calculateValueToFirstCredit(source, rate, deviceStatus.usageStepMinutes),
     needsPro: source.proOnly && !isPro,
     needsApps: isAppTimeSource(source) && source.appSelectionToken === null,
-    accessProblem: findAccessProblem(source, deviceStatus),
+    accessError: findAccessError(source, deviceStatus),
     isStale: deviceStatus.failedSourceIds.includes(source.id),
   };
 }
@@ -61,7 +61,7 @@ export function evaluateSource(source, { profile, isPro, enabledCount, deviceSta
 /** Returns why an evaluated source is unavailable to the user, or `null`. */
 export function findUnavailableReason(source) {
   if (source.needsPro) return 'needsPro';
-  return source.accessProblem ?? (source.needsApps ? 'needsApps' : null);
+  return source.accessError ?? (source.needsApps ? 'needsApps' : null);
 }
 
 function calculateValueToFirstCredit(source, { firstCreditValue }, usageStepMinutes) {

@@ -26,8 +26,8 @@ export function describeRate({ ratePerUnit, unit }) {
 }
 
 /** Returns what stops a source from being read, or `null`. */
-export function describeBlocker(source) {
-  if (source.accessProblem) return i18n.t(`earn.problem.${source.accessProblem}.title`);
+export function describeUnreadableReason(source) {
+  if (source.accessError) return i18n.t(`earn.problem.${source.accessError}.title`);
   return source.needsApps ? i18n.t('earn.status.needsApps') : null;
 }
 
@@ -39,7 +39,7 @@ export function describeStaleData({ fetchedAt }) {
 /** Returns one line on where an enabled source stands today. */
 export function describeSourceStatus(source, day) {
   const { value, goal, unit, valueToFirstCredit } = source;
-  const blocker = describeBlocker(source);
+  const blocker = describeUnreadableReason(source);
   if (blocker) return blocker;
   if (source.isStale) return describeStaleData(source);
   if (day.isAtDailyMaximum || source.paidCredits >= source.maxCredits) {

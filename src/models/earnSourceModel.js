@@ -17,7 +17,7 @@ export function updateSource(connection, id, changes) {
   return updateRow(connection, 'earnSource', changes, id);
 }
 
-/** Makes the next booking recompute every baseline. */
+/** Makes the next `commitWithEarnings` recompute every baseline. */
 export function invalidateBaselines(connection) {
   return updateRow(connection, 'earnSource', { baselineDate: null });
 }

@@ -1,9 +1,13 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { memo, useMemo } from 'react';
+import { memo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useServiceContext } from '../context/ServiceContext';
 import { useSnapshot } from '../context/SnapshotContext';
 import { ActivityPage } from '../pages/ActivityPage';
 import { AppPickerPage } from '../pages/AppPickerPage';
@@ -14,14 +18,15 @@ import { OnboardingPage } from '../pages/OnboardingPage';
 import { PaywallPage } from '../pages/PaywallPage';
 import { PrivacyPage } from '../pages/PrivacyPage';
 import { RuleFormPage } from '../pages/RuleFormPage';
+import { SelectionPickerPage } from '../pages/SelectionPickerPage';
 import { SettingsPage } from '../pages/SettingsPage';
 import { SourceDetailPage } from '../pages/SourceDetailPage';
 import { SourceGoalSheet } from '../pages/SourceGoalSheet';
 import { UnlockSheet } from '../pages/UnlockSheet';
 import { useColors, useIsDark } from '../styles/useTheme';
-import { createLinking } from './linking';
 import { createSheetOptions, MODAL_OPTIONS, PAGE_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
+import { useExternalNavigation } from './useExternalNavigation';
 
 const Stack = createStackNavigator();
 
@@ -31,20 +36,26 @@ export function RootNavigator() {
 }
 
 const RootStack = memo(function RootStack({ isOnboarded }) {
-  const { links } = useServiceContext();
-  const linking = useMemo(() => createLinking(links, isOnboarded), [links, isOnboarded]);
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useExternalNavigation(navigationRef, isReady);
   const colors = useColors();
   const theme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} ref={navigationRef} onReady={() => setIsReady(true)}>
       <Stack.Navigator
         screenOptions={{ ...PAGE_OPTIONS, ...(isMotionReduced && { animation: 'none' }) }}
       >
         <Stack.Screen name="Main" component={isOnboarded ? TabNavigator : OnboardingPage} />
         {/* Health Connect's permission prompt links here, also during onboarding. */}
         <Stack.Screen name="Privacy" component={PrivacyPage} />
+        <Stack.Screen
+          name="SelectionPicker"
+          component={SelectionPickerPage}
+          options={MODAL_OPTIONS}
+        />
         {isOnboarded && (
           <>
             <Stack.Screen name="Activity" component={ActivityPage} />

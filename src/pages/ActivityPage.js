@@ -1,3 +1,4 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -14,20 +15,35 @@ import { PageTitle } from '../components/PageTitle';
 import { Text } from '../components/Text';
 import { Toolbar } from '../components/Toolbar';
 import { useOpenPaywall } from '../context/ProGateContext';
+import { useServiceContext } from '../context/ServiceContext';
 import { useSnapshot } from '../context/SnapshotContext';
-import { useActivityPages } from '../context/useActivityPages';
 import { formatRelativeDate } from '../locales/format';
+import { loadActivityPage } from '../services/history/historyService';
 import { layout } from '../styles/theme';
 
 export function ActivityPage() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { today } = useSnapshot();
+  const { today, isPro } = useSnapshot();
   const openPaywall = useOpenPaywall();
-  const { entries, lastPage, error, retry, loadNextPage } = useActivityPages();
+  const context = useServiceContext();
+  const query = useInfiniteQuery({
+    queryKey: ['activity', today, isPro],
+    queryFn: ({ pageParam: cursor }) => loadActivityPage(context, cursor),
+    initialPageParam: null,
+    getNextPageParam: (page) => (page.hasNextPage ? page.entries.at(-1) : null),
+    meta: { topics: ['ledgerEntry'] },
+    gcTime: 0,
+  });
+  const { error, isFetching, isFetchNextPageError, fetchNextPage, refetch } = query;
+  const pages = query.data?.pages ?? [];
+  const entries = pages.flatMap((page) => page.entries);
+  const lastPage = pages.at(-1);
+  const loadNextPage = () => !isFetching && fetchNextPage();
+  const retryLoad = () => (isFetchNextPageError ? fetchNextPage() : refetch());
 
   function renderFooter() {
-    if (error) return <ErrorView title={t('activity.failed')} error={error} onRetry={retry} />;
+    if (error) return <ErrorView title={t('activity.failed')} error={error} onRetry={retryLoad} />;
     if (!lastPage || lastPage.hasNextPage) return <LoadingView />;
     if (lastPage.hasProOnlyEntries) {
       const actions = [{ label: t('activity.seeOlder'), onPress: () => openPaywall('history') }];
@@ -48,7 +64,6 @@ export function ActivityPage() {
       <FlatList
         data={entries}
         keyExtractor={(entry) => entry.id}
-        tabIndex={0}
         initialNumToRender={12}
         windowSize={5}
         onEndReached={loadNextPage}

@@ -2,19 +2,19 @@ import { useState } from 'react';
 
 import { FormGuard } from '../components/LeaveGuard';
 import { Page } from '../components/Page';
-import { LockListButton, LockListEditor } from '../components/picker/LockListEditor';
-import { useLockListDraft } from '../components/picker/useLockListDraft';
+import { BlockSetButton, BlockSetEditor } from '../components/picker/BlockSetEditor';
+import { useBlockSetDraft } from '../components/picker/useBlockSetDraft';
 import { Toolbar } from '../components/Toolbar';
 
 export function AppPickerPage({ navigation }) {
-  const draft = useLockListDraft();
+  const draft = useBlockSetDraft();
   const [isSaved, setIsSaved] = useState(false);
   return (
     <Page
       toolbar={<Toolbar />}
-      footer={<LockListButton draft={draft} onSaved={() => setIsSaved(true)} />}
+      footer={<BlockSetButton draft={draft} onSaved={() => setIsSaved(true)} />}
     >
-      <LockListEditor draft={draft} />
+      <BlockSetEditor draft={draft} />
       <FormGuard
         isDirty={draft.isDirty}
         isSaved={isSaved}

@@ -7,46 +7,47 @@ import {
   UnsavedResult,
 } from '../components/breathwork/BreathworkResult';
 import { BreathworkSetup } from '../components/breathwork/BreathworkSetup';
-import { showErrorToast } from '../components/toasts';
 import { useServiceContext } from '../context/ServiceContext';
 import { useAction } from '../context/useAction';
+import { useErrorReporter } from '../context/useErrorReporter';
 import { DEFAULT_BREATHWORK_LENGTH_MIN } from '../domain/sources';
 import {
   abandonBreathwork,
   completeBreathwork,
   startBreathwork,
-} from '../services/breathworkService';
+} from '../services/earning/breathworkService';
 
 export function BreathworkPage({ route }) {
   const context = useServiceContext();
-  const { perform, isPending, error } = useAction({ isErrorInline: true });
+  const { runAction, isPending, error } = useAction({ isErrorInline: true });
+  const reportError = useErrorReporter('breathwork');
   const [{ stage, session, credits }, setState] = useState({ stage: 'setup' });
 
-  function start(lengthMin) {
+  function startSession(lengthMin) {
     setState({ stage: 'guide', session: startBreathwork(context, lengthMin) });
   }
 
-  function complete() {
-    perform(
+  function completeSession() {
+    runAction(
       () => completeBreathwork(context, session),
-      (bookedCredits) => setState({ stage: 'completed', session, credits: bookedCredits }),
+      (earnedCredits) => setState({ stage: 'completed', session, credits: earnedCredits }),
     );
   }
 
-  function retry() {
+  function retryCompletion() {
     setState({ stage: 'retrying', session });
-    complete();
+    completeSession();
   }
 
-  function abandon() {
+  function abandonSession() {
     setState({ stage: 'abandoned', session });
-    abandonBreathwork(context, session).catch(showErrorToast);
+    abandonBreathwork(context, session).catch(reportError);
   }
 
   if (stage === 'setup') {
     const lengthMin =
       session?.lengthMin ?? route.params?.lengthMin ?? DEFAULT_BREATHWORK_LENGTH_MIN;
-    return <BreathworkSetup initialLengthMin={lengthMin} onStart={start} />;
+    return <BreathworkSetup initialLengthMin={lengthMin} onStart={startSession} />;
   }
   if (stage === 'completed')
     return <CompletedResult lengthMin={session.lengthMin} credits={credits} />;
@@ -54,7 +55,9 @@ export function BreathworkPage({ route }) {
     return <AbandonedResult onRestart={() => setState({ stage: 'setup', session })} />;
   }
   if (error || stage === 'retrying') {
-    return <UnsavedResult error={error} isPending={isPending} onRetry={retry} />;
+    return <UnsavedResult error={error} isPending={isPending} onRetry={retryCompletion} />;
   }
-  return <BreathworkGuide session={session} onComplete={complete} onLeave={abandon} />;
+  return (
+    <BreathworkGuide session={session} onComplete={completeSession} onLeave={abandonSession} />
+  );
 }

@@ -9,10 +9,10 @@ import { Slider } from '../components/Slider';
 import { useSnapshot } from '../context/SnapshotContext';
 import { useAction } from '../context/useAction';
 import { calculateDailyTarget } from '../domain/credits';
-import { CONVERSION_RATE_LIMITS } from '../domain/limits';
-import { calculateAffordableMinutes, calculateUnlockCost } from '../domain/unlock';
+import { CONVERSION_RATE_LIMITS } from '../domain/inputLimits';
+import { evaluateUnlockPolicy } from '../domain/unlockPolicy';
 import { formatCredits, formatDuration, formatNumber } from '../locales/format';
-import { saveConversionRate } from '../services/profileService';
+import { saveConversionRate } from '../services/earning/targetService';
 
 const EXAMPLE_MINUTES = 30;
 // The slider counts tenths, because a native slider's fractional steps are inexact.
@@ -24,13 +24,14 @@ const TENTHS_RANGE = {
 
 export function ConversionRateSheet() {
   const { t } = useTranslation();
-  const { profile, balance } = useSnapshot();
-  const { perform, isPending, error } = useAction({ isErrorInline: true });
+  const { profile, unlockInputs } = useSnapshot();
+  const { runAction, isPending, error } = useAction({ isErrorInline: true });
   const [creditsPerMinute, setCreditsPerMinute] = useState(profile.creditsPerMinute);
+  const policy = evaluateUnlockPolicy({ ...unlockInputs, creditsPerMinute }, EXAMPLE_MINUTES);
   const example = t('settings.rate.example', {
     duration: formatDuration(EXAMPLE_MINUTES),
-    cost: formatCredits(calculateUnlockCost({ minutes: EXAMPLE_MINUTES, creditsPerMinute })),
-    affordable: formatDuration(calculateAffordableMinutes({ balance, creditsPerMinute })),
+    cost: formatCredits(policy.cost),
+    affordable: formatDuration(policy.affordableMinutes),
     target: formatCredits(calculateDailyTarget({ ...profile, creditsPerMinute })),
   });
 
@@ -41,7 +42,7 @@ export function ConversionRateSheet() {
       isDirty={creditsPerMinute !== profile.creditsPerMinute}
       isPending={isPending}
       onSubmit={(onSaved) =>
-        perform((context) => saveConversionRate(context, creditsPerMinute), onSaved)
+        runAction((context) => saveConversionRate(context, creditsPerMinute), onSaved)
       }
     >
       <View>

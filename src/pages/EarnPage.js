@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../components/Banner';
 import { ListCard } from '../components/Card';
-import { AccessProblemBanner } from '../components/earn/AccessProblemBanner';
+import { AccessErrorBanner } from '../components/earn/AccessErrorBanner';
 import { BreathworkCard } from '../components/earn/BreathworkCard';
 import { SourceRow } from '../components/earn/SourceRow';
 import { Page } from '../components/Page';
@@ -35,11 +35,11 @@ export function EarnPage() {
 
 function SourceGroup({ title, sources }) {
   if (sources.length === 0) return null;
-  const isGroupBlocked = sources.every((source) => source.accessProblem);
+  const isGroupBlocked = sources.every((source) => source.accessError);
   return (
     <>
       <SectionHeader title={title} />
-      {isGroupBlocked && <AccessProblemBanner problem={sources[0].accessProblem} />}
+      {isGroupBlocked && <AccessErrorBanner problem={sources[0].accessError} />}
       <ListCard>
         {sources.map((source) => (
           <SourceRow key={source.id} source={source} />

@@ -12,7 +12,7 @@ export function GoalsSheet() {
       subtitle={t('settings.appliesAtOnce')}
       isDirty={form.isDirty}
       isPending={form.isPending}
-      onSubmit={form.submit}
+      onSubmit={form.submitForm}
     >
       <GoalFields form={form} />
     </FormSheet>

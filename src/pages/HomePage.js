@@ -4,7 +4,7 @@ import { RefreshControl } from 'react-native';
 import { ListCard } from '../components/Card';
 import { BalanceCard } from '../components/home/BalanceCard';
 import { EarningSection } from '../components/home/EarningSection';
-import { HomeBanners } from '../components/home/HomeBanners';
+import { HomeNotice } from '../components/home/HomeNotice';
 import { UnlockedCard } from '../components/home/UnlockedCard';
 import { IconButton } from '../components/IconButton';
 import { LedgerRow } from '../components/LedgerRow';
@@ -12,37 +12,41 @@ import { Page } from '../components/Page';
 import { PageTitle } from '../components/PageTitle';
 import { SectionHeader } from '../components/SectionHeader';
 import { TextButton } from '../components/TextButton';
-import { showEarnedToast } from '../components/toasts';
+import { showEarnedToast } from '../context/toasts';
 import { useSnapshot } from '../context/SnapshotContext';
 import { useAction } from '../context/useAction';
 import { formatDate } from '../locales/format';
-import { handleAppOpen } from '../services/lifecycleService';
+import { handleAppOpen } from '../services/system/lifecycleService';
 import { useColors } from '../styles/useTheme';
 
 export function HomePage({ navigation }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { today, session, latestEntries, isScreenTimeOff } = useSnapshot();
-  const { perform, isPending } = useAction();
-  const refresh = () => perform(handleAppOpen, showEarnedToast);
+  const { today, session, latestEntries, lockState } = useSnapshot();
+  const { runAction, isPending } = useAction();
+  const refreshHome = () => runAction(handleAppOpen, showEarnedToast);
 
   return (
     <Page
       isTab
       refreshControl={
-        <RefreshControl refreshing={isPending} onRefresh={refresh} tintColor={colors.textMuted} />
+        <RefreshControl
+          refreshing={isPending}
+          onRefresh={refreshHome}
+          tintColor={colors.textMuted}
+        />
       }
     >
-      <PageTitle isTab eyebrow={formatDate(today, 'full')} title={t('home.title')}>
+      <PageTitle isTab overline={formatDate(today, 'full')} title={t('home.title')}>
         <IconButton
           icon="settings-outline"
           label={t('settings.title')}
           onPress={() => navigation.navigate('Settings')}
         />
       </PageTitle>
-      <HomeBanners />
-      {session && !isScreenTimeOff ? <UnlockedCard /> : <BalanceCard />}
-      <EarningSection onRefresh={refresh} />
+      {session && lockState.status !== 'noAccess' ? <UnlockedCard /> : <BalanceCard />}
+      <HomeNotice />
+      <EarningSection onRefresh={refreshHome} />
       <SectionHeader title={t('activity.title')}>
         <TextButton label={t('home.seeAll')} onPress={() => navigation.navigate('Activity')} />
       </SectionHeader>

@@ -8,15 +8,15 @@ import { HealthStep } from '../components/onboarding/HealthStep';
 import { IntroStep } from '../components/onboarding/IntroStep';
 import { ScreenTimeStep } from '../components/onboarding/ScreenTimeStep';
 import { StepToolbar } from '../components/onboarding/StepToolbar';
-import { showErrorToast } from '../components/toasts';
 import { useServiceContext } from '../context/ServiceContext';
 import { useAction } from '../context/useAction';
-import { useQuery } from '../context/useQuery';
+import { useErrorReporter } from '../context/useErrorReporter';
+import { useServiceQuery } from '../context/useServiceQuery';
 import {
   completeOnboarding,
   loadOnboardingStepIndex,
   saveOnboardingStepIndex,
-} from '../services/onboardingService';
+} from '../services/system/onboardingService';
 
 const STEPS = [
   { name: 'lock', Step: IntroStep },
@@ -29,26 +29,30 @@ const STEPS = [
 ];
 
 export function OnboardingPage() {
-  const { data: storedStepIndex, error } = useQuery(loadOnboardingStepIndex);
+  const { data: storedStepIndex, error } = useServiceQuery(
+    ['onboardingStepIndex'],
+    loadOnboardingStepIndex,
+  );
   if (storedStepIndex === undefined && !error) return null;
   return <OnboardingSteps initialStepIndex={storedStepIndex ?? 0} />;
 }
 
 function OnboardingSteps({ initialStepIndex }) {
   const context = useServiceContext();
-  const { perform } = useAction();
+  const { runAction } = useAction();
+  const reportError = useErrorReporter('onboarding');
   const [stepIndex, setStepIndex] = useState(initialStepIndex);
 
   const goToStep = useCallback(
     (index) => {
       setStepIndex(index);
-      saveOnboardingStepIndex(context, index).catch(showErrorToast);
+      saveOnboardingStepIndex(context, index).catch(reportError);
     },
-    [context],
+    [context, reportError],
   );
   const goBack = () => goToStep(Math.max(0, stepIndex - 1));
   const goNext = () =>
-    stepIndex < STEPS.length - 1 ? goToStep(stepIndex + 1) : perform(completeOnboarding);
+    stepIndex < STEPS.length - 1 ? goToStep(stepIndex + 1) : runAction(completeOnboarding);
 
   useFocusEffect(
     useCallback(() => {

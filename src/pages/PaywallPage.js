@@ -11,19 +11,19 @@ import { Page } from '../components/Page';
 import { FeatureCard } from '../components/paywall/FeatureCard';
 import { PlanOption } from '../components/paywall/PlanOption';
 import { TextButton } from '../components/TextButton';
-import { showToast } from '../components/toasts';
+import { showToast } from '../context/toasts';
 import { Toolbar } from '../components/Toolbar';
 import { useInterruptedActionRef } from '../context/ProGateContext';
 import { useSnapshot } from '../context/SnapshotContext';
 import { useAction } from '../context/useAction';
-import { useQuery } from '../context/useQuery';
+import { useServiceQuery } from '../context/useServiceQuery';
 import { formatPrice } from '../locales/format';
-import { loadPlans, purchasePlan, restorePurchases } from '../services/entitlementService';
+import { loadPlans, purchasePlan, restorePurchases } from '../services/billing/entitlementService';
 
 export function PaywallPage({ navigation, route }) {
   const { t } = useTranslation();
-  const plansQuery = useQuery(loadPlans);
-  const { perform, isPending, error } = useAction({ isErrorInline: true });
+  const plansQuery = useServiceQuery(['plans'], loadPlans, { gcTime: 0 });
+  const { runAction, isPending, error } = useAction({ isErrorInline: true });
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [lastRequest, setLastRequest] = useState(null);
   const plans = plansQuery.data ?? [];
@@ -40,7 +40,7 @@ export function PaywallPage({ navigation, route }) {
 
   function sendRequest(request, action) {
     setLastRequest(request);
-    perform(action);
+    runAction(action);
   }
 
   function renderOutcome() {
@@ -48,7 +48,7 @@ export function PaywallPage({ navigation, route }) {
       return <Banner role="alert" tone="info" message={t('paywall.cancelled')} />;
     }
     if (plansQuery.error) {
-      const actions = [{ label: t('common.retry'), onPress: plansQuery.retry }];
+      const actions = [{ label: t('common.retry'), onPress: plansQuery.refetch }];
       return <ErrorBanner error={plansQuery.error} actions={actions} />;
     }
     if (error) return <ErrorBanner error={error} />;

@@ -14,7 +14,7 @@ import { useDeleteRule } from '../components/rules/useDeleteRule';
 import { useRuleForm } from '../components/rules/useRuleForm';
 import { WeekdayPicker } from '../components/rules/WeekdayPicker';
 import { TextButton } from '../components/TextButton';
-import { showToast } from '../components/toasts';
+import { showToast } from '../context/toasts';
 import { Toolbar } from '../components/Toolbar';
 import { useOpenPaywall } from '../context/ProGateContext';
 import { useSnapshot } from '../context/SnapshotContext';
@@ -22,7 +22,7 @@ import { useAction } from '../context/useAction';
 import { ALL_WEEKDAYS, findProRequirement, isThresholdMet } from '../domain/rules';
 import { BREATHWORK_SOURCE_ID } from '../domain/sources';
 import { describeRule } from '../locales/describeRule';
-import { saveRule } from '../services/ruleService';
+import { saveRule } from '../services/earning/ruleService';
 import { createId } from '../utils/createId';
 
 const NEW_RULE = {
@@ -39,7 +39,7 @@ export function RuleFormPage({ route }) {
   const [storedRule] = useState(() => snapshot.rules.find(({ id }) => id === ruleId));
   const [initialRule] = useState(() => storedRule ?? { ...NEW_RULE, ...template, id: createId() });
   const form = useRuleForm(initialRule);
-  const { perform, isPending, error } = useAction({ isErrorInline: true });
+  const { runAction, isPending, error } = useAction({ isErrorInline: true });
   const openPaywall = useOpenPaywall();
   const deleteWithUndo = useDeleteRule();
   const [isFinished, setIsFinished] = useState(false);
@@ -47,7 +47,7 @@ export function RuleFormPage({ route }) {
   const proRequirement = findProRequirement({ id: initialRule.id, source }, snapshot);
 
   function storeDraft() {
-    perform(
+    runAction(
       (context) => saveRule(context, draft),
       ({ startsTomorrow }) => {
         showToast(t(startsTomorrow ? 'rules.savedForTomorrow' : 'rules.saved'));
@@ -56,7 +56,7 @@ export function RuleFormPage({ route }) {
     );
   }
 
-  function submit() {
+  function submitForm() {
     if (!draft) form.revealErrors();
     else if (proRequirement) openPaywall(proRequirement, storeDraft);
     else storeDraft();
@@ -64,8 +64,8 @@ export function RuleFormPage({ route }) {
 
   function describeNotice() {
     if (proRequirement) return t(`rules.form.needsPro.${proRequirement}`);
-    if (source.accessProblem || source.needsApps) {
-      return t(`rules.form.willPause.${source.accessProblem ? 'access' : 'needsApps'}`);
+    if (source.accessError || source.needsApps) {
+      return t(`rules.form.willPause.${source.accessError ? 'access' : 'needsApps'}`);
     }
     const isAlreadyMet = draft && isThresholdMet(draft, source) && storedRule?.state !== 'paid';
     return isAlreadyMet ? t('rules.form.startsTomorrow') : null;
@@ -86,7 +86,7 @@ export function RuleFormPage({ route }) {
   const footer = (
     <>
       <ErrorBanner error={error} />
-      <Button label={t('rules.form.save')} isBusy={isPending} onPress={submit} />
+      <Button label={t('rules.form.save')} isBusy={isPending} onPress={submitForm} />
     </>
   );
 

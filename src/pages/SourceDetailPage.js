@@ -33,14 +33,14 @@ export function SourceDetailPage({ navigation, route }) {
   function renderPrimaryButton() {
     if (!enabled) {
       const label = t(source.needsApps ? 'source.chooseAndTurnOn' : 'source.turnOn');
-      return <Button label={label} isBusy={actions.isPending} onPress={actions.turnOn} />;
+      return <Button label={label} isBusy={actions.isPending} onPress={actions.enableSource} />;
     }
     if (id !== BREATHWORK_SOURCE_ID) return null;
     const openBreathwork = () => navigation.navigate('Breathwork');
     return <Button label={t('earn.breathwork.start')} onPress={openBreathwork} />;
   }
 
-  function describeCounting() {
+  function describeMeasurement() {
     if (!isAppTimeSource(source)) return t(`sources.${id}.counting`);
     const { usageStepMinutes } = snapshot.deviceStatus;
     return t('source.apps.counting', { count: usageStepMinutes });
@@ -51,7 +51,7 @@ export function SourceDetailPage({ navigation, route }) {
       <Toggle
         label={t('source.toggle', { source: getSourceName(id) })}
         isOn={enabled}
-        onChange={enabled ? actions.turnOff : actions.turnOn}
+        onChange={enabled ? actions.disableSource : actions.enableSource}
       />
     </Toolbar>
   );
@@ -84,7 +84,7 @@ export function SourceDetailPage({ navigation, route }) {
       </SectionHeader>
       <RateCard source={source} />
       <Text variant="caption" color="textMuted">
-        {describeCounting()}
+        {describeMeasurement()}
       </Text>
     </Page>
   );
@@ -93,7 +93,7 @@ export function SourceDetailPage({ navigation, route }) {
 function SourceHeadline({ source, day }) {
   const { t } = useTranslation();
   const { id, value, goal, unit, enabled, paidCredits } = source;
-  const showsStatus = enabled && !source.accessProblem && !source.isStale;
+  const showsStatus = enabled && !source.accessError && !source.isStale;
   return (
     <View>
       <View style={styles.titleRow}>

@@ -6,10 +6,10 @@ import { NumberField } from '../components/NumberField';
 import { useSnapshot } from '../context/SnapshotContext';
 import { useAction } from '../context/useAction';
 import { useNumberField, validateFields } from '../context/useNumberField';
-import { GOAL_LIMITS_BY_KIND } from '../domain/limits';
+import { GOAL_LIMITS_BY_KIND } from '../domain/inputLimits';
 import { getSourceName } from '../locales/describeSource';
 import { formatQuantity, formatValue } from '../locales/format';
-import { setSourceGoal } from '../services/sourceService';
+import { setSourceGoal } from '../services/earning/sourceService';
 
 export function SourceGoalSheet({ route }) {
   const { t } = useTranslation();
@@ -18,11 +18,11 @@ export function SourceGoalSheet({ route }) {
   );
   const limits = GOAL_LIMITS_BY_KIND[kind];
   const goalField = useNumberField(goal, limits);
-  const { perform, isPending, error } = useAction({ isErrorInline: true });
+  const { runAction, isPending, error } = useAction({ isErrorInline: true });
 
-  function submit(onSaved) {
+  function submitForm(onSaved) {
     if (!validateFields(goalField)) return;
-    perform((context) => setSourceGoal(context, id, goalField.value), onSaved);
+    runAction((context) => setSourceGoal(context, id, goalField.value), onSaved);
   }
 
   return (
@@ -31,7 +31,7 @@ export function SourceGoalSheet({ route }) {
       subtitle={t('settings.appliesAtOnce')}
       isDirty={goalField.isDirty}
       isPending={isPending}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       <NumberField
         label={t('source.dailyGoal')}

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/Button';
@@ -14,21 +15,28 @@ import { RangePicker } from '../components/stats/RangePicker';
 import { TotalTiles } from '../components/stats/TotalTiles';
 import { useOpenPaywall } from '../context/ProGateContext';
 import { useSnapshot } from '../context/SnapshotContext';
-import { useQuery } from '../context/useQuery';
+import { useServiceQuery } from '../context/useServiceQuery';
 import { getFormatSettings } from '../locales/format';
-import { FREE_STATS_RANGE, loadStats } from '../services/historyService';
+import { FREE_STATS_RANGE, loadStats } from '../services/history/historyService';
 
 export function StatsPage({ navigation }) {
   const { t } = useTranslation();
-  const { isPro, ledgerRevision } = useSnapshot();
+  const { isPro, today } = useSnapshot();
   const openPaywall = useOpenPaywall();
   const [chosenRange, setChosenRange] = useState(FREE_STATS_RANGE);
   const range = isPro ? chosenRange : FREE_STATS_RANGE;
-  const loadRange = useCallback(
-    (context) => loadStats(context, { range, firstWeekday: getFormatSettings().firstWeekday }),
-    [range],
-  );
-  const { data: stats, error, retry } = useQuery(useIsFocused() ? loadRange : null, ledgerRevision);
+  const loadRange = (context) =>
+    loadStats(context, { range, firstWeekday: getFormatSettings().firstWeekday });
+  const {
+    data: stats,
+    error,
+    refetch,
+  } = useServiceQuery(['stats', range, today], loadRange, {
+    topics: ['ledgerEntry'],
+    staleTime: Infinity,
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
 
   function selectRange(newRange) {
     if (isPro || newRange === FREE_STATS_RANGE) setChosenRange(newRange);
@@ -36,7 +44,7 @@ export function StatsPage({ navigation }) {
   }
 
   function renderStats() {
-    if (error) return <ErrorView title={t('stats.failed')} error={error} onRetry={retry} />;
+    if (error) return <ErrorView title={t('stats.failed')} error={error} onRetry={refetch} />;
     if (!stats) return <LoadingView />;
     if (!stats.hasActivity) {
       return (

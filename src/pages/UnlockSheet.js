@@ -11,21 +11,22 @@ import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { DurationPicker } from '../components/unlock/DurationPicker';
 import { ShortfallNotice } from '../components/unlock/ShortfallNotice';
-import { useServiceContext } from '../context/ServiceContext';
+import { useCloseAfterPurchase } from '../components/unlock/useCloseAfterPurchase';
+import { usePickerViews } from '../context/PickerViewsContext';
 import { useSnapshot } from '../context/SnapshotContext';
 import { useAction } from '../context/useAction';
 import { useSelectionSummary } from '../context/useSelectionSummary';
-import { chooseDefaultMinutes, quoteUnlock } from '../domain/unlock';
+import { evaluateUnlockPolicy } from '../domain/unlockPolicy';
 import { describeSelectionCounts, describeSelectionNames } from '../locales/describeSelection';
 import { formatCredits, formatNumber } from '../locales/format';
-import { purchaseUnlock } from '../services/unlockService';
+import { purchaseUnlock } from '../services/unlock/unlockService';
 import { splitRow } from '../styles/theme';
 import { createId } from '../utils/createId';
 
 export function UnlockSheet({ navigation }) {
   const { t } = useTranslation();
   const { blockSet, isScreenTimeOff } = useSnapshot();
-  if (blockSet && !isScreenTimeOff) return <PurchaseSheet navigation={navigation} />;
+  if (blockSet && !isScreenTimeOff) return <PurchaseSheet />;
 
   // A deep link can open the sheet when there is nothing to unlock.
   const openPicker = () => navigation.replace('AppPicker');
@@ -39,22 +40,23 @@ export function UnlockSheet({ navigation }) {
   );
 }
 
-function PurchaseSheet({ navigation }) {
+function PurchaseSheet() {
   const { t } = useTranslation();
-  const { SelectionIcons } = useServiceContext().screenTime;
+  const { SelectionIcons } = usePickerViews();
+  const closeSheet = useCloseAfterPurchase();
   const liveSnapshot = useSnapshot();
   // After Confirm the sheet keeps its figures, instead of pricing a second purchase as it closes.
   const [confirmedSnapshot, setConfirmedSnapshot] = useState(null);
-  const { perform, isPending, error } = useAction({ isErrorInline: true });
+  const { runAction, isPending, error } = useAction({ isErrorInline: true });
   const snapshot = confirmedSnapshot && !error ? confirmedSnapshot : liveSnapshot;
-  const { balance, affordableMinutes, blockSet, profile, session } = snapshot;
+  const { unlockInputs, unlockPolicy, blockSet, session } = snapshot;
 
-  const [minutes, setMinutes] = useState(() => chooseDefaultMinutes(affordableMinutes));
+  const [minutes, setMinutes] = useState(unlockPolicy.minutes);
   const [purchaseId, setPurchaseId] = useState(createId);
   const summary = useSelectionSummary(blockSet.selectionToken);
-  const { cost, missingCredits, remainingBalance } = quoteUnlock({ ...profile, minutes, balance });
+  const { cost, missingCredits, remainingBalance } = evaluateUnlockPolicy(unlockInputs, minutes);
 
-  async function purchase(context) {
+  async function submitPurchase(context) {
     try {
       await purchaseUnlock(context, { minutes, purchaseId });
     } catch (purchaseError) {
@@ -64,11 +66,11 @@ function PurchaseSheet({ navigation }) {
     }
   }
 
-  function confirm() {
+  function confirmPurchase() {
     setConfirmedSnapshot(snapshot);
-    perform(purchase, () => {
+    runAction(submitPurchase, () => {
       notificationAsync(NotificationFeedbackType.Success);
-      navigation.popTo('Main', { screen: 'Home' });
+      closeSheet();
     });
   }
 
@@ -79,7 +81,7 @@ function PurchaseSheet({ navigation }) {
         label={t('unlock.confirm')}
         isDisabled={missingCredits > 0}
         isBusy={isPending}
-        onPress={confirm}
+        onPress={confirmPurchase}
       />
       <Footnote>{t('unlock.noRefund')}</Footnote>
     </>

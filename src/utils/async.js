@@ -1,14 +1,4 @@
-import { AppError } from '../domain/errors';
-
-/** Returns `enqueue(task)`, which runs tasks one at a time in order. */
-export function createQueue() {
-  let tail = Promise.resolve();
-  return function enqueue(task) {
-    const result = tail.then(task);
-    tail = result.catch(() => {});
-    return result;
-  };
-}
+import pLimit from 'p-limit';
 
 /** Runs every task to its end, then rejects with the first failure if there was one. */
 export async function settleAll(promises) {
@@ -18,19 +8,9 @@ export async function settleAll(promises) {
   return results.map((result) => result.value);
 }
 
-export function applyTimeout(promise, timeoutMs) {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new AppError('TIMEOUT', `No result within timeoutMs=${timeoutMs}`)),
-      timeoutMs,
-    );
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
-
 /** Returns a function that runs `task` after any run in progress. Calls that wait share one run. */
 export function coalesceCalls(task) {
-  const enqueue = createQueue();
+  const enqueue = pLimit(1);
   let waitingRun = null;
   return function requestRun() {
     waitingRun ??= enqueue(() => {

@@ -2,21 +2,21 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../src/domain/dates';
 import {
-  breathe,
+  runBreathwork,
   confirmUnlock,
   openBreathwork,
   openSource,
-  passIntroPanels,
-  subscribe,
+  skipIntroPanels,
+  pressSubscribe,
   toggleApps,
 } from '../support/ui/flows';
-import { pullToRefresh, tap, typeText } from '../support/ui/gestures';
+import { pullToRefresh, pressControl, typeText } from '../support/ui/gestures';
 import { getButton, getHeading, readBalance, readGroup, readTimer } from '../support/ui/queries';
 import { killApp, launchApp, renderApp, restartApp } from '../support/ui/renderApp';
 import {
   addRule,
   startUnlock,
-  collectDailyCredits,
+  openOnConsecutiveDays,
   denyHealthAccess,
   enableSteps,
   finishBreathwork,
@@ -25,7 +25,7 @@ import {
   seedProUser,
   skipDays,
 } from '../support/ui/seeds';
-import { advanceClock, leaveAndReturn } from '../support/ui/systemEvents';
+import { advanceClock, cycleAppState } from '../support/ui/systemEvents';
 import { addSteps } from '../support/userActions';
 
 const STEP_BASELINE_SEEDS = [-1, -2, -3].map((dayOffset) => recordSteps(6000, dayOffset));
@@ -39,14 +39,14 @@ function listShieldedApps({ state, adapters }) {
 
 test('check 1: a fresh install that locks 2 apps reaches Home with the daily credits', async () => {
   const device = await launchApp();
-  await passIntroPanels();
-  await tap('Allow screen-time access');
-  await tap('Allow health access');
-  await tap('Continue');
-  await tap('Choose apps');
+  await skipIntroPanels();
+  await pressControl('Allow screen-time access');
+  await pressControl('Allow health access');
+  await pressControl('Continue');
+  await pressControl('Choose apps');
   await toggleApps('Clips', 'Feed');
   expect(screen.getByText('2 apps selected')).toBeVisible();
-  await tap('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('2 apps locked')).toBeVisible();
   expect(readBalance()).toBe('10');
@@ -56,7 +56,7 @@ test('check 1: a fresh install that locks 2 apps reaches Home with the daily cre
 
 test('check 2: 30 min on a balance of 10 disables Confirm and needs 20 more Credits', async () => {
   const device = await launchApp(seedFreeUser);
-  await tap('Unlock');
+  await pressControl('Unlock');
   await confirmUnlock('30 min');
 
   expect(getButton('Confirm')).toBeDisabled();
@@ -65,9 +65,9 @@ test('check 2: 30 min on a balance of 10 disables Confirm and needs 20 more Cred
 });
 
 test('check 3: 30 min on a balance of 40 leaves 10 and opens the apps for 30 min', async () => {
-  const device = await launchApp(seedFreeUser, collectDailyCredits(3));
+  const device = await launchApp(seedFreeUser, openOnConsecutiveDays(3));
   expect(readBalance()).toBe('40');
-  await tap('Unlock');
+  await pressControl('Unlock');
   await confirmUnlock('30 min');
   expect(screen.getByText('10 Credits')).toBeVisible();
   expect(readTimer()).toBe('30:00');
@@ -85,11 +85,11 @@ test('check 3: 30 min on a balance of 40 leaves 10 and opens the apps for 30 min
 });
 
 test('check 4: adding 15 min to a session costs 15 and moves its end by 15 min', async () => {
-  const device = await launchApp(seedFreeUser, collectDailyCredits(4), startUnlock(30));
+  const device = await launchApp(seedFreeUser, openOnConsecutiveDays(4), startUnlock(30));
   await advanceClock(device, 10 * MINUTE_MS);
   expect(screen.getByText('Unlocked until 9:30 AM')).toBeVisible();
   expect(screen.getByText('20 Credits')).toBeVisible();
-  await tap('Add time');
+  await pressControl('Add time');
   await confirmUnlock('15 min');
 
   expect(screen.getByText('Unlocked until 9:45 AM')).toBeVisible();
@@ -100,31 +100,31 @@ test('check 4: adding 15 min to a session costs 15 and moves its end by 15 min',
 test('check 5: 5 min of breathwork earns, and leaving after 2 min does not', async () => {
   const device = await launchApp(seedFreeUser);
   await openBreathwork();
-  await breathe(device, { lengthMin: 5, elapsedMin: 2 });
-  await tap('Close');
-  await tap('End session');
-  await tap('Done');
-  await tap('Home');
+  await runBreathwork(device, { lengthMin: 5, elapsedMin: 2 });
+  await pressControl('Close');
+  await pressControl('End session');
+  await pressControl('Done');
+  await pressControl('Home');
   expect(readBalance()).toBe('10');
   expect(device.state.health.mindfulSessions).toEqual([]);
 
   await openBreathwork();
-  await breathe(device, { lengthMin: 5 });
-  await tap('Done');
-  await tap('Home');
+  await runBreathwork(device, { lengthMin: 5 });
+  await pressControl('Done');
+  await pressControl('Home');
   expect(readBalance()).toBe('70');
   expect(device.state.health.mindfulSessions).toHaveLength(1);
-  await tap('See all');
+  await pressControl('See all');
   expect(readGroup('Breathwork')).toContain('+60');
 });
 
 test('check 6: a free user who enables Steps gets the Paywall', async () => {
   await launchApp(seedFreeUser);
   await openSource('Steps');
-  await tap('Earn from Steps', 'switch');
+  await pressControl('Earn from Steps', 'switch');
   expect(getHeading('Fairtime Pro')).toBeVisible();
 
-  await tap('Close');
+  await pressControl('Close');
   expect(screen.getByRole('switch', { name: 'Earn from Steps' })).not.toBeChecked();
 });
 
@@ -156,13 +156,13 @@ test('check 8: a step sample entered by hand adds no Credits', async () => {
 
 test('check 9: a strong week adds one preload, and reopening adds no second one', async () => {
   // Seven daily credits and five sessions of 90 Credits make 520, against a threshold of 504.
-  const strongDay = [collectDailyCredits(1), finishBreathwork(10)];
-  const strongWeek = [collectDailyCredits(2), ...Array(5).fill(strongDay).flat()];
+  const strongDay = [openOnConsecutiveDays(1), finishBreathwork(10)];
+  const strongWeek = [openOnConsecutiveDays(2), ...Array(5).fill(strongDay).flat()];
   const device = await launchApp(seedFreeUser, ...strongWeek, skipDays(1));
   expect(readBalance()).toBe('552');
   expect(readGroup('Strong week preload')).toContain('+12');
 
-  await leaveAndReturn();
+  await cycleAppState();
   await restartApp(device);
   expect(screen.getAllByText('Strong week preload')).toHaveLength(1);
   expect(readBalance()).toBe('552');
@@ -170,13 +170,13 @@ test('check 9: a strong week adds one preload, and reopening adds no second one'
 
 test('check 10: a second rule opens the Paywall and saves after the purchase', async () => {
   await launchApp(seedFreeUser, addRule());
-  await tap('Rules');
-  await tap('Add rule');
+  await pressControl('Rules');
+  await pressControl('Add rule');
   await typeText('Amount to reach', '20');
   await typeText('Reward', '25');
-  await tap('Save rule');
+  await pressControl('Save rule');
   expect(getHeading('Fairtime Pro')).toBeVisible();
-  await subscribe();
+  await pressSubscribe();
 
   expect(getHeading('Rules')).toBeVisible();
   expect(screen.getByText('Breathe 10 min any day, earn 10 Credits')).toBeVisible();
@@ -185,24 +185,24 @@ test('check 10: a second rule opens the Paywall and saves after the purchase', a
 
 test('check 11: without health access its sources say so, and breathwork still earns', async () => {
   const device = await launchApp(seedFreeUser, denyHealthAccess);
-  await tap('Earn');
+  await pressControl('Earn');
   for (const sourceName of ['Steps', 'Active calories', 'Workouts', 'Sleep', 'Stand hours']) {
     expect(readGroup(sourceName)).toContain('Health access off');
   }
 
-  await tap('Start breathwork');
-  await breathe(device, { lengthMin: 5 });
+  await pressControl('Start breathwork');
+  await runBreathwork(device, { lengthMin: 5 });
   expect(getHeading('60 Credits earned')).toBeVisible();
 });
 
 test('check 12: restoring offline reports the store, and keeps the balance and the lock', async () => {
   const device = await launchApp(seedFreeUser);
   device.state.isConnected = false;
-  await tap('Settings');
-  await tap('Restore purchases');
+  await pressControl('Settings');
+  await pressControl('Restore purchases');
   expect(screen.getByText('Store unavailable, try later')).toBeVisible();
 
-  await tap('Back');
+  await pressControl('Back');
   expect(readBalance()).toBe('10');
   expect(listShieldedApps(device)).toEqual(['Clips', 'Feed']);
 });

@@ -1,6 +1,6 @@
 import { createToken } from '../../dev/fakes/fakeScreenTime';
 import { createInstalledApp } from '../../dev/fakes/installedApps';
-import { serializeSelection } from '../../src/adapters/appListSelection';
+import { serializeSelection } from '../../src/domain/selectionToken';
 import { listDatesBefore, MINUTE_MS } from '../../src/domain/dates';
 import { createSimulatedPhone } from './simulatedPhone';
 

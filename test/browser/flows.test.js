@@ -7,7 +7,7 @@ const {
   fillField,
   findControl,
   openTab,
-  tap,
+  pressControl,
   waitForText,
 } = require('./support/actions');
 const { setUpPhoneTests } = require('./support/phoneTests');
@@ -22,15 +22,15 @@ function isShielded(page, appLabel) {
 }
 
 async function completeOnboarding(page) {
-  await tap(page, 'Continue', 'Continue', 'Continue');
-  await tap(page, 'Allow screen-time access', 'Allow health access');
+  await pressControl(page, 'Continue', 'Continue', 'Continue');
+  await pressControl(page, 'Allow screen-time access', 'Allow health access');
   await waitForText(page, 'Set your daily goals');
-  await tap(page, 'Continue', 'Choose apps', 'Clips', 'Feed', 'Done', 'Save');
+  await pressControl(page, 'Continue', 'Choose apps', 'Clips', 'Feed', 'Done', 'Save');
   await waitForText(page, '2 apps locked');
 }
 
 async function buyMinutes(page, opener, preset) {
-  await tap(page, opener, preset, 'Confirm');
+  await pressControl(page, opener, preset, 'Confirm');
   await page.getByRole('slider').waitFor({ state: 'detached' });
 }
 
@@ -48,13 +48,13 @@ testOnPhone('a new user locks apps, buys time, and sees them lock again', 'fresh
   await waitForText(page, 'Daily credits');
   assert.equal(await isShielded(page, 'Clips'), true);
 
-  await tap(page, 'Unlock', '30 min');
+  await pressControl(page, 'Unlock', '30 min');
   await waitForText(page, 'Need 20 more Credits');
   assert.equal(await findControl(page, 'Confirm').isDisabled(), true);
 
-  await tap(page, 'Need 20 more Credits', '5 min', 'Start');
+  await pressControl(page, 'Need 20 more Credits', '5 min', 'Start');
   await advanceMinutes(page, 5);
-  await tap(page, 'Done', 'Confirm');
+  await pressControl(page, 'Done', 'Confirm');
   await waitForText(page, '40 Credits');
   assert.equal(await isShielded(page, 'Clips'), false);
 
@@ -68,7 +68,7 @@ testOnPhone('a new user locks apps, buys time, and sees them lock again', 'fresh
 });
 
 testOnPhone('dragging the slider prices the unlock', 'free', async (page) => {
-  await tap(page, 'Unlock');
+  await pressControl(page, 'Unlock');
   await dragAcross(page, page.getByRole('slider'), 0.03, 1);
   await waitForText(page, 'Need 230 more Credits');
 });
@@ -82,9 +82,9 @@ testOnPhone('an unlock survives a restart', 'free', async (page) => {
 
 testOnPhone('a Pro user earns from reading and spends it', 'free', async (page) => {
   await openTab(page, 'Earn');
-  await tap(page, 'Reading', 'Choose apps and turn on', 'Subscribe for', 'Books', 'Done');
+  await pressControl(page, 'Reading', 'Choose apps and turn on', 'Subscribe for', 'Books', 'Done');
   await waitForText(page, '6 more min to start earning');
-  await tap(page, 'Back');
+  await pressControl(page, 'Back');
   await openTab(page, 'Home');
 
   const panel = page.locator('#dev-panel');
@@ -93,7 +93,7 @@ testOnPhone('a Pro user earns from reading and spends it', 'free', async (page) 
   await panel.getByLabel('Minutes of use').fill('20');
   await panel.getByRole('button', { name: 'Add usage' }).click();
   await panel.getByRole('button', { name: 'Dev' }).click();
-  await tap(page, 'Refresh');
+  await pressControl(page, 'Refresh');
   await waitForText(page, '30 Credits added');
 
   await buyMinutes(page, 'Unlock', '30 min');
@@ -104,7 +104,7 @@ testOnPhone('a Pro user earns from reading and spends it', 'free', async (page) 
 testOnPhone('a free user breathes, earns and unlocks', 'free', async (page) => {
   await earnWithBreathwork(page);
   await waitForText(page, '60 Credits earned');
-  await tap(page, 'Done');
+  await pressControl(page, 'Done');
   await openTab(page, 'Home');
   await buyMinutes(page, 'Unlock', '1 h');
   assert.equal(await isShielded(page, 'Feed'), false);
@@ -112,9 +112,9 @@ testOnPhone('a free user breathes, earns and unlocks', 'free', async (page) => {
 
 testOnPhone('a rule is added, edited and swiped away', 'free', async (page) => {
   await openTab(page, 'Rules');
-  await tap(page, 'Add rule', 'Save rule', 'Breathe 10 min any day');
+  await pressControl(page, 'Add rule', 'Save rule', 'Breathe 10 min any day');
   await fillField(page, 'Reward', ' 25 ');
-  await tap(page, 'Saturday', 'Sunday', 'Save rule');
+  await pressControl(page, 'Saturday', 'Sunday', 'Save rule');
   const rule = findControl(page, 'Breathe 10 min on weekdays, earn 25 Credits');
   await page.getByText('Edit rule').waitFor({ state: 'detached' });
   await dragAcross(page, rule, 0.95, 0.1);
@@ -129,20 +129,20 @@ testOnPhone(
     await openTab(page, 'Stats');
     await page.getByTestId('chart-column-5').first().click();
     await waitForText(page, 'Yesterday');
-    await tap(page, '30 days');
+    await pressControl(page, '30 days');
     await waitForText(page, 'See how your habits change');
   },
 );
 
 testOnPhone('a Pro user reads all history by week', 'pro', async (page) => {
   await openTab(page, 'Stats');
-  await tap(page, 'All', 'Previous week');
+  await pressControl(page, 'All', 'Previous week');
   await waitForText(page, 'Jan 3 – Jan 9');
 });
 
 testOnPhone('deleting all data unlocks the apps and allows a new start', 'pro', async (page) => {
   await changeDevice(page, ({ state }) => (state.health.status = 'denied'));
-  await tap(page, 'Settings', 'Delete all data', 'Delete everything');
+  await pressControl(page, 'Settings', 'Delete all data', 'Delete everything');
   await waitForText(page, 'Lock the apps that take your time');
   assert.equal(await isShielded(page, 'Clips'), false);
 

@@ -11,15 +11,15 @@ jest.mock('../../modules/fairtime-ios', () => ({
   getUptimeMs: () => 4200,
 }));
 
+const logger = { logError: jest.fn() };
+
 beforeEach(() => {
   excludeFromBackup.mockReset();
   createSimulatedIphone(Date.now());
 });
 
-afterEach(() => jest.restoreAllMocks());
-
 test('excludes the database and the app group from backups', async () => {
-  createIosAdapters();
+  createIosAdapters({ logger });
   await waitFor(() =>
     expect(excludeFromBackup.mock.calls.flat()).toEqual([
       '/Documents/SQLite',
@@ -31,11 +31,10 @@ test('excludes the database and the app group from backups', async () => {
 test('logs a failed exclusion without stopping the launch', async () => {
   const error = new Error('No space left on device');
   excludeFromBackup.mockRejectedValue(error);
-  const logError = jest.spyOn(console, 'error').mockImplementation();
-  createIosAdapters();
-  await waitFor(() => expect(logError).toHaveBeenCalledWith('Backup exclusion failed', error));
+  createIosAdapters({ logger });
+  await waitFor(() => expect(logger.logError).toHaveBeenCalledWith('backupExclusion', error));
 });
 
 test('reads the uptime from the native module', () => {
-  expect(createIosAdapters().clock.getUptimeMs()).toBe(4200);
+  expect(createIosAdapters({ logger }).clock.getUptimeMs()).toBe(4200);
 });

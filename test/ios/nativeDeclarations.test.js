@@ -76,7 +76,10 @@ describe('modules/fairtime-ios', () => {
   });
 
   test('declares the view props that JavaScript passes', () => {
-    const passedProps = listMatches(readFile('src/adapters/ios/SelectionIcons.js'), /(\w+)=\{/g);
+    const passedProps = listMatches(
+      readFile('src/components/picker/ActivityIcons.js'),
+      /(\w+)=\{/g,
+    );
     expect([...listMatches(moduleSwiftSource, /@Field var (\w+)/g), 'style']).toEqual(passedProps);
   });
 

@@ -1,9 +1,16 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { createSimulatedIphone } from './support/simulatedIphone';
+// This import replaces the library's native module, so it precedes the views'.
+import { createSimulatedIphone, deviceActivity } from './support/simulatedIphone';
+import { createActivityViews } from '../../src/components/picker/activityViews';
+import { ServiceContext } from '../../src/context/ServiceContext';
 import { createToken, encodeSelection, listNames } from './support/simulatedSelections';
 
 const savedToken = createToken('Clips');
+const { PickerView, SelectionIcons } = createActivityViews({
+  DeviceActivitySelectionView: deviceActivity.DeviceActivitySelectionView,
+  SelectionIconsView: 'SelectionIconsView',
+});
 let screenTime;
 let pickedToken;
 
@@ -11,11 +18,14 @@ beforeEach(() => {
   screenTime = createSimulatedIphone(Date.now()).screenTime;
 });
 
+function renderView(view) {
+  render(<ServiceContext value={{ context: { screenTime } }}>{view}</ServiceContext>);
+}
+
 function openPicker(request) {
-  render(<screenTime.PickerHost />);
-  act(() => {
-    pickedToken = screenTime.pickApps(request);
-  });
+  pickedToken = new Promise((resolve) =>
+    renderView(<PickerView {...request} onDone={resolve} onCancel={() => resolve(null)} />),
+  );
 }
 
 const getList = () => screen.getByTestId('activityList');
@@ -39,7 +49,7 @@ describe('the picker', () => {
     [{ apps: ['Clips'] }, '1 app'],
     [
       { apps: ['Clips', 'Feed'], categories: ['Games'], webDomains: ['a', 'b'] },
-      '2 apps · 1 category · 2 websites',
+      '2 apps, 1 category and 2 websites',
     ],
   ])('describes %j as "%s"', (selection, expectedText) => {
     openPicker({ token: savedToken, purpose: 'lock' });
@@ -115,12 +125,12 @@ describe('SelectionIcons', () => {
     [5, 3, 120],
   ])('shows %i apps as %i icons, %i points wide', (appCount, iconCount, width) => {
     const token = createToken(...listNames('App', appCount));
-    render(<screenTime.SelectionIcons token={token} />);
+    renderView(<SelectionIcons token={token} />);
     expect(screen.toJSON().props).toMatchObject({ token, iconCount, style: { width, height: 36 } });
   });
 
   test('shows nothing without a selection', () => {
-    render(<screenTime.SelectionIcons token={null} />);
+    renderView(<SelectionIcons token={null} />);
     expect(screen.toJSON()).toBeNull();
   });
 });

@@ -111,7 +111,7 @@ test('applies concurrent calls in order', async () => {
 
 test('replaces the monitors of an earlier launch', async () => {
   const endAt = await startUnlock(NOON, 5 * MINUTE_MS);
-  await iphone.relaunch().scheduleEnd(endAt + 15 * MINUTE_MS, token);
+  await iphone.restartAdapter().scheduleEnd(endAt + 15 * MINUTE_MS, token);
   expect(measureSecondsUntilShielded()).toBe(20 * 60);
 });
 

@@ -40,7 +40,7 @@ test('keeps the step in progress when the same selection is tracked again', asyn
 
 test('keeps the count across a relaunch', async () => {
   iphone.runApp('Books', 10);
-  expect(await iphone.relaunch().usage(booksToken, '2027-01-10')).toBe(10);
+  expect(await iphone.restartAdapter().usage(booksToken, '2027-01-10')).toBe(10);
 });
 
 test('has no data for an untracked selection', async () => {

@@ -4,14 +4,14 @@
 import * as fc from 'fast-check';
 
 import { createToken } from '../../dev/fakes/fakeScreenTime';
-import { purchasePlan, refreshEntitlement } from '../../src/services/entitlementService';
-import { handleAppOpen, runBackgroundRefresh } from '../../src/services/lifecycleService';
-import { saveConversionRate, saveGoals } from '../../src/services/profileService';
-import { refreshEarnings } from '../../src/services/refreshService';
-import { saveLockList } from '../../src/services/selectionService';
-import { setSourceApps } from '../../src/services/sourceAppsService';
-import { setSourceEnabled } from '../../src/services/sourceService';
-import { cancelUnlock } from '../../src/services/unlockService';
+import { purchasePlan, refreshEntitlement } from '../../src/services/billing/entitlementService';
+import { handleAppOpen, runBackgroundRefresh } from '../../src/services/system/lifecycleService';
+import { saveConversionRate, saveGoals } from '../../src/services/earning/targetService';
+import { refreshEarnings } from '../../src/services/earning/refreshService';
+import { saveBlockSet } from '../../src/services/unlock/blockSetService';
+import { setSourceApps } from '../../src/services/earning/sourceAppsService';
+import { setSourceEnabled } from '../../src/services/earning/sourceService';
+import { cancelUnlock } from '../../src/services/unlock/unlockService';
 import {
   addAppTime,
   addSteps,
@@ -55,8 +55,8 @@ const ACTIONS = {
 
   buyUnlock: defineAction(fc.constantFrom(5, 15, 30, 120), buyUnlock),
   cancelUnlock: defineAction(noArgument, (context) => cancelUnlock(context)),
-  saveLockList: defineAction(fc.subarray(['Feed', 'Forum']), (context, appLabels) =>
-    saveLockList(context, createToken('Clips', ...appLabels)),
+  saveBlockSet: defineAction(fc.subarray(['Feed', 'Forum']), (context, appLabels) =>
+    saveBlockSet(context, createToken('Clips', ...appLabels)),
   ),
 
   wait: defineAction(fc.constantFrom(1, 4, 15, 60, 600, 1440), advanceMinutes),

@@ -6,8 +6,9 @@ import {
   calculateSourceCredits,
   calculateTargetCredits,
 } from '../../src/domain/credits';
-import { GOAL_LIMITS_BY_KIND, UNLOCK_TARGET_LIMITS } from '../../src/domain/limits';
-import { calculateAffordableMinutes, calculateUnlockCost } from '../../src/domain/unlock';
+import { GOAL_LIMITS_BY_KIND, UNLOCK_TARGET_LIMITS } from '../../src/domain/inputLimits';
+import { calculateUnlockCost } from '../../src/domain/unlockPolicy';
+import { evaluatePolicy } from '../support/unlockPolicy';
 
 // The expected results use BigInt only. A rate is in tenths of a Credit per minute.
 
@@ -97,7 +98,7 @@ test('the affordable minutes are exact for every balance up to 720', () => {
   for (const rateInTenths of RATES_IN_TENTHS) {
     const creditsPerMinute = rateInTenths / 10;
     expect(
-      balances.map((balance) => calculateAffordableMinutes({ balance, creditsPerMinute })),
+      balances.map((balance) => evaluatePolicy({ balance, creditsPerMinute }).affordableMinutes),
     ).toEqual(balances.map((balance) => Number((BigInt(balance) * 2n) / BigInt(rateInTenths)) * 5));
   }
 });

@@ -1,4 +1,4 @@
-import { getRemainingMs } from '../../src/services/clockService';
+import { getRemainingMs } from '../../src/services/system/clock';
 import { querySessions } from '../support/storedData';
 
 // The actions keep the daily target at 60 Credits or less. Rounding adds at most 2 to its 150%.

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
 import { MINUTE_MS } from '../../src/domain/dates';
-import { getToday } from '../../src/services/clockService';
-import { handleAppOpen } from '../../src/services/lifecycleService';
-import { refreshEarnings } from '../../src/services/refreshService';
+import { getToday } from '../../src/services/system/clock';
+import { handleAppOpen } from '../../src/services/system/lifecycleService';
+import { refreshEarnings } from '../../src/services/earning/refreshService';
 import {
   dumpTables,
   expectConsistentLedger,
@@ -23,7 +23,7 @@ import {
 const UNLOCK_WEIGHTS = {
   buyUnlock: 5,
   cancelUnlock: 1,
-  saveLockList: 1,
+  saveBlockSet: 1,
   saveRate: 1,
   open: 4,
   restart: 2,

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
 import { HOUR_MS } from '../../src/domain/dates';
-import { handleAppOpen } from '../../src/services/lifecycleService';
-import { openServiceContext } from '../../src/services/serviceContext';
-import { loadSnapshot } from '../../src/services/snapshotService';
+import { handleAppOpen } from '../../src/services/system/lifecycleService';
+import { openServiceContext } from '../../src/services/system/serviceContext';
+import { loadSnapshot } from '../../src/services/system/snapshotService';
 import { instrumentAdapters } from '../support/faultInjection';
 import { expectConsistentLedger, queryEntries } from '../support/storedData';
 import { createProUser } from '../support/users';
@@ -28,7 +28,7 @@ const ACTION_WEIGHTS = {
   toggleSource: 4,
   saveRule: 2,
   saveGoals: 2,
-  saveLockList: 2,
+  saveBlockSet: 2,
   travel: 3,
   shiftClock: 1,
   checkStore: 2,

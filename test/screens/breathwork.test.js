@@ -4,16 +4,16 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo } from 'react-native';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/dates';
-import { setSourceEnabled } from '../../src/services/sourceService';
+import { setSourceEnabled } from '../../src/services/earning/sourceService';
 import { failNextCall, injectSqlFault } from '../support/ui/faults';
-import { breathe, openBreathwork } from '../support/ui/flows';
-import { tap } from '../support/ui/gestures';
+import { runBreathwork, openBreathwork } from '../support/ui/flows';
+import { pressControl } from '../support/ui/gestures';
 import { getHeading, readBalance, readGroup, readTimer } from '../support/ui/queries';
 import { launchApp } from '../support/ui/renderApp';
 import { seedFreeUser } from '../support/ui/seeds';
 import {
   advanceClock,
-  leaveAndReturn,
+  cycleAppState,
   pressSystemBack,
   setAppState,
 } from '../support/ui/systemEvents';
@@ -26,7 +26,7 @@ async function openSetup(...seeds) {
 
 async function startSession(...seeds) {
   const device = await openSetup(...seeds);
-  await breathe(device, { lengthMin: 3, elapsedMin: 0 });
+  await runBreathwork(device, { lengthMin: 3, elapsedMin: 0 });
   return device;
 }
 
@@ -45,7 +45,7 @@ describe('set-up', () => {
     expect(screen.getByText(/^Breathwork is off as a source/)).toBeVisible();
     expect(readGroup('5 min')).toContain('+0 cr');
 
-    await tap('Turn on');
+    await pressControl('Turn on');
     expect(readGroup('5 min')).toContain('+60 cr');
   });
 });
@@ -66,7 +66,7 @@ describe('the guide', () => {
   test('keeps the screen awake only once it has started', async () => {
     await openSetup();
     expect(useKeepAwake).not.toHaveBeenCalled();
-    await tap('Start');
+    await pressControl('Start');
     expect(useKeepAwake).toHaveBeenCalled();
   });
 
@@ -81,25 +81,25 @@ describe('the guide', () => {
 
 describe('leaving', () => {
   test.each([
-    ['the Close button', () => tap('Close')],
+    ['the Close button', () => pressControl('Close')],
     ['the Android back button', pressSystemBack],
   ])('by %s asks first, and the session can continue', async (name, leave) => {
     const device = await startSession();
     await leave();
     expect(getHeading('End this session?')).toBeVisible();
 
-    await tap('Keep breathing');
+    await pressControl('Keep breathing');
     await advanceClock(device, 3 * MINUTE_MS);
     expect(getHeading('28 Credits earned')).toBeVisible();
   });
 
   test('the app ends the session without Credits, even after its full length', async () => {
     const { adapters } = await startSession();
-    await leaveAndReturn(() => adapters.clock.advance(3 * MINUTE_MS));
+    await cycleAppState(() => adapters.clock.advance(3 * MINUTE_MS));
     expect(getHeading('Session ended early')).toBeVisible();
 
-    await tap('Done');
-    await tap('Home');
+    await pressControl('Done');
+    await pressControl('Home');
     expect(readBalance()).toBe('10');
   });
 
@@ -123,13 +123,13 @@ describe('saving', () => {
   test('can be retried after a failure, and then pays in full', async () => {
     await failToSave();
     expect(getHeading('Session not saved yet')).toBeVisible();
-    await tap('Retry');
+    await pressControl('Retry');
     expect(screen.getByText('You breathed for 3 min. Your balance is 38 Credits.')).toBeVisible();
   });
 
   test('asks before an unsaved session is closed', async () => {
     await failToSave();
-    await tap('Close');
+    await pressControl('Close');
     expect(getHeading('End this session?')).toBeVisible();
   });
 

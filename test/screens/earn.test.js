@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '../../src/domain/dates';
 import { createDeferred } from '../support/faultInjection';
-import { openSource, subscribe, toggleApps } from '../support/ui/flows';
-import { sendEvent, tap, typeText } from '../support/ui/gestures';
+import { openSource, pressSubscribe, toggleApps } from '../support/ui/flows';
+import { sendEvent, pressControl, typeText } from '../support/ui/gestures';
 import { getButton, getHeading, readGroup } from '../support/ui/queries';
 import { launchApp } from '../support/ui/renderApp';
 import {
@@ -16,7 +16,7 @@ import {
   seedFreeUser,
   seedProUser,
 } from '../support/ui/seeds';
-import { finishTransitions, leaveAndReturn } from '../support/ui/systemEvents';
+import { finishTransitions, cycleAppState } from '../support/ui/systemEvents';
 import { addSteps } from '../support/userActions';
 
 const getSourceSwitch = (name) => screen.getByRole('switch', { name: `Earn from ${name}` });
@@ -30,14 +30,14 @@ async function launchSourceDetail(sourceName, ...seeds) {
 describe('Earn', () => {
   test('marks the Pro sources for a free user', async () => {
     await launchApp(seedFreeUser);
-    await tap('Earn');
+    await pressControl('Earn');
     expect(readGroup('Steps')).toContain('Pro');
     expect(readGroup('Breathwork')).not.toContain('Pro');
   });
 
   test('shows the progress, the rate and the Credits of an enabled source', async () => {
     await launchApp(seedProUser, enableReading, recordReading(12));
-    await tap('Earn');
+    await pressControl('Earn');
     expect(readGroup('Reading')).toEqual(['Reading', '12 / 20 min · 2 cr per min', '14 cr']);
   });
 });
@@ -59,7 +59,7 @@ describe('Source Detail of an app-time source', () => {
 
   test('asks for apps before it turns on, then says that tracking started', async () => {
     const { state } = await launchSourceDetail('Reading', seedProUser);
-    await tap('Choose apps and turn on');
+    await pressControl('Choose apps and turn on');
     await toggleApps('Books');
 
     expect(getSourceSwitch('Reading')).toBeChecked();
@@ -69,8 +69,8 @@ describe('Source Detail of an app-time source', () => {
 
   test('stays off when the picker is cancelled', async () => {
     await launchSourceDetail('Reading', seedProUser);
-    await tap('Choose apps and turn on');
-    await tap('Cancel');
+    await pressControl('Choose apps and turn on');
+    await pressControl('Cancel');
     expect(getSourceSwitch('Reading')).not.toBeChecked();
   });
 
@@ -79,7 +79,7 @@ describe('Source Detail of an app-time source', () => {
     { appLabel: 'Books', reason: /already counts for Reading/ },
   ])('refuses $appLabel, with the reason', async ({ appLabel, reason }) => {
     await launchSourceDetail('Language', seedProUser, enableReading);
-    await tap('Choose apps and turn on');
+    await pressControl('Choose apps and turn on');
     await toggleApps(appLabel);
 
     expect(screen.getByText(reason)).toBeVisible();
@@ -93,9 +93,9 @@ describe('Source Detail of an app-time source', () => {
 
   test('applies a new goal at once', async () => {
     await launchSourceDetail('Reading', seedProUser, enableReading, recordReading(10));
-    await tap('Daily goal');
+    await pressControl('Daily goal');
     await typeText('Daily goal', '10');
-    await tap('Save');
+    await pressControl('Save');
     expect(screen.getByText('Goal reached')).toBeVisible();
     expect(screen.getByText('+30 cr')).toBeVisible();
   });
@@ -120,25 +120,25 @@ describe('Source Detail of a health source', () => {
     const { state, adapters } = await launchSourceDetail('Steps', ...seeds);
     state.health.failsReads = true;
     addSteps(adapters, 1000);
-    await leaveAndReturn(() => adapters.clock.advance(HOUR_MS));
+    await cycleAppState(() => adapters.clock.advance(HOUR_MS));
     expect(screen.getByText('Couldn’t update. Last read at 9:00 AM')).toBeVisible();
     expect(readGroup('of 7,000 steps today')).toContain('4,000');
 
     state.health.failsReads = false;
-    await tap('Retry');
+    await pressControl('Retry');
     expect(readGroup('of 7,000 steps today')).toContain('5,000');
   });
 
   test('links to the system settings when health access is off', async () => {
     const { adapters } = await launchSourceDetail('Steps', seedProUser, denyHealthAccess);
     const openSettings = jest.spyOn(adapters.healthSource, 'openSettings');
-    await tap('Open Settings');
+    await pressControl('Open Settings');
     expect(openSettings).toHaveBeenCalledTimes(1);
   });
 
   test('offers Health Connect when it is out of date', async () => {
     const { state } = await launchSourceDetail('Steps', seedProUser);
-    await leaveAndReturn(() => Object.assign(state.health, { status: 'updateRequired' }));
+    await cycleAppState(() => Object.assign(state.health, { status: 'updateRequired' }));
     expect(getButton('Get Health Connect')).toBeVisible();
   });
 });
@@ -147,7 +147,7 @@ describe('Paywall', () => {
   async function openPaywall(prepareDevice) {
     const device = await launchSourceDetail('Steps', seedFreeUser);
     await prepareDevice?.(device);
-    await tap('Turn on');
+    await pressControl('Turn on');
     return device;
   }
 
@@ -161,54 +161,55 @@ describe('Paywall', () => {
 
   test('buys the selected plan', async () => {
     const { state } = await openPaywall();
-    await tap('Monthly', 'radio');
-    await tap('Subscribe for $4.99 a month');
+    await pressControl('Monthly', 'radio');
+    await pressControl('Subscribe for $4.99 a month');
     expect(state.billing.productId).toBe('pro.monthly');
   });
 
   test('is busy until the store answers', async () => {
     const { adapters } = await openPaywall();
     const { purchase } = adapters.billing;
-    const storeAnswer = createDeferred();
-    adapters.billing.purchase = (productId) => storeAnswer.promise.then(() => purchase(productId));
-    await subscribe();
+    const storeResponse = createDeferred();
+    adapters.billing.purchase = (productId) =>
+      storeResponse.promise.then(() => purchase(productId));
+    await pressSubscribe();
     expect(getButton(/^Subscribe for/)).toBeBusy();
     expect(getButton('Restore purchases')).toBeDisabled();
 
-    await act(async () => storeAnswer.resolve());
+    await act(async () => storeResponse.resolve());
     await finishTransitions();
     expect(screen.getByText('Pro is active')).toBeOnTheScreen();
   });
 
   test('returns to the source and turns it on after a purchase', async () => {
     await openPaywall();
-    await subscribe();
+    await pressSubscribe();
     expect(getSourceSwitch('Steps')).toBeChecked();
   });
 
   test('returns to the source and turns it on after a restore', async () => {
     await openPaywall(({ adapters }) => adapters.billing.purchase('pro.yearly'));
-    await tap('Restore purchases');
+    await pressControl('Restore purchases');
     expect(getSourceSwitch('Steps')).toBeChecked();
   });
 
   test('continues to the app list when the source needs apps', async () => {
     await launchSourceDetail('Reading', seedFreeUser);
-    await tap('Choose apps and turn on');
-    await subscribe();
+    await pressControl('Choose apps and turn on');
+    await pressSubscribe();
     await toggleApps('Books');
     expect(getSourceSwitch('Reading')).toBeChecked();
   });
 
   test('forgets the interrupted action when it is closed', async () => {
     await openPaywall();
-    await tap('Close');
-    await tap('Back');
-    await tap('Home');
-    await tap('Settings');
-    await tap('Get Fairtime Pro');
-    await subscribe();
-    await tap('Back');
+    await pressControl('Close');
+    await pressControl('Back');
+    await pressControl('Home');
+    await pressControl('Settings');
+    await pressControl('Get Fairtime Pro');
+    await pressSubscribe();
+    await pressControl('Back');
     await openSource('Steps');
     expect(getSourceSwitch('Steps')).not.toBeChecked();
   });
@@ -216,21 +217,21 @@ describe('Paywall', () => {
   test('stays open after a cancelled purchase', async () => {
     const { state } = await openPaywall();
     state.billing.outcome = 'cancelled';
-    await subscribe();
+    await pressSubscribe();
     expect(screen.getByText('Purchase cancelled. You weren’t charged.')).toBeVisible();
     expect(getHeading('Fairtime Pro')).toBeVisible();
   });
 
   test('says when there is nothing to restore', async () => {
     await openPaywall();
-    await tap('Restore purchases');
+    await pressControl('Restore purchases');
     expect(screen.getByText('No subscription to restore')).toBeVisible();
   });
 
   test('says when the store refuses a purchase', async () => {
     const { state } = await openPaywall();
     state.billing.outcome = 'unavailable';
-    await subscribe();
+    await pressSubscribe();
     expect(screen.getByText('Store unavailable, try later')).toBeVisible();
   });
 
@@ -239,18 +240,18 @@ describe('Paywall', () => {
     expect(screen.getByText('Store unavailable, try later')).toBeVisible();
 
     state.isConnected = true;
-    await tap('Retry');
+    await pressControl('Retry');
     expect(getButton('Subscribe for $29.99 a year')).toBeEnabled();
   });
 
   test('completes the action when a deferred purchase arrives while Privacy is open', async () => {
     const { adapters } = await openPaywall();
-    await tap('Privacy');
+    await pressControl('Privacy');
     await adapters.billing.purchase('pro.yearly');
-    await leaveAndReturn();
+    await cycleAppState();
     expect(getHeading('Privacy')).toBeVisible();
 
-    await tap('Back');
+    await pressControl('Back');
     expect(getSourceSwitch('Steps')).toBeChecked();
   });
 });

@@ -3,13 +3,13 @@ import { FlatList } from 'react-native';
 
 import { insertHistory } from '../../dev/scenarios/insertHistory';
 import { injectSqlFault } from '../support/ui/faults';
-import { confirmUnlock, subscribe } from '../support/ui/flows';
-import { sendEvent, tap } from '../support/ui/gestures';
+import { confirmUnlock, pressSubscribe } from '../support/ui/flows';
+import { sendEvent, pressControl } from '../support/ui/gestures';
 import { getHeading, queryButton, readGroup } from '../support/ui/queries';
 import { launchApp } from '../support/ui/renderApp';
 import {
   startUnlock,
-  collectDailyCredits,
+  openOnConsecutiveDays,
   finishBreathwork,
   seedFreeUser,
   seedProUser,
@@ -21,7 +21,7 @@ describe('Stats', () => {
 
   async function openStats(...seeds) {
     await launchApp(...seeds);
-    await tap('Stats');
+    await pressControl('Stats');
   }
 
   test('is empty while the ledger holds only daily credits', async () => {
@@ -38,10 +38,10 @@ describe('Stats', () => {
   test('includes an unlock that was bought after it was last seen', async () => {
     await openStats(...ACTIVE_YESTERDAY);
     expect(readGroup('Unlocked')).toContain('30 min');
-    await tap('Home');
-    await tap('Unlock');
+    await pressControl('Home');
+    await pressControl('Unlock');
     await confirmUnlock('15 min');
-    await tap('Stats');
+    await pressControl('Stats');
     expect(readGroup('Unlocked')).toContain('45 min');
   });
 
@@ -53,7 +53,7 @@ describe('Stats', () => {
         return sendEvent(column, 'press');
       },
     ],
-    ['the stepper', () => tap('Previous day')],
+    ['the stepper', () => pressControl('Previous day')],
   ])('shows the figures of a day that is selected with %s', async (name, selectYesterday) => {
     await openStats(...ACTIVE_YESTERDAY);
     await selectYesterday();
@@ -62,24 +62,24 @@ describe('Stats', () => {
 
   test('keeps a free user at 7 days when the Paywall is closed', async () => {
     await openStats(...ACTIVE_YESTERDAY);
-    await tap('All', 'radio');
+    await pressControl('All', 'radio');
     expect(getHeading('Fairtime Pro')).toBeVisible();
-    await tap('Close');
+    await pressControl('Close');
     expect(screen.getByRole('radio', { name: '7 days' })).toBeChecked();
   });
 
   test('shows the requested range after the purchase', async () => {
     await openStats(...ACTIVE_YESTERDAY, skipDays(10));
     expect(readGroup('Unlocked')).toContain('0 min');
-    await tap('30 days', 'radio');
-    await subscribe();
+    await pressControl('30 days', 'radio');
+    await pressSubscribe();
     expect(readGroup('Unlocked')).toContain('30 min');
   });
 
   test('pages through a long history by year', async () => {
     await openStats((context) => insertHistory(context, 400), seedProUser);
-    await tap('All', 'radio');
-    await tap('A year earlier');
+    await pressControl('All', 'radio');
+    await pressControl('A year earlier');
     expect(getHeading('Credits per month')).toBeVisible();
     expect(screen.getByText('January 2026')).toBeVisible();
   });
@@ -94,11 +94,11 @@ describe('Activity', () => {
 
   async function openActivity(...seeds) {
     await launchApp(...seeds);
-    await tap('See all');
+    await pressControl('See all');
   }
 
   test('groups the entries by day, newest first', async () => {
-    await openActivity(seedFreeUser, collectDailyCredits(2));
+    await openActivity(seedFreeUser, openOnConsecutiveDays(2));
     const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
     expect(headings).toEqual(['Activity', 'Today', 'Yesterday', 'Sunday, January 10']);
   });
@@ -119,15 +119,15 @@ describe('Activity', () => {
     fault.pattern = /ORDER BY date DESC, sequence DESC/;
     await scrollToEnd();
     fault.pattern = null;
-    await tap('Retry');
+    await pressControl('Retry');
     expect(countLoadedEntries()).toBe(120);
   });
 
   test('shows a free user 7 days, and the older ones after the purchase', async () => {
-    await openActivity(seedFreeUser, collectDailyCredits(8));
+    await openActivity(seedFreeUser, openOnConsecutiveDays(8));
     expect(screen.getAllByText('Daily credits')).toHaveLength(7);
-    await tap('See older activity');
-    await subscribe();
+    await pressControl('See older activity');
+    await pressSubscribe();
     expect(screen.getAllByText('Daily credits')).toHaveLength(9);
     expect(queryButton('See older activity')).toBeNull();
   });

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/dates';
 import * as textModule from '../../src/components/Text';
 import { failNextCall } from '../support/ui/faults';
-import { subscribe, toggleApps } from '../support/ui/flows';
-import { pullToRefresh, tap, typeText } from '../support/ui/gestures';
+import { pressSubscribe, toggleApps } from '../support/ui/flows';
+import { pullToRefresh, pressControl, typeText } from '../support/ui/gestures';
 import {
   getButton,
   getHeading,
@@ -24,7 +24,7 @@ import {
   seedProUser,
   skipDays,
 } from '../support/ui/seeds';
-import { advanceClock, leaveAndReturn, pressSystemBack } from '../support/ui/systemEvents';
+import { advanceClock, cycleAppState, pressSystemBack } from '../support/ui/systemEvents';
 import { addAppTime } from '../support/userActions';
 
 describe('without screen-time access', () => {
@@ -36,14 +36,14 @@ describe('without screen-time access', () => {
 
   test('locks the apps again once the banner has obtained access', async () => {
     const { adapters } = await launchApp(seedFreeUser, revokeScreenTimeAccess);
-    await tap('Allow access');
+    await pressControl('Allow access');
     expect(getButton('Unlock')).toBeVisible();
     expect(adapters.screenTime.isShielded('Clips')).toBe(true);
   });
 
   test('notices a revocation on returning to the app', async () => {
     const { adapters } = await launchApp(seedFreeUser);
-    await leaveAndReturn(() => revokeScreenTimeAccess(adapters));
+    await cycleAppState(() => revokeScreenTimeAccess(adapters));
     expect(screen.getByText('Screen-time access off')).toBeVisible();
   });
 });
@@ -72,9 +72,9 @@ describe('during an unlock', () => {
   test('"Lock now" names the minutes lost, then locks without a refund', async () => {
     const device = await launchUnlockedApp();
     await advanceClock(device, 3 * MINUTE_MS);
-    await tap('Lock now');
+    await pressControl('Lock now');
     expect(screen.getByText(/give up the 7 min/)).toBeVisible();
-    await tap('Lock apps');
+    await pressControl('Lock apps');
 
     expect(readBalance()).toBe('0');
     expect(device.adapters.screenTime.isShielded('Clips')).toBe(true);
@@ -82,15 +82,15 @@ describe('during an unlock', () => {
 
   test('declining "Lock now" keeps the apps open', async () => {
     const { adapters } = await launchUnlockedApp();
-    await tap('Lock now');
-    await tap('Keep them open');
+    await pressControl('Lock now');
+    await pressControl('Keep them open');
     expect(readTimer()).toBe('10:00');
     expect(adapters.screenTime.isShielded('Clips')).toBe(false);
   });
 });
 
 describe('refreshing', () => {
-  test('a pull books new app time and says what it added', async () => {
+  test('a pull pays new app time and says what it added', async () => {
     const { adapters } = await launchApp(seedProUser, enableReading);
     addAppTime(adapters, 'Books', 20);
     await pullToRefresh();
@@ -120,21 +120,21 @@ describe('refreshing', () => {
 describe('banners', () => {
   test('an interruption of locking is reported until it is dismissed', async () => {
     const { state } = await launchApp(seedFreeUser);
-    await leaveAndReturn(() => {
+    await cycleAppState(() => {
       state.screenTime.interruptedAt = new Date(2027, 0, 10, 8, 15).getTime();
     });
     expect(screen.getByText(/^It stopped after 8:15 AM on Jan 10/)).toBeVisible();
 
-    await tap('Dismiss');
+    await pressControl('Dismiss');
     expect(screen.queryByText('Locking had stopped')).toBeNull();
   });
 
   test('a shield that the phone refused can be retried', async () => {
     const { adapters } = await launchApp(seedFreeUser);
-    await leaveAndReturn(() => failNextCall(adapters.screenTime, 'shield'));
+    await cycleAppState(() => failNextCall(adapters.screenTime, 'shield'));
     expect(screen.getByText('The lock may be out of date')).toBeVisible();
 
-    await tap('Retry');
+    await pressControl('Retry');
     expect(screen.queryByText('The lock may be out of date')).toBeNull();
   });
 });
@@ -150,7 +150,7 @@ describe('after Pro has lapsed', () => {
 
   test('a dismissed notice stays dismissed after a restart', async () => {
     const device = await launchLapsedApp();
-    await tap('Dismiss');
+    await pressControl('Dismiss');
     await restartApp(device);
     expect(getHeading('Today')).toBeVisible();
     expect(screen.queryByText('Pro has ended')).toBeNull();
@@ -159,8 +159,8 @@ describe('after Pro has lapsed', () => {
   test('renewing brings the sources back', async () => {
     await launchLapsedApp();
     expect(screen.queryByText('0 / 7,000')).toBeNull();
-    await tap('Renew Pro');
-    await subscribe();
+    await pressControl('Renew Pro');
+    await pressSubscribe();
     expect(screen.getByText('0 / 7,000')).toBeVisible();
   });
 });
@@ -168,8 +168,8 @@ describe('after Pro has lapsed', () => {
 describe('App Picker', () => {
   async function openAppList(...seeds) {
     const device = await launchApp(...seeds);
-    await tap('2 apps locked');
-    await tap('Change selection');
+    await pressControl('2 apps locked');
+    await pressControl('Change selection');
     return device;
   }
 
@@ -179,7 +179,7 @@ describe('App Picker', () => {
     expect(getHeading('Nothing locked yet')).toBeVisible();
     expect(queryButton('Save')).toBeNull();
 
-    await tap('Back');
+    await pressControl('Back');
     expect(screen.getByText('2 apps locked')).toBeVisible();
     expect(adapters.screenTime.isShielded('Clips')).toBe(true);
   });
@@ -199,9 +199,9 @@ describe('App Picker', () => {
 
   test('a category locks each of its apps', async () => {
     const { adapters } = await openAppList(seedFreeUser);
-    await tap('Lock category: Games');
-    await tap('Done');
-    await tap('Save');
+    await pressControl('Lock category: Games');
+    await pressControl('Done');
+    await pressControl('Save');
 
     expect(screen.getByText(/1 category locked$/)).toBeVisible();
     expect(['Block Puzzle', 'Word Grid'].map(adapters.screenTime.isShielded)).toEqual([true, true]);
@@ -210,7 +210,7 @@ describe('App Picker', () => {
   test('an app that earns is refused, with the reason', async () => {
     const { adapters } = await openAppList(seedProUser, enableReading);
     await toggleApps('Books');
-    await tap('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/earns Credits for Reading, so it can’t be locked/)).toBeVisible();
     expect(adapters.screenTime.isShielded('Books')).toBe(false);
@@ -220,7 +220,7 @@ describe('App Picker', () => {
     await openAppList(seedFreeUser);
     await toggleApps('Forum');
     await pressSystemBack();
-    await tap('Discard');
+    await pressControl('Discard');
     expect(screen.getByText('2 apps locked')).toBeVisible();
   });
 });

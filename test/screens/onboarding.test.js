@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { passIntroPanels, toggleApps } from '../support/ui/flows';
-import { doubleTap, tap, typeText } from '../support/ui/gestures';
+import { skipIntroPanels, toggleApps } from '../support/ui/flows';
+import { doubleTap, pressControl, typeText } from '../support/ui/gestures';
 import { getButton, getHeading, queryButton, readBalance } from '../support/ui/queries';
 import { createSeededDevice, launchApp, renderApp, restartApp } from '../support/ui/renderApp';
 import { openLink, pressSystemBack } from '../support/ui/systemEvents';
@@ -11,16 +11,16 @@ const FIRST_PANEL_TITLE = 'Lock the apps that take your time';
 const SECOND_PANEL_TITLE = 'Earn Credits for time well spent';
 
 async function skipToGoals() {
-  await passIntroPanels();
-  await tap('Skip for now');
-  await tap('Skip for now');
+  await skipIntroPanels();
+  await pressControl('Skip for now');
+  await pressControl('Skip for now');
 }
 
 describe('steps', () => {
   test('resume where the app was killed', async () => {
     const device = await launchApp();
-    await passIntroPanels();
-    await tap('Allow screen-time access');
+    await skipIntroPanels();
+    await pressControl('Allow screen-time access');
     await restartApp(device);
     expect(getButton('Allow health access')).toBeVisible();
   });
@@ -41,7 +41,7 @@ describe('the Android back button', () => {
 
   test('goes back one step', async () => {
     await launchApp();
-    await tap('Continue');
+    await pressControl('Continue');
     expect(await pressSystemBack()).toBe(true);
     expect(getHeading(FIRST_PANEL_TITLE)).toBeVisible();
   });
@@ -56,9 +56,9 @@ describe('permissions', () => {
   test('can both be skipped on the way to Home', async () => {
     await launchApp();
     await skipToGoals();
-    await tap('Continue');
+    await pressControl('Continue');
     expect(getButton('Choose apps')).toBeDisabled();
-    await tap('Skip for now');
+    await pressControl('Skip for now');
 
     expect(readBalance()).toBe('10');
     expect(screen.getByText('Screen-time access off')).toBeVisible();
@@ -68,8 +68,8 @@ describe('permissions', () => {
   test('explain a refusal of screen-time access and offer it again', async () => {
     const { state } = await launchApp();
     state.screenTime.grantsRequests = false;
-    await passIntroPanels();
-    await tap('Allow screen-time access');
+    await skipIntroPanels();
+    await pressControl('Allow screen-time access');
 
     expect(screen.getByText(/^Access wasn’t allowed/)).toBeVisible();
     expect(getButton('Allow screen-time access')).toBeEnabled();
@@ -89,7 +89,7 @@ describe('goals', () => {
     await skipToGoals();
     await typeText('Daily step goal', '12');
     await typeText('Daily unlock target', '');
-    await tap('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByText('That’s out of range. Enter 500 to 50,000.')).toBeVisible();
     expect(screen.getByText('Enter a number from 5 to 720.')).toBeVisible();
@@ -101,20 +101,20 @@ describe('goals', () => {
     await skipToGoals();
     await typeText('Daily step goal', '9000');
     await typeText('Daily unlock target', '45');
-    await tap('Continue');
-    await tap('Skip for now');
-    await tap('Settings');
+    await pressControl('Continue');
+    await pressControl('Skip for now');
+    await pressControl('Settings');
     expect(screen.getByText('9,000 steps · 45 min unlocked')).toBeVisible();
   });
 });
 
 test('an empty first selection says "Nothing locked yet" and offers the picker again', async () => {
   await launchApp();
-  await passIntroPanels();
-  await tap('Allow screen-time access');
-  await tap('Skip for now');
-  await tap('Continue');
-  await tap('Choose apps');
+  await skipIntroPanels();
+  await pressControl('Allow screen-time access');
+  await pressControl('Skip for now');
+  await pressControl('Continue');
+  await pressControl('Choose apps');
   await toggleApps();
 
   expect(getHeading('Nothing locked yet')).toBeVisible();
@@ -124,7 +124,7 @@ test('an empty first selection says "Nothing locked yet" and offers the picker a
 describe('links', () => {
   test('fairtime://privacy opens over the current step, and back returns to it', async () => {
     const device = await launchApp();
-    await tap('Continue');
+    await pressControl('Continue');
     await openLink(device, 'fairtime://privacy');
     expect(getHeading('Privacy')).toBeVisible();
 
@@ -136,7 +136,7 @@ describe('links', () => {
     await renderApp(await createSeededDevice(), 'fairtime://privacy');
     expect(getHeading('Privacy')).toBeVisible();
 
-    await tap('Back');
+    await pressControl('Back');
     expect(getHeading(FIRST_PANEL_TITLE)).toBeVisible();
   });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { injectSqlFault } from '../support/ui/faults';
-import { sendEvent, tap, typeText } from '../support/ui/gestures';
+import { sendEvent, pressControl, typeText } from '../support/ui/gestures';
 import { getButton, getHeading, readGroup } from '../support/ui/queries';
 import { launchApp } from '../support/ui/renderApp';
 import {
@@ -18,12 +18,12 @@ const STORED_RULE = 'Breathe 10 min any day, earn 10 Credits';
 
 async function openRules(...seeds) {
   await launchApp(...seeds);
-  await tap('Rules');
+  await pressControl('Rules');
 }
 
 async function openStoredRule(...seeds) {
   await openRules(seedFreeUser, addRule(), ...seeds);
-  await tap(STORED_RULE);
+  await pressControl(STORED_RULE);
 }
 
 function deleteWithScreenReader() {
@@ -36,8 +36,8 @@ describe('the list', () => {
   test('starts empty, with starter rules that fill the form', async () => {
     await openRules(seedFreeUser);
     expect(getHeading('No rules yet')).toBeVisible();
-    await tap(/^Breathe 10 min/);
-    await tap('Save rule');
+    await pressControl(/^Breathe 10 min/);
+    await pressControl('Save rule');
     expect(readGroup('Active today')).toContain('0 / 10 min');
   });
 
@@ -57,7 +57,7 @@ describe('the list', () => {
 
   test('turns a rule off', async () => {
     await openRules(seedFreeUser, addRule());
-    await tap(`Use rule: ${STORED_RULE}`, 'switch');
+    await pressControl(`Use rule: ${STORED_RULE}`, 'switch');
     expect(screen.getByRole('switch')).not.toBeChecked();
     expect(screen.getByText('Off')).toBeVisible();
   });
@@ -67,9 +67,9 @@ describe('the form', () => {
   test('edits the only rule of a free user without the Paywall', async () => {
     await openStoredRule();
     await typeText('Reward', '15');
-    await tap('Saturday', 'checkbox');
-    await tap('Sunday', 'checkbox');
-    await tap('Save rule');
+    await pressControl('Saturday', 'checkbox');
+    await pressControl('Sunday', 'checkbox');
+    await pressControl('Save rule');
 
     expect(getButton('Breathe 10 min on weekdays, earn 15 Credits')).toBeVisible();
     expect(screen.queryByText(STORED_RULE)).toBeNull();
@@ -77,36 +77,36 @@ describe('the form', () => {
 
   test('takes the unit and the goal of a newly chosen source', async () => {
     await openStoredRule();
-    await tap('Steps', 'radio');
+    await pressControl('Steps', 'radio');
     expect(screen.getByText('Walk 7,000 steps any day, earn 10 Credits')).toBeVisible();
   });
 
   test('refuses a reward above 240', async () => {
     await openStoredRule();
     await typeText('Reward', '241');
-    await tap('Save rule');
+    await pressControl('Save rule');
     expect(screen.getByText('That’s out of range. Enter 1 to 240.')).toBeVisible();
   });
 
   test('refuses a rule without a weekday', async () => {
     await openRules(seedFreeUser, addRule({ weekdays: [1] }));
-    await tap(/^Breathe 10 min on Mon/);
-    await tap('Monday', 'checkbox');
-    await tap('Save rule');
+    await pressControl(/^Breathe 10 min on Mon/);
+    await pressControl('Monday', 'checkbox');
+    await pressControl('Save rule');
     expect(screen.getByText('Choose at least one day.')).toBeVisible();
   });
 
   test('keeps the draft when saving fails', async () => {
     await openStoredRule(injectSqlFault({ pattern: /UPDATE earnRule/ }));
     await typeText('Reward', '15');
-    await tap('Save rule');
+    await pressControl('Save rule');
     expect(screen.getByText(/^That couldn’t be saved/)).toBeVisible();
     expect(screen.getByLabelText('Reward')).toHaveDisplayValue('15');
   });
 
   test('closes without a question when nothing changed', async () => {
     await openStoredRule();
-    await tap('Close');
+    await pressControl('Close');
     expect(getHeading('Rules')).toBeVisible();
   });
 
@@ -114,15 +114,15 @@ describe('the form', () => {
     await openStoredRule();
     await typeText('Reward', '15');
     await pressSystemBack();
-    await tap('Keep editing');
+    await pressControl('Keep editing');
     expect(screen.getByLabelText('Reward')).toHaveDisplayValue('15');
   });
 
   test('leaves the rule as it was when its changes are discarded', async () => {
     await openStoredRule();
     await typeText('Reward', '15');
-    await tap('Close');
-    await tap('Discard');
+    await pressControl('Close');
+    await pressControl('Discard');
     expect(getButton(STORED_RULE)).toBeVisible();
   });
 });
@@ -131,7 +131,7 @@ describe('deleting', () => {
   test.each([
     ['a swipe', () => sendEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableOpen')],
     ['the screen reader’s action', deleteWithScreenReader],
-    ['the form', () => tap(STORED_RULE).then(() => tap('Delete rule'))],
+    ['the form', () => pressControl(STORED_RULE).then(() => pressControl('Delete rule'))],
   ])('works through %s', async (name, deleteRule) => {
     await openRules(seedFreeUser, addRule());
     await deleteRule();
@@ -141,14 +141,14 @@ describe('deleting', () => {
   test('is reversed by Undo', async () => {
     await openRules(seedFreeUser, addRule());
     await deleteWithScreenReader();
-    await tap('Undo');
+    await pressControl('Undo');
     expect(screen.getByRole('switch', { name: `Use rule: ${STORED_RULE}` })).toBeChecked();
   });
 
   test('keeps the ledger entry of the rule readable', async () => {
     await openRules(seedFreeUser, addRule(), finishBreathwork(10));
     await deleteWithScreenReader();
-    await tap('Home');
+    await pressControl('Home');
     expect(readGroup('Rule: Breathe 10 min')).toContain('+10');
   });
 });

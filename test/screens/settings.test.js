@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { version } from '../../package.json';
-import { setNotificationsOn } from '../../src/services/profileService';
+import { setNotificationsOn } from '../../src/services/system/notificationService';
 import { failNextCall } from '../support/ui/faults';
 import { confirmUnlock } from '../support/ui/flows';
-import { dragSlider, tap, typeText } from '../support/ui/gestures';
+import { dragSlider, pressControl, typeText } from '../support/ui/gestures';
 import { getHeading, readBalance, readGroup } from '../support/ui/queries';
 import { createSeededDevice, launchApp, renderApp } from '../support/ui/renderApp';
 import { enableReading, seedFreeUser, seedProUser } from '../support/ui/seeds';
-import { leaveAndReturn, pressSystemBack } from '../support/ui/systemEvents';
+import { cycleAppState, pressSystemBack } from '../support/ui/systemEvents';
 
 const FIRST_PANEL_TITLE = 'Lock the apps that take your time';
 
@@ -16,7 +16,7 @@ const turnOnNotifications = (context) => setNotificationsOn(context, true);
 
 async function openSettings(...seeds) {
   const device = await launchApp(...seeds);
-  await tap('Settings');
+  await pressControl('Settings');
   return device;
 }
 
@@ -28,26 +28,26 @@ test('shows the version', async () => {
 describe('goals', () => {
   async function editStepGoal(text) {
     await openSettings(seedFreeUser);
-    await tap('Daily goals');
+    await pressControl('Daily goals');
     await typeText('Daily step goal', text);
   }
 
   test('show their new values after saving', async () => {
     await editStepGoal('8,500');
-    await tap('Save');
+    await pressControl('Save');
     expect(readGroup('Daily goals')).toContain('8,500 steps · 1 h unlocked');
   });
 
   test('refuse text that is not a number', async () => {
     await editStepGoal('many');
-    await tap('Save');
+    await pressControl('Save');
     expect(screen.getByText(/^That isn’t a number/)).toBeVisible();
   });
 
   test('ask before a change is discarded', async () => {
     await editStepGoal('8500');
     await pressSystemBack();
-    await tap('Discard');
+    await pressControl('Discard');
     expect(readGroup('Daily goals')).toContain('7,000 steps · 1 h unlocked');
   });
 });
@@ -55,7 +55,7 @@ describe('goals', () => {
 describe('the conversion rate', () => {
   async function dragRateToTenths(tenths) {
     await openSettings(seedFreeUser);
-    await tap('Conversion rate');
+    await pressControl('Conversion rate');
     await dragSlider('Conversion rate', tenths);
   }
 
@@ -66,9 +66,9 @@ describe('the conversion rate', () => {
 
   test('prices the next unlock', async () => {
     await dragRateToTenths(15);
-    await tap('Save');
-    await tap('Back');
-    await tap('Unlock');
+    await pressControl('Save');
+    await pressControl('Back');
+    await pressControl('Unlock');
     expect(readGroup('Cost')).toContain('8 Credits');
   });
 });
@@ -77,7 +77,7 @@ describe('permissions', () => {
   test('follow a change in the system settings', async () => {
     const { state } = await openSettings(seedFreeUser);
     expect(readGroup('Health data')).toContain('Allowed');
-    await leaveAndReturn(() => (state.health.deniedKinds = ['sleep']));
+    await cycleAppState(() => (state.health.deniedKinds = ['sleep']));
     expect(readGroup('Health data')).toContain('4 of 5 types allowed');
   });
 
@@ -90,7 +90,7 @@ describe('permissions', () => {
     await openSettings(seedFreeUser, (context) => {
       context[adapterName][method] = openSystemSettings;
     });
-    await tap(row);
+    await pressControl(row);
     expect(openSystemSettings).toHaveBeenCalledTimes(1);
   });
 });
@@ -100,8 +100,8 @@ describe('notifications', () => {
     const { state, adapters } = await openSettings(seedFreeUser);
     const openSystemSettings = jest.spyOn(adapters.notifier, 'openSettings');
     state.notifier.grantsRequests = false;
-    await tap('Notifications', 'switch');
-    await tap('Open Settings');
+    await pressControl('Notifications', 'switch');
+    await pressControl('Open Settings');
 
     expect(screen.getByRole('switch', { name: 'Notifications' })).not.toBeChecked();
     expect(openSystemSettings).toHaveBeenCalledTimes(1);
@@ -109,31 +109,31 @@ describe('notifications', () => {
 
   test('schedule the evening reminder only while they are on', async () => {
     const { state } = await openSettings(seedProUser, enableReading);
-    await tap('Notifications', 'switch');
+    await pressControl('Notifications', 'switch');
     expect(state.notifier.scheduledById).toMatchObject({ eveningReminder: { hour: 21 } });
-    await tap('Notifications', 'switch');
+    await pressControl('Notifications', 'switch');
     expect(state.notifier.scheduledById).toEqual({});
   });
 
   test('follow an unlock through its extension and its cancellation', async () => {
     const { state } = await launchApp(seedFreeUser, turnOnNotifications);
     const getNoticeText = () => state.notifier.scheduledById.unlockEnded?.body;
-    await tap('Unlock');
+    await pressControl('Unlock');
     await confirmUnlock('5 min');
     expect(getNoticeText()).toContain('9:05');
-    await tap('Add time');
+    await pressControl('Add time');
     await confirmUnlock('5 min');
     expect(getNoticeText()).toContain('9:10');
-    await tap('Lock now');
-    await tap('Lock apps');
+    await pressControl('Lock now');
+    await pressControl('Lock apps');
     expect(getNoticeText()).toBeUndefined();
   });
 });
 
 describe('deleting all data', () => {
   async function deleteAllData() {
-    await tap('Delete all data');
-    await tap('Delete everything');
+    await pressControl('Delete all data');
+    await pressControl('Delete everything');
   }
 
   test('releases the phone, wipes the ledger and returns to onboarding', async () => {
@@ -149,17 +149,17 @@ describe('deleting all data', () => {
 
   test('does not reopen the link that launched the app', async () => {
     await renderApp(await createSeededDevice(seedFreeUser), 'fairtime://privacy');
-    await tap('Back');
-    await tap('Settings');
+    await pressControl('Back');
+    await pressControl('Settings');
     await deleteAllData();
     expect(getHeading(FIRST_PANEL_TITLE)).toBeVisible();
   });
 
   test('does nothing when it is cancelled', async () => {
     await openSettings(seedFreeUser);
-    await tap('Delete all data');
-    await tap('Cancel');
-    await tap('Back');
+    await pressControl('Delete all data');
+    await pressControl('Cancel');
+    await pressControl('Back');
     expect(readBalance()).toBe('10');
   });
 
@@ -168,7 +168,7 @@ describe('deleting all data', () => {
     failNextCall(adapters.screenTime, 'clearAll');
     await deleteAllData();
     expect(screen.getByText(/so nothing was deleted/)).toBeOnTheScreen();
-    await tap('Back');
+    await pressControl('Back');
     expect(readBalance()).toBe('10');
   });
 });

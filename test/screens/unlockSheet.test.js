@@ -3,8 +3,8 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import { MINUTE_MS } from '../../src/domain/dates';
 import { failNextCall } from '../support/ui/faults';
-import { breathe, confirmUnlock } from '../support/ui/flows';
-import { doubleTap, dragSlider, tap } from '../support/ui/gestures';
+import { runBreathwork, confirmUnlock } from '../support/ui/flows';
+import { doubleTap, dragSlider, pressControl } from '../support/ui/gestures';
 import {
   getButton,
   getHeading,
@@ -21,14 +21,14 @@ const UNLOCK_LINK = 'fairtime://unlock';
 
 async function openSheet() {
   const device = await launchApp(seedFreeUser);
-  await tap('Unlock');
+  await pressControl('Unlock');
   return device;
 }
 
 describe('buying time', () => {
   test('takes two taps from Home', async () => {
     const { adapters } = await openSheet();
-    await tap('Confirm');
+    await pressControl('Confirm');
     expect(readTimer()).toBe('5:00');
     expect(adapters.screenTime.isShielded('Clips')).toBe(false);
   });
@@ -47,15 +47,15 @@ describe('buying time', () => {
 
   test('is confirmed by one haptic', async () => {
     await openSheet();
-    await tap('Confirm');
+    await pressControl('Confirm');
     expect(notificationAsync.mock.calls).toEqual([[NotificationFeedbackType.Success]]);
   });
 
   test('starts a new session if the old one ended while the sheet was open', async () => {
     const device = await launchApp(seedFreeUser, startUnlock(5));
-    await tap('Add time');
+    await pressControl('Add time');
     await advanceClock(device, 6 * MINUTE_MS);
-    await tap('Confirm');
+    await pressControl('Confirm');
     expect(screen.getByText('Unlocked until 9:11 AM')).toBeVisible();
   });
 
@@ -73,7 +73,7 @@ describe.each([
   async function failPurchase() {
     const device = await openSheet();
     failNextCall(device.adapters.screenTime, method);
-    await tap('Confirm');
+    await pressControl('Confirm');
     return device;
   }
 
@@ -87,7 +87,7 @@ describe.each([
 
   test('Confirm works on the next attempt', async () => {
     const { adapters } = await failPurchase();
-    await tap('Confirm');
+    await pressControl('Confirm');
     expect(screen.getByText('5 Credits')).toBeVisible();
     expect(adapters.screenTime.isShielded('Clips')).toBe(false);
   });
@@ -123,11 +123,11 @@ describe('the slider', () => {
 describe('a shortfall', () => {
   test('offers the shortest breathwork that covers it, then returns to the sheet', async () => {
     const device = await openSheet();
-    await tap('1 h', 'radio');
-    await tap('Breathe 5 min, +60');
+    await pressControl('1 h', 'radio');
+    await pressControl('Breathe 5 min, +60');
     expect(screen.getByRole('radio', { name: '5 min' })).toBeChecked();
-    await breathe(device, { lengthMin: 5 });
-    await tap('Done');
+    await runBreathwork(device, { lengthMin: 5 });
+    await pressControl('Done');
 
     expect(screen.getByRole('radio', { name: '1 h' })).toBeChecked();
     await confirmUnlock('1 h');
@@ -137,7 +137,7 @@ describe('a shortfall', () => {
   test('leads to Earn when no breathwork covers it', async () => {
     await openSheet();
     await dragSlider('Unlock duration', 240);
-    await tap('See ways to earn');
+    await pressControl('See ways to earn');
     expect(getHeading('Earn')).toBeVisible();
   });
 });
@@ -152,9 +152,9 @@ describe(UNLOCK_LINK, () => {
 
   test('opens the sheet over any page of the running app, and Confirm ends on Home', async () => {
     const device = await launchApp(seedFreeUser);
-    await tap('Settings');
+    await pressControl('Settings');
     await openLink(device, UNLOCK_LINK);
-    await tap('Confirm');
+    await pressControl('Confirm');
     expect(readTimer()).toBe('5:00');
   });
 

@@ -1,10 +1,10 @@
 import { createToken } from '../../dev/fakes/fakeScreenTime';
 import { enableAppTimeSource } from '../../dev/scenarios/setUpUser';
-import { serializeSelection } from '../../src/adapters/appListSelection';
-import { refreshEarnings } from '../../src/services/refreshService';
-import { saveLockList } from '../../src/services/selectionService';
-import { setSourceApps } from '../../src/services/sourceAppsService';
-import { setSourceEnabled } from '../../src/services/sourceService';
+import { serializeSelection } from '../../src/domain/selectionToken';
+import { refreshEarnings } from '../../src/services/earning/refreshService';
+import { saveBlockSet } from '../../src/services/unlock/blockSetService';
+import { setSourceApps } from '../../src/services/earning/sourceAppsService';
+import { setSourceEnabled } from '../../src/services/earning/sourceService';
 import { dumpTables, loadSourceState, queryBalance } from '../support/storedData';
 import { addAppTime, openAfterDays } from '../support/userActions';
 import { createFreeUser, createProUser } from '../support/users';
@@ -64,11 +64,11 @@ describe('a refused selection', () => {
   const NEWS_CATEGORY_TOKEN = serializeSelection({ packageNames: [], categories: ['news'] });
 
   test.each([
-    ['a locked app', () => selectApps('language', 'Lingo', 'Clips'), 'OVERLAPS_LOCK_LIST'],
+    ['a locked app', () => selectApps('language', 'Lingo', 'Clips'), 'OVERLAPS_BLOCK_SET'],
     ["another source's app", () => selectApps('language', 'Books'), 'OVERLAPS_SOURCE'],
     [
       'locking an earning app',
-      () => saveLockList(context, createToken('Books')),
+      () => saveBlockSet(context, createToken('Books')),
       'LOCKS_EARNING_APP',
     ],
     ['enabling without apps', () => setSourceEnabled(context, 'language', true), 'APPS_REQUIRED'],
@@ -79,15 +79,15 @@ describe('a refused selection', () => {
   });
 
   test('an app in a locked category cannot earn', async () => {
-    await saveLockList(context, NEWS_CATEGORY_TOKEN);
+    await saveBlockSet(context, NEWS_CATEGORY_TOKEN);
     await expect(selectApps('focus', 'Longform')).rejects.toMatchObject({
-      code: 'OVERLAPS_LOCK_LIST',
+      code: 'OVERLAPS_BLOCK_SET',
     });
   });
 
   test('locking the category of an earning app names its source', async () => {
     await selectApps('focus', 'Longform');
-    await expect(saveLockList(context, NEWS_CATEGORY_TOKEN)).rejects.toMatchObject({
+    await expect(saveBlockSet(context, NEWS_CATEGORY_TOKEN)).rejects.toMatchObject({
       code: 'LOCKS_EARNING_APP',
       details: { sourceId: 'focus' },
     });
@@ -102,7 +102,7 @@ describe('a refused selection', () => {
 describe('changing the apps after 10 minutes in Books', () => {
   beforeEach(() => addAppTime(context, 'Books', 10));
 
-  test('books the time in the previous apps first', async () => {
+  test('pays the time in the previous apps first', async () => {
     expect(await selectApps('reading', 'Longform')).toBe(20);
   });
 

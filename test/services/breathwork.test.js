@@ -3,9 +3,9 @@ import {
   abandonBreathwork,
   completeBreathwork,
   startBreathwork,
-} from '../../src/services/breathworkService';
-import { loadSnapshot } from '../../src/services/snapshotService';
-import { setSourceEnabled } from '../../src/services/sourceService';
+} from '../../src/services/earning/breathworkService';
+import { loadSnapshot } from '../../src/services/system/snapshotService';
+import { setSourceEnabled } from '../../src/services/earning/sourceService';
 import { loadSourceState, queryAmounts, queryBalance } from '../support/storedData';
 import {
   advanceMinutes,

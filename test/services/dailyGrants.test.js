@@ -1,6 +1,6 @@
 import { onboardFreeUser } from '../../dev/scenarios/setUpUser';
-import { handleAppOpen } from '../../src/services/lifecycleService';
-import { loadSnapshot } from '../../src/services/snapshotService';
+import { handleAppOpen } from '../../src/services/system/lifecycleService';
+import { loadSnapshot } from '../../src/services/system/snapshotService';
 import { queryAmounts, queryBalance, queryEntries } from '../support/storedData';
 import {
   addCredits,

@@ -1,10 +1,10 @@
 import { onboardFreeUser } from '../../dev/scenarios/setUpUser';
-import { handleAppOpen } from '../../src/services/lifecycleService';
-import { saveOnboardingStepIndex } from '../../src/services/onboardingService';
-import { setNotificationsOn } from '../../src/services/profileService';
-import { deleteAllData, openServiceContext } from '../../src/services/serviceContext';
-import { loadSnapshot } from '../../src/services/snapshotService';
-import { syncSystemState } from '../../src/services/systemSyncService';
+import { handleAppOpen } from '../../src/services/system/lifecycleService';
+import { saveOnboardingStepIndex } from '../../src/services/system/onboardingService';
+import { setNotificationsOn } from '../../src/services/system/notificationService';
+import { deleteAllData, openServiceContext } from '../../src/services/system/serviceContext';
+import { loadSnapshot } from '../../src/services/system/snapshotService';
+import { syncSystemState } from '../../src/services/system/systemSyncService';
 import { createDeferred, flushPromises, verifyEachStep } from '../support/faultInjection';
 import { dumpTables, queryBalance } from '../support/storedData';
 import { addSteps, buyUnlock, relaunchApp, saveTestRule } from '../support/userActions';

@@ -1,11 +1,8 @@
-import { saveConversionRate, saveGoals } from '../../src/services/profileService';
-import { refreshEarnings } from '../../src/services/refreshService';
-import { isSnapshotOutdated, loadSnapshot } from '../../src/services/snapshotService';
-import {
-  loadSourceHistory,
-  setSourceEnabled,
-  setSourceGoal,
-} from '../../src/services/sourceService';
+import { saveConversionRate, saveGoals } from '../../src/services/earning/targetService';
+import { refreshEarnings } from '../../src/services/earning/refreshService';
+import { isSnapshotOutdated, loadSnapshot } from '../../src/services/system/snapshotService';
+import { setSourceEnabled, setSourceGoal } from '../../src/services/earning/sourceService';
+import { loadSourceHistory } from '../../src/services/earning/sourceHistoryService';
 import { dumpTables, loadSourceState, queryAmounts } from '../support/storedData';
 import {
   addSteps,

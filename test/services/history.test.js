@@ -1,8 +1,12 @@
 import { insertHistory } from '../../dev/scenarios/insertHistory';
-import { setUpProRoutine, simulateDays } from '../../dev/scenarios/simulateUse';
-import { loadActivityPage, loadStats, STATS_RANGES } from '../../src/services/historyService';
-import { loadSnapshot } from '../../src/services/snapshotService';
-import { cancelUnlock } from '../../src/services/unlockService';
+import { configureProUser, simulateDays } from '../../dev/scenarios/simulateUse';
+import {
+  loadActivityPage,
+  loadStats,
+  STATS_RANGES,
+} from '../../src/services/history/historyService';
+import { loadSnapshot } from '../../src/services/system/snapshotService';
+import { cancelUnlock } from '../../src/services/unlock/unlockService';
 import { queryEntries } from '../support/storedData';
 import { addCredits, buyUnlock, openAfterDays, shiftWallClock } from '../support/userActions';
 import { createFreeUser, createNewUser, createProUser } from '../support/users';
@@ -45,7 +49,7 @@ describe('Stats after 50 days of use', () => {
   beforeAll(async () => {
     ({ context } = await createNewUser());
     await insertHistory(context, 45);
-    await setUpProRoutine(context, 'pro.yearly');
+    await configureProUser(context, 'pro.yearly');
     await simulateDays(context, 5);
     await openAfterDays(context, 0);
     await buyUnlock(context, 15);

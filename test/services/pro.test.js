@@ -4,11 +4,11 @@ import {
   purchasePlan,
   refreshEntitlement,
   restorePurchases,
-} from '../../src/services/entitlementService';
-import { handleAppOpen, runBackgroundRefresh } from '../../src/services/lifecycleService';
-import { isSnapshotOutdated, loadSnapshot } from '../../src/services/snapshotService';
-import { setSourceApps } from '../../src/services/sourceAppsService';
-import { setSourceEnabled } from '../../src/services/sourceService';
+} from '../../src/services/billing/entitlementService';
+import { handleAppOpen, runBackgroundRefresh } from '../../src/services/system/lifecycleService';
+import { isSnapshotOutdated, loadSnapshot } from '../../src/services/system/snapshotService';
+import { setSourceApps } from '../../src/services/earning/sourceAppsService';
+import { setSourceEnabled } from '../../src/services/earning/sourceService';
 import { createDeferred, flushPromises } from '../support/faultInjection';
 import {
   dumpTables,
@@ -75,11 +75,11 @@ describe('a free user', () => {
   });
 
   test('keeps a purchase when an older check answers late', async () => {
-    const lateAnswer = createDeferred();
-    jest.spyOn(context.billing, 'getEntitlement').mockReturnValueOnce(lateAnswer.promise);
+    const delayedResponse = createDeferred();
+    jest.spyOn(context.billing, 'getEntitlement').mockReturnValueOnce(delayedResponse.promise);
     const requests = [refreshEntitlement(context), purchasePlan(context, MONTHLY_PLAN)];
     await flushPromises();
-    lateAnswer.resolve({ isPro: false, productId: null, expiresAt: null });
+    delayedResponse.resolve({ isPro: false, productId: null, expiresAt: null });
     await Promise.all(requests);
     expect(await loadIsPro()).toBe(true);
   });

@@ -1,7 +1,7 @@
-import { READ_TIMEOUT_MS } from '../../src/services/accessService';
-import { handleAppOpen, runBackgroundRefresh } from '../../src/services/lifecycleService';
-import { refreshEarnings } from '../../src/services/refreshService';
-import { loadSnapshot } from '../../src/services/snapshotService';
+import { READ_TIMEOUT_MS } from '../../src/services/system/accessService';
+import { handleAppOpen, runBackgroundRefresh } from '../../src/services/system/lifecycleService';
+import { refreshEarnings } from '../../src/services/earning/refreshService';
+import { loadSnapshot } from '../../src/services/system/snapshotService';
 import { createDeferred } from '../support/faultInjection';
 import { loadSourceState, queryAmounts, queryBalance, queryEntries } from '../support/storedData';
 import {
@@ -23,7 +23,7 @@ beforeEach(async () => {
   ({ context, state } = await createProUser(['steps', 'reading']));
 });
 
-function reachBothGoals() {
+function addGoalActivity() {
   addSteps(context, 7000);
   addAppTime(context, 'Books', 20);
 }
@@ -36,7 +36,7 @@ describe('a failed health read', () => {
     await refreshEarnings(context);
     lastReadAt = context.clock.getNowMs();
     advanceMinutes(context, 30);
-    reachBothGoals();
+    addGoalActivity();
     state.health.failsReads = true;
   });
 
@@ -76,7 +76,7 @@ describe('a health read that never resolves', () => {
   beforeEach(async () => {
     jest.useFakeTimers();
     advanceDays(context, 1);
-    reachBothGoals();
+    addGoalActivity();
     jest.spyOn(context.healthSource, 'readDaily').mockReturnValue(createDeferred().promise);
     openPromise = handleAppOpen(context);
     await jest.advanceTimersByTimeAsync(1);
@@ -101,12 +101,12 @@ describe('missing access', () => {
     ['healthOff', { deniedKinds: ['steps'] }],
     ['healthUpdateRequired', { status: 'updateRequired' }],
     ['healthUnavailable', { status: 'unavailable' }],
-  ])('is reported as %s for %j', async (accessProblem, healthState) => {
+  ])('is reported as %s for %j', async (accessError, healthState) => {
     Object.assign(state.health, healthState);
-    reachBothGoals();
+    addGoalActivity();
     await refreshEarnings(context);
     expect(await loadSourceState(context, 'steps')).toMatchObject({
-      accessProblem,
+      accessError,
       isStale: false,
       paidCredits: 0,
     });
@@ -121,18 +121,18 @@ describe('missing access', () => {
   test('to screen time is reported on app-time sources', async () => {
     context.screenTime.setAccess(false);
     await refreshEarnings(context);
-    expect((await loadSourceState(context, 'reading')).accessProblem).toBe('screenTimeOff');
+    expect((await loadSourceState(context, 'reading')).accessError).toBe('screenTimeOff');
   });
 });
 
 describe('the background refresh', () => {
   const runInNewProcess = () => runBackgroundRefresh({ ...context.adapters });
 
-  test('books sources and rules, but no daily credits and no preload', async () => {
+  test('pays sources and rules, but no daily credits and no preload', async () => {
     await saveTestRule(context);
     await addCredits(context, 600);
     advanceDays(context, 1);
-    reachBothGoals();
+    addGoalActivity();
     await runInNewProcess();
     expect(queryAmounts(context, "date = '2027-01-11'").sort()).toEqual([15, 30, 30]);
   });
@@ -155,7 +155,7 @@ describe('the background refresh', () => {
   test('beside a foreground refresh pays everything once', async () => {
     await saveTestRule(context);
     advanceDays(context, 1);
-    reachBothGoals();
+    addGoalActivity();
     await Promise.all([
       runBackgroundRefresh(context.adapters),
       handleAppOpen(context),
@@ -165,7 +165,7 @@ describe('the background refresh', () => {
   });
 
   test('updates the balance on the shield', async () => {
-    reachBothGoals();
+    addGoalActivity();
     await runInNewProcess();
     expect(state.screenTime.shieldMessage).toContain('70 Credits');
   });

@@ -1,13 +1,13 @@
 import { WORKING_WEEKDAYS } from '../../src/domain/rules';
-import { refreshEarnings } from '../../src/services/refreshService';
-import { deleteRule, restoreRule, setRuleEnabled } from '../../src/services/ruleService';
-import { loadSnapshot } from '../../src/services/snapshotService';
-import { setSourceEnabled } from '../../src/services/sourceService';
+import { refreshEarnings } from '../../src/services/earning/refreshService';
+import { deleteRule, restoreRule, setRuleEnabled } from '../../src/services/earning/ruleService';
+import { loadSnapshot } from '../../src/services/system/snapshotService';
+import { setSourceEnabled } from '../../src/services/earning/sourceService';
 import { queryAmounts, queryEntries } from '../support/storedData';
 import { addSteps, openAfterDays, saveTestRule, shiftWallClock } from '../support/userActions';
 import { createFreeUser, createProUser } from '../support/users';
 
-// No source is enabled, so every Credit booked comes from a rule. Today is a Sunday.
+// No source is enabled, so every Credit earned comes from a rule. Today is a Sunday.
 
 let context;
 let state;
@@ -83,11 +83,11 @@ describe('a rule for 2,000 steps', () => {
     expect(await loadRule()).toEqual(rule);
   });
 
-  test('leaves a readable entry when it is deleted', async () => {
+  test('leaves its goal in the entry when it is deleted', async () => {
     await refreshWithSteps(2000);
     await deleteRule(context, 'testRule');
     expect(queryEntries(context, 'ruleId IS NOT NULL')).toMatchObject([
-      { note: 'Walk 2,000 steps' },
+      { sourceId: 'steps', ruleThreshold: 2000, ruleUnit: 'steps', note: '' },
     ]);
   });
 

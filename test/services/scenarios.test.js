@@ -1,5 +1,5 @@
 import { SCENARIOS } from '../../dev/scenarios/scenarios';
-import { loadSnapshot } from '../../src/services/snapshotService';
+import { loadSnapshot } from '../../src/services/system/snapshotService';
 import { expectConsistentLedger, queryEntries } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
 import { relaunchApp } from '../support/userActions';

@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '../../src/domain/dates';
-import { handleAppOpen } from '../../src/services/lifecycleService';
-import { saveConversionRate, setNotificationsOn } from '../../src/services/profileService';
-import { loadSnapshot } from '../../src/services/snapshotService';
-import { setSourceEnabled } from '../../src/services/sourceService';
-import { syncSystemState } from '../../src/services/systemSyncService';
-import { cancelUnlock } from '../../src/services/unlockService';
+import { handleAppOpen } from '../../src/services/system/lifecycleService';
+import { saveConversionRate } from '../../src/services/earning/targetService';
+import { setNotificationsOn } from '../../src/services/system/notificationService';
+import { loadSnapshot } from '../../src/services/system/snapshotService';
+import { setSourceEnabled } from '../../src/services/earning/sourceService';
+import { syncSystemState } from '../../src/services/system/systemSyncService';
+import { cancelUnlock } from '../../src/services/unlock/unlockService';
 import {
   addCredits,
   buyUnlock,

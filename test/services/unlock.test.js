@@ -1,12 +1,12 @@
 import { createToken } from '../../dev/fakes/fakeScreenTime';
 import { MINUTE_MS } from '../../src/domain/dates';
-import { getRemainingMs } from '../../src/services/clockService';
-import { handleAppOpen } from '../../src/services/lifecycleService';
-import { requestScreenTimeAccess } from '../../src/services/permissionService';
-import { saveConversionRate } from '../../src/services/profileService';
-import { saveLockList } from '../../src/services/selectionService';
-import { isSnapshotOutdated, loadSnapshot } from '../../src/services/snapshotService';
-import { cancelUnlock, purchaseUnlock } from '../../src/services/unlockService';
+import { getRemainingMs } from '../../src/services/system/clock';
+import { handleAppOpen } from '../../src/services/system/lifecycleService';
+import { requestScreenTimeAccess } from '../../src/services/system/permissionService';
+import { saveConversionRate } from '../../src/services/earning/targetService';
+import { saveBlockSet } from '../../src/services/unlock/blockSetService';
+import { isSnapshotOutdated, loadSnapshot } from '../../src/services/system/snapshotService';
+import { cancelUnlock, purchaseUnlock } from '../../src/services/unlock/unlockService';
 import { queryAmounts, queryBalance, querySessions } from '../support/storedData';
 import {
   addCredits,
@@ -70,7 +70,7 @@ describe('a purchase with a balance of 50', () => {
     expect(isLocked()).toBe(true);
   });
 
-  test('is refused without a lock list', async () => {
+  test('is refused without a BlockSet', async () => {
     const newUser = await createNewUser();
     await expect(buyUnlock(newUser.context, 5)).rejects.toMatchObject({ code: 'EMPTY_SELECTION' });
   });
@@ -185,8 +185,8 @@ describe('10 minutes into a 30-minute unlock', () => {
     expectLockAfter(20);
   });
 
-  test('a newly saved lock list is the one that locks at the unchanged end', async () => {
-    await saveLockList(context, createToken('Forum'));
+  test('a newly saved BlockSet is the one that locks at the unchanged end', async () => {
+    await saveBlockSet(context, createToken('Forum'));
     expectLockAfter(20, 'Forum');
     expect(isLocked('Clips')).toBe(false);
   });
@@ -199,9 +199,9 @@ describe('10 minutes into a 30-minute unlock', () => {
   });
 });
 
-describe('the lock list', () => {
+describe('the BlockSet', () => {
   test('locks exactly the newly saved apps', async () => {
-    await saveLockList(context, createToken('Forum'));
+    await saveBlockSet(context, createToken('Forum'));
     expect([isLocked('Forum'), isLocked('Clips')]).toEqual([true, false]);
   });
 
@@ -209,7 +209,7 @@ describe('the lock list', () => {
     ['an empty selection', createToken()],
     ['no selection', null],
   ])('is kept when %s is saved', async (_, token) => {
-    await expect(saveLockList(context, token)).rejects.toMatchObject({ code: 'EMPTY_SELECTION' });
+    await expect(saveBlockSet(context, token)).rejects.toMatchObject({ code: 'EMPTY_SELECTION' });
     expect((await loadSnapshot(context)).blockSet.appCount).toBe(2);
   });
 });
@@ -234,14 +234,14 @@ describe('with screen-time access revoked', () => {
     expect(isLocked()).toBe(true);
   });
 
-  test('an invalidated lock list needs reselection until it is saved again', async () => {
+  test('an invalidated BlockSet needs reselection until it is saved again', async () => {
     const loadNeedsReselection = async () =>
       (await loadSnapshot(context)).blockSet.needsReselection;
     context.screenTime.capabilities.invalidatesTokensOnRevoke = true;
     await handleAppOpen(context);
     await requestScreenTimeAccess(context);
     expect(await loadNeedsReselection()).toBe(true);
-    await saveLockList(context, createToken('Clips'));
+    await saveBlockSet(context, createToken('Clips'));
     expect(await loadNeedsReselection()).toBe(false);
   });
 });

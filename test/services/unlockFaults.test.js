@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '../../src/domain/dates';
-import { getRemainingMs } from '../../src/services/clockService';
-import { loadStats } from '../../src/services/historyService';
-import { handleAppOpen } from '../../src/services/lifecycleService';
-import { openServiceContext } from '../../src/services/serviceContext';
-import { loadSnapshot } from '../../src/services/snapshotService';
-import { cancelUnlock } from '../../src/services/unlockService';
+import { getRemainingMs } from '../../src/services/system/clock';
+import { loadStats } from '../../src/services/history/historyService';
+import { handleAppOpen } from '../../src/services/system/lifecycleService';
+import { openServiceContext } from '../../src/services/system/serviceContext';
+import { loadSnapshot } from '../../src/services/system/snapshotService';
+import { cancelUnlock } from '../../src/services/unlock/unlockService';
 import { instrumentAdapters, verifyEachStep } from '../support/faultInjection';
 import {
   expectConsistentLedger,

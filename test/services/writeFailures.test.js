@@ -1,18 +1,15 @@
 import { createToken } from '../../dev/fakes/fakeScreenTime';
-import { purchasePlan } from '../../src/services/entitlementService';
-import { handleAppOpen } from '../../src/services/lifecycleService';
-import {
-  saveConversionRate,
-  saveGoals,
-  setNotificationsOn,
-} from '../../src/services/profileService';
-import { deleteRule, setRuleEnabled } from '../../src/services/ruleService';
-import { saveLockList } from '../../src/services/selectionService';
-import { deleteAllData, openServiceContext } from '../../src/services/serviceContext';
-import { loadSnapshot } from '../../src/services/snapshotService';
-import { setSourceApps } from '../../src/services/sourceAppsService';
-import { setSourceEnabled, setSourceGoal } from '../../src/services/sourceService';
-import { cancelUnlock } from '../../src/services/unlockService';
+import { purchasePlan } from '../../src/services/billing/entitlementService';
+import { handleAppOpen } from '../../src/services/system/lifecycleService';
+import { saveConversionRate, saveGoals } from '../../src/services/earning/targetService';
+import { setNotificationsOn } from '../../src/services/system/notificationService';
+import { deleteRule, setRuleEnabled } from '../../src/services/earning/ruleService';
+import { saveBlockSet } from '../../src/services/unlock/blockSetService';
+import { deleteAllData, openServiceContext } from '../../src/services/system/serviceContext';
+import { loadSnapshot } from '../../src/services/system/snapshotService';
+import { setSourceApps } from '../../src/services/earning/sourceAppsService';
+import { setSourceEnabled, setSourceGoal } from '../../src/services/earning/sourceService';
+import { cancelUnlock } from '../../src/services/unlock/unlockService';
 import { verifyEachStep } from '../support/faultInjection';
 import { dumpTables, expectConsistentLedger, queryBalance } from '../support/storedData';
 import {
@@ -37,7 +34,7 @@ const SINGLE_TRANSACTION_OPERATIONS = Object.entries({
   'saving a rule': (context) => saveTestRule(context, { id: 'secondRule' }),
   'disabling a rule': (context) => setRuleEnabled(context, 'testRule', false),
   'deleting a rule': (context) => deleteRule(context, 'testRule'),
-  'saving the lock list': (context) => saveLockList(context, createToken('Forum')),
+  'saving the BlockSet': (context) => saveBlockSet(context, createToken('Forum')),
   'turning notifications on': (context) => setNotificationsOn(context, true),
   'buying Pro': (context) => purchasePlan(context, 'pro.monthly'),
   'cancelling an unlock': cancelUnlock,
@@ -140,7 +137,7 @@ describe('a full disk', () => {
     throw new Error(`No write failed within MAX_ATTEMPT_COUNT=${MAX_ATTEMPT_COUNT}`);
   }
 
-  async function liveOneDay(context) {
+  async function simulateDay(context) {
     advanceDays(context, 1);
     await handleAppOpen(context);
   }
@@ -152,7 +149,7 @@ describe('a full disk', () => {
   }
 
   test.each([
-    ['daily opens', liveOneDay],
+    ['daily opens', simulateDay],
     ['unlocks', earnAndUnlock],
     ['breathwork', (context) => completeBreathworkSession(context, 3)],
     ['new rules', (context, index) => saveTestRule(context, { id: `rule${index}` })],
@@ -167,7 +164,7 @@ describe('a full disk', () => {
 
   test('grants the missed daily credits once there is space again', async () => {
     const { context } = await createFreeUser();
-    await repeatUntilFull(context, liveOneDay);
+    await repeatUntilFull(context, simulateDay);
     limitPageCount(context, 10_000);
     await handleAppOpen(context);
     expect((await loadSnapshot(context)).todayTotals.earned).toBe(10);
@@ -175,7 +172,7 @@ describe('a full disk', () => {
 
   test('does not stop "Delete all data"', async () => {
     const { context } = await createFreeUser();
-    await repeatUntilFull(context, liveOneDay);
+    await repeatUntilFull(context, simulateDay);
     await deleteAllData(context);
     expect(queryBalance(await openServiceContext(context.adapters))).toBe(0);
   });

@@ -1,4 +1,4 @@
-import { openServiceContext } from '../../src/services/serviceContext';
+import { openServiceContext } from '../../src/services/system/serviceContext';
 
 const STEP_METHODS_BY_ADAPTER = {
   screenTime: [
@@ -52,15 +52,15 @@ export async function verifyEachStep({
   for (let faultIndex = 0; ; faultIndex += 1) {
     const user = await createUser();
     const stepNames = [];
-    let isArmed = false;
+    let isInjectionEnabled = false;
     const adapters = instrumentAdapters(user.context.adapters, (name) => {
-      if (!isArmed || !isStep(name)) return;
+      if (!isInjectionEnabled || !isStep(name)) return;
       const stepIndex = stepNames.push(name) - 1;
       const isFaulty = fault === 'kill' ? stepIndex >= faultIndex : stepIndex === faultIndex;
       if (isFaulty) throw new Error(`Injected ${fault} at ${name}`);
     });
     const faultyContext = await openServiceContext(adapters);
-    isArmed = true;
+    isInjectionEnabled = true;
     const error = await operation(faultyContext).then(
       () => null,
       (reason) => reason,

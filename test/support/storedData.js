@@ -1,4 +1,4 @@
-import { loadSnapshot } from '../../src/services/snapshotService';
+import { loadSnapshot } from '../../src/services/system/snapshotService';
 
 // The functions that take `{ databaseFile }` read the tables directly, not through the models.
 

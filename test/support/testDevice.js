@@ -1,4 +1,5 @@
 import { createDeviceState, createFakeAdapters } from '../../dev/fakes/fakeDevice';
+import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { createSqlJsDatabaseFile } from './sqlJsDatabaseFile';
 
 /**
@@ -13,17 +14,7 @@ export async function createTestDevice({
   const adapters = {
     ...createFakeAdapters(state),
     databaseFile: await createSqlJsDatabaseFile(databaseBytes),
-    flagStore: createMemoryFlagStore(),
+    flagStore: createFakeStorage(),
   };
   return { state, adapters };
-}
-
-function createMemoryFlagStore() {
-  const flags = new Map();
-  return {
-    getItem: async (key) => flags.get(key) ?? null,
-    setItem: async (key, value) => void flags.set(key, value),
-    removeItem: async (key) => void flags.delete(key),
-    clear: async () => flags.clear(),
-  };
 }

@@ -3,12 +3,12 @@ import { addDays } from 'date-fns/addDays';
 import { MINUTE_MS, shiftDate } from '../../src/domain/dates';
 import { ALL_WEEKDAYS } from '../../src/domain/rules';
 import { appendEntry } from '../../src/models/ledgerEntryModel';
-import { completeBreathwork, startBreathwork } from '../../src/services/breathworkService';
-import { createEntryTimestamp, getToday } from '../../src/services/clockService';
-import { handleAppOpen } from '../../src/services/lifecycleService';
-import { saveRule } from '../../src/services/ruleService';
-import { openServiceContext } from '../../src/services/serviceContext';
-import { purchaseUnlock } from '../../src/services/unlockService';
+import { completeBreathwork, startBreathwork } from '../../src/services/earning/breathworkService';
+import { createEntryTimestamp, getToday } from '../../src/services/system/clock';
+import { handleAppOpen } from '../../src/services/system/lifecycleService';
+import { saveRule } from '../../src/services/earning/ruleService';
+import { openServiceContext } from '../../src/services/system/serviceContext';
+import { purchaseUnlock } from '../../src/services/unlock/unlockService';
 import { createId } from '../../src/utils/createId';
 
 /** Starts a new process on the same device, without an open. Resolves to its context. */
@@ -57,7 +57,7 @@ export function addAppTime({ screenTime, clock }, appLabel, minutes, dayOffset =
   screenTime.addUsage(appLabel, shiftDate(getToday(clock), dayOffset), minutes);
 }
 
-/** Resolves to the Credits booked. */
+/** Resolves to the Credits earned. */
 export function completeBreathworkSession(context, lengthMin) {
   const session = startBreathwork(context, lengthMin);
   advanceMinutes(context, lengthMin);

@@ -3,8 +3,8 @@ import {
   onboardFreeUser,
   onboardProUser,
 } from '../../dev/scenarios/setUpUser';
-import { setSourceEnabled } from '../../src/services/sourceService';
-import { openServiceContext } from '../../src/services/serviceContext';
+import { setSourceEnabled } from '../../src/services/earning/sourceService';
+import { openServiceContext } from '../../src/services/system/serviceContext';
 import { createTestDevice } from './testDevice';
 
 // Each function resolves to `{ context, state }`: the service context and the fake device's state.

@@ -1,16 +1,10 @@
-import { calculateBaseline, explainBaseline } from '../../src/domain/baseline';
+import { calculateBaseline, evaluateBaseline } from '../../src/domain/baseline';
 import {
   calculateDailyMaximum,
   calculatePreload,
   calculateSourceCredits,
   calculateRatePoints,
 } from '../../src/domain/credits';
-import {
-  calculateAffordableMinutes,
-  calculateUnlockCost,
-  chooseDefaultMinutes,
-  quoteUnlock,
-} from '../../src/domain/unlock';
 
 describe('baseline for a goal of 7,000', () => {
   test.each([
@@ -23,7 +17,7 @@ describe('baseline for a goal of 7,000', () => {
     [[20000, 20000, 20000], 10500, 'upperLimit'],
   ])('%j gives %d, based on %s', (dailyValues, baseline, basis) => {
     expect(calculateBaseline({ dailyValues, goal: 7000 })).toBe(baseline);
-    expect(explainBaseline({ dailyValues, goal: 7000 }).basis).toBe(basis);
+    expect(evaluateBaseline({ dailyValues, goal: 7000 }).basis).toBe(basis);
   });
 });
 
@@ -77,41 +71,4 @@ describe('preload', () => {
       expect(calculatePreload(inputs)).toBe(expected);
     },
   );
-});
-
-describe('unlock price', () => {
-  test.each([
-    [5, 0.5, 3],
-    [50, 1.1, 55],
-    [240, 3, 720],
-  ])('%d min at a rate of %d cost %d', (minutes, creditsPerMinute, expected) => {
-    expect(calculateUnlockCost({ minutes, creditsPerMinute })).toBe(expected);
-  });
-
-  test.each([
-    [10, 20],
-    [30, 0],
-    [40, 0],
-  ])('a balance of %d is %d short of 30 min', (balance, expected) => {
-    expect(quoteUnlock({ minutes: 30, creditsPerMinute: 1, balance }).missingCredits).toBe(
-      expected,
-    );
-  });
-
-  test.each([
-    [4, 1, 0],
-    [19, 1, 15],
-    [55, 1.1, 50],
-  ])('%d Credits at a rate of %d buy %d min', (balance, creditsPerMinute, expected) => {
-    expect(calculateAffordableMinutes({ balance, creditsPerMinute })).toBe(expected);
-  });
-
-  test.each([
-    [0, 5],
-    [10, 5],
-    [15, 15],
-    [600, 15],
-  ])('with %d affordable minutes the suggestion is %d', (affordableMinutes, expected) => {
-    expect(chooseDefaultMinutes(affordableMinutes)).toBe(expected);
-  });
 });

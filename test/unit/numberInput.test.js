@@ -1,4 +1,4 @@
-import { GOAL_LIMITS_BY_KIND } from '../../src/domain/limits';
+import { GOAL_LIMITS_BY_KIND } from '../../src/domain/inputLimits';
 import { parseNumberInput } from '../../src/domain/numberInput';
 
 const { steps: STEP_LIMITS, sleep: SLEEP_LIMITS } = GOAL_LIMITS_BY_KIND;
@@ -38,7 +38,7 @@ describe.each(['.', ','])('with "%s" as the decimal separator', (decimalSeparato
   });
 
   test('a third decimal is too precise', () => {
-    expect(parseHours(`7${decimalSeparator}125`)).toEqual({ problem: 'tooPrecise' });
+    expect(parseHours(`7${decimalSeparator}125`)).toEqual({ errorCode: 'tooPrecise' });
   });
 
   test.each([
@@ -57,8 +57,8 @@ describe.each(['.', ','])('with "%s" as the decimal separator', (decimalSeparato
     ['-7000', 'outOfRange'],
     ['499', 'outOfRange'],
     ['50,001', 'outOfRange'],
-  ])('"%s" steps has the problem %s', (text, problem) => {
-    expect(parseSteps(text)).toEqual({ problem });
+  ])('"%s" steps has the errorCode %s', (text, errorCode) => {
+    expect(parseSteps(text)).toEqual({ errorCode });
   });
 
   test.each([STEP_LIMITS.min, STEP_LIMITS.max])('the limit %d is accepted', (value) => {

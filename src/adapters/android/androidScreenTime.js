@@ -1,7 +1,10 @@
+import { sortApps } from '../../domain/appSelection';
 import { MINUTE_MS } from '../../domain/dates';
 import { AppError } from '../../domain/errors';
+import { parseSelection } from '../../domain/selectionToken';
 import { i18n } from '../../locales/i18n';
-import { createSelectionQueries, parseSelection } from '../appListSelection';
+import { createSelectionQueries } from '../appListSelection';
+import { createPickerRequests } from '../pickerRequests';
 import { createExpiringCache } from './expiringCache';
 import { createUsageReader } from './usageReader';
 
@@ -10,18 +13,16 @@ const ACCESS_STEP_IDS = ['usageAccess', 'overlay'];
 // A package change reloads the list at once. The age covers a changed dialer and purged icon files.
 const APP_LIST_MAX_AGE_MS = 10 * MINUTE_MS;
 
-/** The `ScreenTime` of Android, without the picker, plus `listApps()` for it. */
+/** The `ScreenTime` of Android, plus `listApps()` for its picker. */
 export function createAndroidScreenTime({ nativeModule, clock }) {
   const appListCache = createExpiringCache({ clock, maxAgeMs: APP_LIST_MAX_AGE_MS });
   const usageReader = createUsageReader({ nativeModule, clock });
 
   async function listApps() {
     const sequenceNumber = await nativeModule.getPackageSequenceNumber();
-    return appListCache.getOrLoad(sequenceNumber, async () => {
-      const apps = await nativeModule.listApps();
-      const collator = new Intl.Collator();
-      return apps.sort((first, second) => collator.compare(first.label, second.label));
-    });
+    return appListCache.getOrLoad(sequenceNumber, async () =>
+      sortApps(await nativeModule.listApps()),
+    );
   }
 
   async function getAccessStatus() {
@@ -53,6 +54,7 @@ export function createAndroidScreenTime({ nativeModule, clock }) {
 
   return {
     ...createSelectionQueries(listApps),
+    ...createPickerRequests(),
     capabilities: {
       usageStepMinutes: 1,
       invalidatesTokensOnRevoke: false,

@@ -1,11 +1,10 @@
 import { requireNativeModule } from 'expo';
 
-import { createAppListPicker } from '../appListPicker';
 import { createAndroidScreenTime } from './androidScreenTime';
 
 export function createAndroidAdapters() {
   const nativeModule = requireNativeModule('FairtimeAndroid');
   const clock = { getNowMs: () => Date.now(), getUptimeMs: () => nativeModule.getUptimeMs() };
   const screenTime = createAndroidScreenTime({ nativeModule, clock });
-  return { screenTime: { ...screenTime, ...createAppListPicker(screenTime.listApps) }, clock };
+  return { screenTime, clock };
 }

@@ -5,10 +5,10 @@ import * as nativeModule from '../../../modules/fairtime-ios';
 import { createIosScreenTime } from './iosScreenTime';
 
 /** Creates the iOS `screenTime` and `clock`, and keeps the app's data out of backups. */
-export function createIosAdapters() {
-  excludeDataFromBackup().catch((error) => console.error('Backup exclusion failed', error));
+export function createIosAdapters({ logger }) {
+  excludeDataFromBackup().catch((error) => logger.logError('backupExclusion', error));
   const clock = { getNowMs: () => Date.now(), getUptimeMs: nativeModule.getUptimeMs };
-  return { screenTime: createIosScreenTime({ deviceActivity, nativeModule, clock }), clock };
+  return { screenTime: createIosScreenTime({ deviceActivity, clock }), clock };
 }
 
 // File operations can reset the exclusion flag, so it is set at every launch. AsyncStorage

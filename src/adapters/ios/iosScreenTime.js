@@ -1,30 +1,27 @@
+import pLimit from 'p-limit';
 import { Linking } from 'react-native';
 
-import { createQueue } from '../../utils/async';
-import { createPickerHost } from '../createPickerHost';
-import { ActivityPicker } from './ActivityPicker';
+import { createPickerRequests } from '../pickerRequests';
 import { createAuthorization } from './authorization';
 import { createInterruptionLog } from './interruptionLog';
 import { createRelockMonitors } from './relockMonitors';
-import { getSelectionSummary, hasOverlap } from './selection';
-import { SelectionIcons } from './SelectionIcons';
+import { createEmptyToken, findSelectionError, getSelectionSummary, hasOverlap } from './selection';
 import { applyShield, assertLockable, removeShield } from './shield';
 import { updateShieldAppearance } from './shieldAppearance';
 import { createUsageMonitors } from './usageMonitors';
-import { USAGE_STEP_MINUTES } from './usageTally';
+import { USAGE_STEP_MINUTES } from './usageCounter';
 
 /**
- * The iOS `screenTime` adapter. `deviceActivity` is the react-native-device-activity module, and
- * `nativeModule` is modules/fairtime-ios.
+ * The iOS `screenTime` adapter. `deviceActivity` is the react-native-device-activity module.
  */
-export function createIosScreenTime({ deviceActivity, nativeModule, clock }) {
+export function createIosScreenTime({ deviceActivity, clock }) {
   const relockMonitors = createRelockMonitors(deviceActivity, clock);
   const usageMonitors = createUsageMonitors(deviceActivity, clock);
   const isEnforcing = () => deviceActivity.isShieldActive() || relockMonitors.isRelockScheduled();
   const authorization = createAuthorization({ deviceActivity, isEnforcing });
   const interruptionLog = createInterruptionLog({ deviceActivity, clock, isEnforcing });
   // A registration spans several native calls, which another operation must not interleave.
-  const enqueueOperation = createQueue();
+  const enqueueOperation = pLimit(1);
 
   function changeEnforcement(applyChange) {
     return enqueueOperation(async () => {
@@ -45,10 +42,12 @@ export function createIosScreenTime({ deviceActivity, nativeModule, clock }) {
     requestAccess: authorization.requestAccess,
     openSettings: () => Linking.openSettings(),
 
-    ...createPickerHost((props) => <ActivityPicker {...props} deviceActivity={deviceActivity} />),
-    SelectionIcons: ({ token }) => (
-      <SelectionIcons token={token} deviceActivity={deviceActivity} nativeModule={nativeModule} />
-    ),
+    ...createPickerRequests(),
+    inspectSelection(token, purpose) {
+      const summary = getSelectionSummary(deviceActivity, token);
+      return { summary, error: findSelectionError(summary, purpose) };
+    },
+    createEmptyToken: () => createEmptyToken(deviceActivity),
     getSelectionSummary: async (token) => getSelectionSummary(deviceActivity, token),
     hasOverlap: async (firstToken, secondToken) =>
       hasOverlap(deviceActivity, firstToken, secondToken),

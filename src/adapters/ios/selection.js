@@ -13,10 +13,6 @@ export function getSelectionSummary(deviceActivity, token) {
   };
 }
 
-export function countItems({ appCount, categoryCount, webDomainCount }) {
-  return appCount + categoryCount + webDomainCount;
-}
-
 /** Compares individually chosen apps only: iOS does not reveal the apps inside a category. */
 export function hasOverlap(deviceActivity, firstToken, secondToken) {
   const sharedItems = deviceActivity.intersection(
@@ -32,7 +28,7 @@ export function createEmptyToken(deviceActivity) {
 }
 
 /**
- * Returns `{ code, count }` for the first rule that `summary` breaks, or `null`. `count` is the
+ * Returns `{ code, count, limit }` for the first rule that `summary` breaks, or `null`. `count` is the
  * number of items to remove, and `purpose` is `lock` or `earn`.
  */
 export function findSelectionError({ appCount, categoryCount, webDomainCount }, purpose) {
@@ -44,5 +40,6 @@ export function findSelectionError({ appCount, categoryCount, webDomainCount }, 
     { code: 'tooManyCategories', count: categoryCount - MAX_ITEMS_PER_TYPE },
     { code: 'tooManyWebDomains', count: webDomainCount - MAX_ITEMS_PER_TYPE },
   ];
-  return errors.find((error) => error.count > 0) ?? null;
+  const error = errors.find(({ count }) => count > 0);
+  return error ? { ...error, limit: MAX_ITEMS_PER_TYPE } : null;
 }

@@ -1,4 +1,5 @@
-import { countItems, findSelectionError, getSelectionSummary } from './selection';
+import { countSelectedItems } from '../../domain/selectionSummary';
+import { findSelectionError, getSelectionSummary } from './selection';
 
 export function assertLockable(deviceActivity, token) {
   const error = findSelectionError(getSelectionSummary(deviceActivity, token), 'lock');
@@ -10,7 +11,7 @@ export function applyShield(deviceActivity, token) {
   // `blockSelection` adds to a stored blocklist, and only logs a failure.
   deviceActivity.resetBlocks();
   deviceActivity.blockSelection({ activitySelectionToken: token });
-  const itemCount = countItems(getSelectionSummary(deviceActivity, token));
+  const itemCount = countSelectedItems(getSelectionSummary(deviceActivity, token));
   if (itemCount > 0 && !deviceActivity.isShieldActive()) {
     throw new Error(`isShieldActive is false after blocking ${itemCount} items`);
   }

@@ -2,7 +2,12 @@ import { getLocalDate } from '../../domain/dates';
 import { readValue, writeValue } from './appGroupStorage';
 import { isMonitorRegistered, startMonitor, stopMonitor } from './monitors';
 import { getSelectionSummary } from './selection';
-import { createTally, hasBurst, updateTally, USAGE_STEP_MINUTES } from './usageTally';
+import {
+  createUsageCounter,
+  hasBurst,
+  updateUsageCounter,
+  USAGE_STEP_MINUTES,
+} from './usageCounter';
 
 // The value maps a sourceId to `{ token, tally }`.
 const STORAGE_KEY = 'usageRecords';
@@ -36,13 +41,13 @@ export function createUsageMonitors(deviceActivity, clock) {
     if (date !== getLocalDate(clock.getNowMs())) return null;
     const records = readRecords();
     const sourceId = Object.keys(records).find((id) => records[id].token === token);
-    return sourceId === undefined ? null : refreshTally(sourceId).minutes;
+    return sourceId === undefined ? null : refreshUsageCounter(sourceId).minutes;
   }
 
   function needsRegistration(sourceId, token) {
     if (readRecords()[sourceId]?.token !== token) return true;
     if (!isMonitorRegistered(deviceActivity, getActivityName(sourceId))) return true;
-    const tally = refreshTally(sourceId);
+    const tally = refreshUsageCounter(sourceId);
     const nowMs = clock.getNowMs();
     const wasClockSetBack = tally.registeredAt > nowMs;
     return wasClockSetBack || hasBurst(tally, readEvents(sourceId), nowMs);
@@ -50,8 +55,8 @@ export function createUsageMonitors(deviceActivity, clock) {
 
   async function registerSource(sourceId, token) {
     const isSameSelection = readRecords()[sourceId]?.token === token;
-    const minutesToday = isSameSelection ? refreshTally(sourceId).minutes : 0;
-    const tally = createTally(clock.getNowMs(), minutesToday);
+    const minutesToday = isSameSelection ? refreshUsageCounter(sourceId).minutes : 0;
+    const tally = createUsageCounter(clock.getNowMs(), minutesToday);
     const activityName = getActivityName(sourceId);
     stopMonitor(deviceActivity, activityName);
     await startMonitor(deviceActivity, {
@@ -68,9 +73,9 @@ export function createUsageMonitors(deviceActivity, clock) {
     writeValue(deviceActivity, STORAGE_KEY, otherRecords);
   }
 
-  function refreshTally(sourceId) {
+  function refreshUsageCounter(sourceId) {
     const record = readRecords()[sourceId];
-    const tally = updateTally(record.tally, readEvents(sourceId), clock.getNowMs());
+    const tally = updateUsageCounter(record.tally, readEvents(sourceId), clock.getNowMs());
     if (tally !== record.tally) writeRecord(sourceId, { ...record, tally });
     return tally;
   }

@@ -21,16 +21,16 @@ const ORB_COLORS = [brandColors.paleMint, brandColors.mint, brandColors.emerald]
  */
 export function BreathOrb({ phase, children }) {
   const isMotionReduced = useReducedMotion();
-  const fullness = useSharedValue(phase ? 0 : 1);
+  const inhaleProgress = useSharedValue(phase ? 0 : 1);
 
   useEffect(() => {
     if (!phase) return;
     const timing = { duration: phase.durationMs, easing: Easing.inOut(Easing.sin) };
-    fullness.set(withTiming(phase.name === 'inhale' ? 1 : 0, timing));
-  }, [phase, fullness]);
+    inhaleProgress.set(withTiming(phase.name === 'inhale' ? 1 : 0, timing));
+  }, [phase, inhaleProgress]);
 
   const animatedStyle = useAnimatedStyle(() => {
-    const interpolateFrom = (start) => start + (1 - start) * fullness.get();
+    const interpolateFrom = (start) => start + (1 - start) * inhaleProgress.get();
     return isMotionReduced
       ? { opacity: interpolateFrom(EXHALED_OPACITY) }
       : { transform: [{ scale: interpolateFrom(EXHALED_SCALE) }] };

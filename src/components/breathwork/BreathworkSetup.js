@@ -6,13 +6,13 @@ import { useSnapshot } from '../../context/SnapshotContext';
 import { useAction } from '../../context/useAction';
 import { BREATHWORK_SOURCE_ID } from '../../domain/sources';
 import { formatDuration, formatSignedNumber } from '../../locales/format';
-import { setSourceEnabled } from '../../services/sourceService';
+import { setSourceEnabled } from '../../services/earning/sourceService';
 import { brandColors, layout } from '../../styles/theme';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ChipGroup } from '../ChipGroup';
 import { Text } from '../Text';
-import { showEarnedToast } from '../toasts';
+import { showEarnedToast } from '../../context/toasts';
 import { Touchable } from '../Touchable';
 import { BreathOrb } from './BreathOrb';
 import { BreathworkLayout } from './BreathworkLayout';
@@ -20,12 +20,12 @@ import { BreathworkLayout } from './BreathworkLayout';
 export function BreathworkSetup({ initialLengthMin, onStart }) {
   const { t } = useTranslation();
   const { breathworkOptions, sources } = useSnapshot();
-  const { perform } = useAction();
+  const { runAction } = useAction();
   const [selectedLengthMin, setSelectedLengthMin] = useState(initialLengthMin);
   const source = sources.find(({ id }) => id === BREATHWORK_SOURCE_ID);
   const earnsNothing = breathworkOptions.every(({ credits }) => credits === 0);
-  const turnOn = () =>
-    perform((context) => setSourceEnabled(context, source.id, true), showEarnedToast);
+  const enableBreathwork = () =>
+    runAction((context) => setSourceEnabled(context, source.id, true), showEarnedToast);
 
   return (
     <BreathworkLayout
@@ -36,7 +36,7 @@ export function BreathworkSetup({ initialLengthMin, onStart }) {
       {!source.enabled && (
         <Banner
           message={t('breathwork.sourceOff', { count: source.shareCount })}
-          actions={[{ label: t('source.turnOn'), onPress: turnOn }]}
+          actions={[{ label: t('source.turnOn'), onPress: enableBreathwork }]}
         />
       )}
       {source.enabled && earnsNothing && <Banner tone="info" message={t('breathwork.maximum')} />}

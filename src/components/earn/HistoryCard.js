@@ -1,9 +1,9 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQuery } from '../../context/useQuery';
+import { useSnapshot } from '../../context/SnapshotContext';
+import { useServiceQuery } from '../../context/useServiceQuery';
 import { formatDate, formatQuantity, formatValue } from '../../locales/format';
-import { loadSourceHistory } from '../../services/sourceService';
+import { loadSourceHistory } from '../../services/earning/sourceHistoryService';
 import { useColors } from '../../styles/useTheme';
 import { ErrorBanner } from '../Banner';
 import { BarChart } from '../BarChart';
@@ -17,9 +17,13 @@ const DATED_INDEXES = [1, 7];
 export function HistoryCard({ source }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { id, goal, baseline, unit, value, fetchedAt } = source;
-  const loadHistory = useCallback((context) => loadSourceHistory(context, id), [id]);
-  const { data, error, retry } = useQuery(loadHistory, `${goal}:${baseline}:${value}:${fetchedAt}`);
+  const { id, goal, baseline, unit } = source;
+  const { today } = useSnapshot();
+  const { data, error, refetch } = useServiceQuery(
+    ['sourceHistory', id, today],
+    (context) => loadSourceHistory(context, id),
+    { topics: ['dailyMetric', 'earnSource'] },
+  );
   const days = data?.days ?? [];
   const todayIndex = days.length - 1;
   const values = days.flatMap((day) => day.value ?? []);
@@ -38,7 +42,7 @@ export function HistoryCard({ source }) {
           baseline: formatValue(baseline, unit),
         })}
       />
-      <ErrorBanner error={error} actions={[{ label: t('common.retry'), onPress: retry }]} />
+      <ErrorBanner error={error} actions={[{ label: t('common.retry'), onPress: refetch }]} />
       <BarChart
         height={CHART_HEIGHT}
         points={days.map((day, index) => ({ label: getLabel(day, index), values: [day.value] }))}

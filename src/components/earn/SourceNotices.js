@@ -6,26 +6,26 @@ import { calculateDailyTarget } from '../../domain/credits';
 import { isHealthSource } from '../../domain/sources';
 import { describeStaleData, hasTrackingStartedToday } from '../../locales/describeSource';
 import { formatCredits, formatTime } from '../../locales/format';
-import { refreshEarnings } from '../../services/refreshService';
+import { refreshEarnings } from '../../services/earning/refreshService';
 import { Banner } from '../Banner';
-import { showEarnedToast } from '../toasts';
-import { AccessProblemBanner } from './AccessProblemBanner';
+import { showEarnedToast } from '../../context/toasts';
+import { AccessErrorBanner } from './AccessErrorBanner';
 
 /** The banners of Source Detail: what is wrong, and what turning the source on would change. */
 export function SourceNotices({ source }) {
   const { t } = useTranslation();
   const { today, profile } = useSnapshot();
-  const { perform } = useAction();
-  const isReadable = !source.accessProblem && !source.isStale;
-  const retry = () => perform(refreshEarnings, showEarnedToast);
+  const { runAction } = useAction();
+  const isReadable = !source.accessError && !source.isStale;
+  const retryRefresh = () => runAction(refreshEarnings, showEarnedToast);
 
   return (
     <>
-      <AccessProblemBanner problem={source.accessProblem} />
-      {source.isStale && !source.accessProblem && (
+      <AccessErrorBanner problem={source.accessError} />
+      {source.isStale && !source.accessError && (
         <Banner
           message={describeStaleData(source)}
-          actions={[{ label: t('common.retry'), onPress: retry }]}
+          actions={[{ label: t('common.retry'), onPress: retryRefresh }]}
         />
       )}
       {!source.enabled && (

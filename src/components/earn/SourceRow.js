@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
-  describeBlocker,
+  describeUnreadableReason,
   describeProgress,
   describeRate,
   describeStaleData,
@@ -17,14 +17,14 @@ import { Text } from '../Text';
 
 export function SourceRow({ source }) {
   const navigation = useNavigation();
-  const { id, value, goal, startValue, enabled, accessProblem, isStale } = source;
-  const problem = describeBlocker(source) ?? (isStale ? describeStaleData(source) : null);
+  const { id, value, goal, startValue, enabled, accessError, isStale } = source;
+  const problem = describeUnreadableReason(source) ?? (isStale ? describeStaleData(source) : null);
   return (
     <Row
       icon={ORIGIN_ICONS[id]}
       title={getSourceName(id)}
       subtitle={problem ?? `${describeProgress(source)} · ${describeRate(source)}`}
-      subtitleColor={accessProblem || isStale ? 'warning' : 'textMuted'}
+      subtitleColor={accessError || isStale ? 'warning' : 'textMuted'}
       trailing={<SourceBadge source={source} />}
       onPress={() => navigation.navigate('SourceDetail', { sourceId: id })}
     >

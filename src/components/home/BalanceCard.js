@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSnapshot } from '../../context/SnapshotContext';
-import { calculateUnlockCost, UNLOCK_MINUTES } from '../../domain/unlock';
 import { describeSelectionCounts } from '../../locales/describeSelection';
 import { formatCredits, formatDuration, formatNumber } from '../../locales/format';
 import { brandColors } from '../../styles/theme';
@@ -12,20 +11,19 @@ import { Figure } from '../Figure';
 import { GradientCard } from '../GradientCard';
 import { Pill } from '../Pill';
 import { Touchable } from '../Touchable';
-import { HeroHeader } from './HeroHeader';
+import { MainCardHeader } from './MainCardHeader';
 
 export function BalanceCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { balance, affordableMinutes, blockSet, profile, isScreenTimeOff } = useSnapshot();
+  const { balance, unlockPolicy, blockSet, isScreenTimeOff } = useSnapshot();
   const openPicker = () => navigation.navigate('AppPicker');
 
   function describeBalance() {
+    const { affordableMinutes, minutes, cost } = unlockPolicy;
     if (affordableMinutes > 0) {
       return t('home.buys', { duration: formatDuration(affordableMinutes) });
     }
-    const minutes = UNLOCK_MINUTES.min;
-    const cost = calculateUnlockCost({ ...profile, minutes });
     return t('home.minimumCost', { duration: formatDuration(minutes), cost: formatCredits(cost) });
   }
 
@@ -37,7 +35,7 @@ export function BalanceCard() {
 
   return (
     <GradientCard>
-      <HeroHeader title={t('home.balanceTitle')}>
+      <MainCardHeader title={t('home.balanceTitle')}>
         <Touchable onPress={openPicker} style={styles.pillTarget}>
           <Pill
             tone="glass"
@@ -45,7 +43,7 @@ export function BalanceCard() {
             label={describeLockState()}
           />
         </Touchable>
-      </HeroHeader>
+      </MainCardHeader>
       <Figure
         value={formatNumber(balance)}
         caption={describeBalance()}

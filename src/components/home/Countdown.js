@@ -6,7 +6,7 @@ import { useServiceContext } from '../../context/ServiceContext';
 import { usePolledValue } from '../../context/usePolledValue';
 import { SECOND_MS } from '../../domain/dates';
 import { formatCountdown, formatDuration } from '../../locales/format';
-import { getRemainingMs } from '../../services/clockService';
+import { getRemainingMs } from '../../services/system/clock';
 import { brandColors } from '../../styles/theme';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';

@@ -38,7 +38,7 @@ export function SourceProgressRow({ source, day }) {
       <ProgressBar progress={(value ?? 0) / goal} markPosition={startValue / goal} />
       <Text
         variant="caption"
-        color={source.accessProblem || source.isStale ? 'warning' : 'textMuted'}
+        color={source.accessError || source.isStale ? 'warning' : 'textMuted'}
       >
         {describeSourceStatus(source, day)}
       </Text>

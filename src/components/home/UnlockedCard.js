@@ -8,33 +8,33 @@ import { useSnapshot } from '../../context/SnapshotContext';
 import { useAction } from '../../context/useAction';
 import { MINUTE_MS } from '../../domain/dates';
 import { formatCredits, formatDuration, formatTime } from '../../locales/format';
-import { getRemainingMs } from '../../services/clockService';
-import { cancelUnlock } from '../../services/unlockService';
+import { getRemainingMs } from '../../services/system/clock';
+import { cancelUnlock } from '../../services/unlock/unlockService';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { GradientCard } from '../GradientCard';
 import { Pill } from '../Pill';
 import { Countdown } from './Countdown';
-import { HeroHeader } from './HeroHeader';
+import { MainCardHeader } from './MainCardHeader';
 
 export function UnlockedCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock } = useServiceContext();
   const { session, balance } = useSnapshot();
-  const { perform, isPending } = useAction();
+  const { runAction, isPending } = useAction();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function lockNow() {
+  function cancelSession() {
     setIsConfirming(false);
-    perform(cancelUnlock);
+    runAction(cancelUnlock);
   }
 
   return (
     <GradientCard>
-      <HeroHeader title={t('home.unlockedUntil', { time: formatTime(session.endAt) })}>
+      <MainCardHeader title={t('home.unlockedUntil', { time: formatTime(session.endAt) })}>
         <Pill tone="glass" label={formatCredits(balance)} />
-      </HeroHeader>
+      </MainCardHeader>
       <Countdown key={session.endAt} session={session} />
       <View style={styles.buttons}>
         <Button
@@ -61,7 +61,7 @@ export function UnlockedCard() {
           })}
           confirmLabel={t('home.lockDialog.confirm')}
           cancelLabel={t('home.lockDialog.cancel')}
-          onConfirm={lockNow}
+          onConfirm={cancelSession}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -2,21 +2,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button';
 import { Page } from '../Page';
-import { LockListButton, LockListEditor } from '../picker/LockListEditor';
-import { useLockListDraft } from '../picker/useLockListDraft';
+import { BlockSetButton, BlockSetEditor } from '../picker/BlockSetEditor';
+import { useBlockSetDraft } from '../picker/useBlockSetDraft';
 
 export function AppsStep({ toolbar, onNext }) {
   const { t } = useTranslation();
-  const draft = useLockListDraft();
+  const draft = useBlockSetDraft();
   const footer = (
     <>
-      <LockListButton draft={draft} onSaved={onNext} />
+      <BlockSetButton draft={draft} onSaved={onNext} />
       {draft.isEmpty && <Button label={t('onboarding.skip')} variant="plain" onPress={onNext} />}
     </>
   );
   return (
     <Page toolbar={toolbar} footer={footer}>
-      <LockListEditor draft={draft} />
+      <BlockSetEditor draft={draft} />
     </Page>
   );
 }

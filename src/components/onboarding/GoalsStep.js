@@ -18,7 +18,7 @@ export function GoalsStep({ toolbar, onNext }) {
     <Button
       label={t('common.continue')}
       isBusy={form.isPending}
-      onPress={() => form.submit(onNext)}
+      onPress={() => form.submitForm(onNext)}
     />
   );
   return (

@@ -2,22 +2,22 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnapshot } from '../../context/SnapshotContext';
 import { useAction } from '../../context/useAction';
-import { findHealthStatusProblem } from '../../domain/sources';
-import { requestHealthAccess } from '../../services/permissionService';
+import { findHealthStatusError } from '../../domain/sources';
+import { requestHealthAccess } from '../../services/system/permissionService';
 import { Banner } from '../Banner';
-import { AccessProblemBanner } from '../earn/AccessProblemBanner';
+import { AccessErrorBanner } from '../earn/AccessErrorBanner';
 import { PermissionStep } from './PermissionStep';
 
 export function HealthStep(stepProps) {
   const { t } = useTranslation();
   const status = useSnapshot().deviceStatus.healthAccess?.status ?? 'denied';
-  const { perform, isPending } = useAction();
+  const { runAction, isPending } = useAction();
   const canRequest = status === 'denied' || isPending;
 
   const request = canRequest && {
     label: t('onboarding.health.action'),
     isBusy: isPending,
-    onPress: () => perform(requestHealthAccess, stepProps.onNext),
+    onPress: () => runAction(requestHealthAccess, stepProps.onNext),
   };
 
   return (
@@ -25,7 +25,7 @@ export function HealthStep(stepProps) {
       {canRequest || status === 'granted' ? (
         <Banner tone="info" message={t('onboarding.health.note')} />
       ) : (
-        <AccessProblemBanner problem={findHealthStatusProblem(status)} />
+        <AccessErrorBanner problem={findHealthStatusError(status)} />
       )}
     </PermissionStep>
   );

@@ -27,7 +27,7 @@ function Padlock({ x, y, scale, color, isOpen }) {
   );
 }
 
-function Halo() {
+function BackgroundCircles() {
   return (
     <G fill={mint}>
       <Circle cx={140} cy={120} r={112} opacity={0.06} />
@@ -39,7 +39,7 @@ function Halo() {
 const SCENES = {
   lock: (
     <G>
-      <Halo />
+      <BackgroundCircles />
       <Rect
         x={76}
         y={12}
@@ -66,7 +66,7 @@ const SCENES = {
   ),
   earn: (
     <G>
-      <Halo />
+      <BackgroundCircles />
       <Rect
         x={44}
         y={52}
@@ -112,14 +112,14 @@ const SCENES = {
   ),
   screenTime: (
     <G>
-      <Halo />
+      <BackgroundCircles />
       <Path d="M140 48l58 21v48c0 38 -25 63 -58 77c-33 -14 -58 -39 -58 -77v-48z" fill={mint} />
       <Padlock x={140} y={116} scale={1.4} color={navy} />
     </G>
   ),
   health: (
     <G>
-      <Halo />
+      <BackgroundCircles />
       <Path
         d="M140 182c-42 -28 -66 -52 -66 -80a35 35 0 0 1 66 -16a35 35 0 0 1 66 16c0 28 -24 52 -66 80z"
         fill={mint}

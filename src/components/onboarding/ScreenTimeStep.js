@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnapshot } from '../../context/SnapshotContext';
 import { useAction } from '../../context/useAction';
-import { requestScreenTimeAccess } from '../../services/permissionService';
+import { requestScreenTimeAccess } from '../../services/system/permissionService';
 import { Banner } from '../Banner';
 import { ListCard } from '../Card';
 import { Row } from '../Row';
@@ -13,7 +13,7 @@ import { PermissionStep } from './PermissionStep';
 export function ScreenTimeStep(stepProps) {
   const { t } = useTranslation();
   const steps = useSnapshot().deviceStatus.screenTimeAccess?.steps ?? [];
-  const { perform, isPending } = useAction();
+  const { runAction, isPending } = useAction();
   const [wasRefused, setWasRefused] = useState(false);
   const missingStep = steps.find((step) => !step.isGranted);
   const requestedStep = missingStep ?? (isPending ? steps[steps.length - 1] : null);
@@ -22,7 +22,7 @@ export function ScreenTimeStep(stepProps) {
     label: t(`onboarding.screenTime.step.${requestedStep.id}.action`),
     isBusy: isPending,
     onPress: () =>
-      perform(requestScreenTimeAccess, (isGranted) =>
+      runAction(requestScreenTimeAccess, (isGranted) =>
         isGranted ? stepProps.onNext() : setWasRefused(true),
       ),
   };

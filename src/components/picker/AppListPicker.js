@@ -23,7 +23,7 @@ import { AppListRow } from './AppListRow';
 import { groupApps, indexApps } from './groupApps';
 import { SearchField } from './SearchField';
 
-/** The searchable list of installed apps. `appsQuery` is the `useQuery` result that loads them. */
+/** The searchable list of installed apps. `appsQuery` is the query result that loads them. */
 export function AppListPicker({ appsQuery, initialSelection, purpose, onDone, onCancel }) {
   const { t } = useTranslation();
   const [selection, setSelection] = useState(initialSelection);
@@ -56,8 +56,8 @@ export function AppListPicker({ appsQuery, initialSelection, purpose, onDone, on
   }
 
   function renderEmptyList() {
-    const { data, error, retry } = appsQuery;
-    if (error) return <ErrorView title={t('picker.listFailed')} error={error} onRetry={retry} />;
+    const { data, error, refetch } = appsQuery;
+    if (error) return <ErrorView title={t('picker.listFailed')} error={error} onRetry={refetch} />;
     if (!data) return <LoadingView />;
     return (
       <EmptyState

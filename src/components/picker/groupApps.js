@@ -16,11 +16,9 @@ const CATEGORY_ORDER = [
   OTHER_CATEGORY,
 ];
 
-/** Sorts `apps` by label, and prepares each one's `searchText`. */
+/** Prepares each app's `searchText`. */
 export function indexApps(apps) {
-  return apps
-    .map((app) => ({ ...app, searchText: normalizeSearchText(app.label) }))
-    .sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
+  return apps.map((app) => ({ ...app, searchText: normalizeSearchText(app.label) }));
 }
 
 /** Returns the `SectionList` sections of the indexed apps that match `query`. */

@@ -6,7 +6,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useAction } from '../../context/useAction';
 import { describeRule } from '../../locales/describeRule';
 import { describeProgress } from '../../locales/describeSource';
-import { setRuleEnabled } from '../../services/ruleService';
+import { setRuleEnabled } from '../../services/earning/ruleService';
 import { layout } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
 import { Icon } from '../Icon';
@@ -23,13 +23,13 @@ const COLOR_BY_STATE = { paid: 'accentText', paused: 'warning' };
 export function RuleCard({ rule, onEdit, onDelete }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { perform } = useAction();
+  const { runAction } = useAction();
   const swipeableRef = useRef(null);
   // The card moves with the pointer, so the end of a swipe can also register as a press on it.
   const [isSwiping, setIsSwiping] = useState(false);
   const { id, source, state, threshold, unit, pauseReason } = rule;
   const sentence = describeRule(rule);
-  const isInForce = state === 'active' || state === 'paid';
+  const isEffective = state === 'active' || state === 'paid';
 
   async function handleSwipe() {
     if (!(await onDelete())) swipeableRef.current?.close();
@@ -64,7 +64,7 @@ export function RuleCard({ rule, onEdit, onDelete }) {
             onPress={() => !isSwiping && onEdit()}
             style={styles.summary}
           >
-            <IconTile icon={ORIGIN_ICONS[source.id]} tone={isInForce ? 'accent' : 'neutral'} />
+            <IconTile icon={ORIGIN_ICONS[source.id]} tone={isEffective ? 'accent' : 'neutral'} />
             <Text variant="label" style={styles.sentence}>
               {sentence}
             </Text>
@@ -73,11 +73,11 @@ export function RuleCard({ rule, onEdit, onDelete }) {
             label={t('rules.toggle', { rule: sentence })}
             isOn={rule.enabled}
             onChange={(enabled) =>
-              !isSwiping && perform((context) => setRuleEnabled(context, id, enabled))
+              !isSwiping && runAction((context) => setRuleEnabled(context, id, enabled))
             }
           />
         </View>
-        {isInForce && <ProgressBar progress={(source.value ?? 0) / threshold} />}
+        {isEffective && <ProgressBar progress={(source.value ?? 0) / threshold} />}
         <View accessible style={styles.status}>
           <Text
             variant="captionLabel"

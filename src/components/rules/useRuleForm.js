@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useSnapshot } from '../../context/SnapshotContext';
 import { useNumberField, validateFields } from '../../context/useNumberField';
-import { RULE_REWARD_LIMITS, THRESHOLD_LIMITS_BY_KIND } from '../../domain/limits';
+import { RULE_REWARD_LIMITS, THRESHOLD_LIMITS_BY_KIND } from '../../domain/inputLimits';
 import { formatValue } from '../../locales/format';
 
 /** Holds the fields of the rule form. `draft` is `null` while any of them is invalid. */

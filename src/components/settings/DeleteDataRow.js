@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useReopenServices } from '../../context/ServiceContext';
+import { useRestartServices } from '../../context/ServiceContext';
 import { useSnapshot } from '../../context/SnapshotContext';
 import { useAction } from '../../context/useAction';
 import { formatCredits } from '../../locales/format';
-import { deleteAllData } from '../../services/serviceContext';
+import { deleteAllData } from '../../services/system/serviceContext';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { Row } from '../Row';
 
 export function DeleteDataRow() {
   const { t } = useTranslation();
   const { balance } = useSnapshot();
-  const reopenServices = useReopenServices();
-  const { perform } = useAction();
+  const restartServices = useRestartServices();
+  const { runAction } = useAction();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteData() {
     setIsConfirming(false);
-    perform(deleteAllData, reopenServices);
+    runAction(deleteAllData, restartServices);
   }
 
   return (

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnapshot } from '../../context/SnapshotContext';
 import { useAction } from '../../context/useAction';
-import { useQuery } from '../../context/useQuery';
-import { setNotificationsOn } from '../../services/profileService';
+import { useServiceQuery } from '../../context/useServiceQuery';
+import { setNotificationsOn } from '../../services/system/notificationService';
 import { Banner, ErrorBanner } from '../Banner';
 import { ListCard } from '../Card';
 import { Row } from '../Row';
@@ -15,10 +15,12 @@ const openSettings = ({ notifier }) => notifier.openSettings();
 /** A card of `children` rows that ends with the notifications toggle, and that toggle's errors. */
 export function NotificationsCard({ children }) {
   const { t } = useTranslation();
-  const { profile, deviceStatus } = useSnapshot();
-  const { perform, error } = useAction({ isErrorInline: true });
+  const { profile } = useSnapshot();
+  const { runAction, error } = useAction({ isErrorInline: true });
   const linkAction = useAction();
-  const { data: hasPermission } = useQuery(loadPermission, deviceStatus);
+  const { data: hasPermission } = useServiceQuery(['notificationPermission'], loadPermission, {
+    topics: ['appOpen', 'profile'],
+  });
   const wasDenied = error?.code === 'NOTIFICATIONS_DENIED';
 
   return (
@@ -33,7 +35,7 @@ export function NotificationsCard({ children }) {
             <Toggle
               label={t('settings.notifications')}
               isOn={profile.notificationsOn}
-              onChange={(isOn) => perform((context) => setNotificationsOn(context, isOn))}
+              onChange={(isOn) => runAction((context) => setNotificationsOn(context, isOn))}
             />
           }
         />
@@ -43,7 +45,7 @@ export function NotificationsCard({ children }) {
           role="alert"
           message={t('errors.NOTIFICATIONS_DENIED')}
           actions={[
-            { label: t('common.openSettings'), onPress: () => linkAction.perform(openSettings) },
+            { label: t('common.openSettings'), onPress: () => linkAction.runAction(openSettings) },
           ]}
         />
       )}

@@ -2,8 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnapshot } from '../../context/SnapshotContext';
 import { useAction } from '../../context/useAction';
-import { findHealthStatusProblem, isHealthSource } from '../../domain/sources';
-import { repairHealthAccess, requestScreenTimeAccess } from '../../services/permissionService';
+import { findHealthStatusError, isHealthSource } from '../../domain/sources';
+import {
+  requestHealthAccessOrOpenSettings,
+  requestScreenTimeAccess,
+} from '../../services/system/permissionService';
 import { Row } from '../Row';
 import { SectionHeader } from '../SectionHeader';
 import { NotificationsCard } from './NotificationsCard';
@@ -14,15 +17,15 @@ const openHealthSettings = ({ healthSource }) => healthSource.openSettings();
 export function PermissionsSection() {
   const { t } = useTranslation();
   const { sources, deviceStatus, isScreenTimeOff } = useSnapshot();
-  const { perform } = useAction();
+  const { runAction } = useAction();
   const healthStatus = deviceStatus.healthAccess?.status;
   const healthSources = sources.filter(isHealthSource);
-  const allowedCount = healthSources.filter((source) => !source.accessProblem).length;
+  const allowedCount = healthSources.filter((source) => !source.accessError).length;
 
   function describeHealthAccess() {
     if (!healthStatus) return t('settings.checking');
     if (healthStatus !== 'granted') {
-      return t(`earn.problem.${findHealthStatusProblem(healthStatus)}.title`);
+      return t(`earn.problem.${findHealthStatusError(healthStatus)}.title`);
     }
     if (allowedCount === healthSources.length) return t('settings.allowed');
     return t('settings.partlyAllowed', { allowedCount, total: healthSources.length });
@@ -38,7 +41,7 @@ export function PermissionsSection() {
           subtitle={t(isScreenTimeOff ? 'earn.problem.screenTimeOff.title' : 'settings.allowed')}
           subtitleColor={isScreenTimeOff ? 'warning' : 'textMuted'}
           onPress={() =>
-            perform(isScreenTimeOff ? requestScreenTimeAccess : openScreenTimeSettings)
+            runAction(isScreenTimeOff ? requestScreenTimeAccess : openScreenTimeSettings)
           }
         />
         <Row
@@ -47,7 +50,9 @@ export function PermissionsSection() {
           subtitle={describeHealthAccess()}
           subtitleColor={allowedCount < healthSources.length ? 'warning' : 'textMuted'}
           onPress={() =>
-            perform(healthStatus === 'denied' ? repairHealthAccess : openHealthSettings)
+            runAction(
+              healthStatus === 'denied' ? requestHealthAccessOrOpenSettings : openHealthSettings,
+            )
           }
         />
       </NotificationsCard>

@@ -5,12 +5,12 @@ import { useSnapshot } from '../../context/SnapshotContext';
 import { useAction } from '../../context/useAction';
 import { getLocalDate } from '../../domain/dates';
 import { formatDate } from '../../locales/format';
-import { restorePurchases } from '../../services/entitlementService';
+import { restorePurchases } from '../../services/billing/entitlementService';
 import { ErrorBanner } from '../Banner';
 import { ListCard } from '../Card';
 import { Row } from '../Row';
 import { SectionHeader } from '../SectionHeader';
-import { showToast } from '../toasts';
+import { showToast } from '../../context/toasts';
 
 export function SubscriptionSection() {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function SubscriptionSection() {
   const restoreAction = useAction({ isErrorInline: true });
 
   function describeSubscription() {
-    if (!isPro) return t(hasLapsed ? 'home.banner.lapsedTitle' : 'settings.freePlan');
+    if (!isPro) return t(hasLapsed ? 'lock.banner.lapsedTitle' : 'settings.freePlan');
     if (entitlement.expiresAt === null) return t('paywall.active');
     const date = formatDate(getLocalDate(entitlement.expiresAt), 'dayMonthYear');
     return t('settings.proUntil', { date });
@@ -47,13 +47,13 @@ export function SubscriptionSection() {
           icon="card"
           title={t('settings.manageSubscription')}
           subtitle={describeSubscription()}
-          onPress={() => linkAction.perform(({ links }) => links.openSubscriptionSettings())}
+          onPress={() => linkAction.runAction(({ links }) => links.openSubscriptionSettings())}
         />
         <Row
           icon="refresh"
           title={t(restoreAction.isPending ? 'paywall.restoring' : 'paywall.restore')}
           hasChevron={false}
-          onPress={() => restoreAction.perform(restorePurchases, showRestoreResult)}
+          onPress={() => restoreAction.runAction(restorePurchases, showRestoreResult)}
         />
       </ListCard>
       <ErrorBanner error={restoreAction.error} />

@@ -9,7 +9,7 @@ import { BarChart } from '../BarChart';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
 import { Text } from '../Text';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '../../context/announcements';
 import { describePeriod, listAxisLabels } from './describePeriod';
 import { PeriodStepper } from './PeriodStepper';
 

@@ -11,7 +11,7 @@ import { TextButton } from '../TextButton';
 export function PeriodStepper({ title, detail, unit, index, lastIndex, pageSize, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const moveBy = (offset) => onChange(clamp(index + offset, 0, lastIndex));
+  const shiftIndex = (offset) => onChange(clamp(index + offset, 0, lastIndex));
   return (
     <View>
       <View style={styles.stepper}>
@@ -20,7 +20,7 @@ export function PeriodStepper({ title, detail, unit, index, lastIndex, pageSize,
           label={t(`stats.previous.${unit}`)}
           fill="transparent"
           isDisabled={index === 0}
-          onPress={() => moveBy(-1)}
+          onPress={() => shiftIndex(-1)}
         />
         <View accessible style={styles.texts}>
           <Text variant="secondaryLabel" isCentered>
@@ -35,18 +35,18 @@ export function PeriodStepper({ title, detail, unit, index, lastIndex, pageSize,
           label={t(`stats.next.${unit}`)}
           fill="transparent"
           isDisabled={index === lastIndex}
-          onPress={() => moveBy(1)}
+          onPress={() => shiftIndex(1)}
         />
       </View>
       {lastIndex >= pageSize && (
         <View style={styles.pager}>
           {index > 0 && (
-            <TextButton label={t('stats.yearEarlier')} onPress={() => moveBy(-pageSize)} />
+            <TextButton label={t('stats.yearEarlier')} onPress={() => shiftIndex(-pageSize)} />
           )}
           {index < lastIndex && (
             <TextButton
               label={t('stats.yearLater')}
-              onPress={() => moveBy(pageSize)}
+              onPress={() => shiftIndex(pageSize)}
               style={styles.laterButton}
             />
           )}

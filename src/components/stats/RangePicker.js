@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FREE_STATS_RANGE, STATS_RANGES } from '../../services/historyService';
+import { FREE_STATS_RANGE, STATS_RANGES } from '../../services/history/historyService';
 import { createThemedStyles } from '../../styles/useTheme';
 import { Chip } from '../Chip';
 import { ChipGroup } from '../ChipGroup';

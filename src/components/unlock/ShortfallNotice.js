@@ -9,7 +9,7 @@ import { createThemedStyles } from '../../styles/useTheme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '../../context/announcements';
 
 /** Names the missing Credits, and the shortest breathwork that covers them or else the way to Earn. */
 export function ShortfallNotice({ missingCredits }) {

@@ -3,7 +3,7 @@ const {
   changeDevice,
   earnWithBreathwork,
   openTab,
-  tap,
+  pressControl,
   waitForText,
 } = require('../support/actions');
 
@@ -78,7 +78,7 @@ module.exports = [
     taps: ['Start breathwork', '10 min', 'Start'],
     async open(page) {
       await advanceMinutes(page, 10);
-      await tap(page, 'Done');
+      await pressControl(page, 'Done');
       await openTab(page, 'Earn');
     },
   },
@@ -89,7 +89,7 @@ module.exports = [
     scenario: 'free',
     async open(page) {
       await setBillingOutcome(page, 'cancelled');
-      await tap(page, ...PAYWALL_TAPS, 'Subscribe for');
+      await pressControl(page, ...PAYWALL_TAPS, 'Subscribe for');
     },
   },
   {
@@ -97,7 +97,7 @@ module.exports = [
     scenario: 'free',
     async open(page) {
       await setBillingOutcome(page, 'unavailable');
-      await tap(page, ...PAYWALL_TAPS);
+      await pressControl(page, ...PAYWALL_TAPS);
       await waitForText(page, 'Store unavailable');
     },
   },

@@ -1,4 +1,10 @@
-const { advanceMinutes, changeDevice, fillField, tap, waitForText } = require('../support/actions');
+const {
+  advanceMinutes,
+  changeDevice,
+  fillField,
+  pressControl,
+  waitForText,
+} = require('../support/actions');
 
 const INTRO_TAPS = ['Continue', 'Continue', 'Continue'];
 const GOALS_TAPS = [...INTRO_TAPS, 'Allow screen-time access', 'Allow health access'];
@@ -32,7 +38,7 @@ module.exports = [
         ];
         adapters.screenTime.getAccessStatus = async () => ({ isGranted: false, steps });
       });
-      await tap(page, ...INTRO_TAPS);
+      await pressControl(page, ...INTRO_TAPS);
     },
   },
   { name: 'onboarding-5-health', scenario: 'fresh', taps: [...INTRO_TAPS, 'Skip for now'] },
@@ -44,7 +50,7 @@ module.exports = [
     async open(page) {
       await fillField(page, 'Daily step goal', 'many');
       await fillField(page, 'Daily unlock target', '2');
-      await tap(page, 'Continue');
+      await pressControl(page, 'Continue');
     },
   },
   { name: 'picker-empty', scenario: 'fresh', taps: PICKER_TAPS },
@@ -104,7 +110,7 @@ module.exports = [
       await changeDevice(page, ({ adapters }) => {
         adapters.screenTime.scheduleEnd = () => Promise.reject(new Error('Scripted failure'));
       });
-      await tap(page, 'Unlock', 'Confirm');
+      await pressControl(page, 'Unlock', 'Confirm');
     },
   },
   { name: 'activity-pro', scenario: 'pro', taps: ['See all'] },

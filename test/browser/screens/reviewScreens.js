@@ -1,4 +1,4 @@
-const { changeDevice, fillField, tap, waitForText } = require('../support/actions');
+const { changeDevice, fillField, pressControl, waitForText } = require('../support/actions');
 
 module.exports = [
   { name: 'rules-empty', scenario: 'free', tab: 'Rules' },
@@ -15,7 +15,7 @@ module.exports = [
     async open(page) {
       await fillField(page, 'Amount to reach', '7,5');
       await fillField(page, 'Reward', '500');
-      await tap(page, 'Save rule');
+      await pressControl(page, 'Save rule');
     },
   },
   { name: 'stats-empty', scenario: 'free', tab: 'Stats' },
@@ -28,7 +28,7 @@ module.exports = [
     taps: ['30 days'],
     async open(page) {
       await waitForText(page, 'Dec 14');
-      await tap(page, 'Previous day');
+      await pressControl(page, 'Previous day');
     },
   },
   { name: 'stats-all', scenario: 'pro', tab: 'Stats', taps: ['All'] },
@@ -40,7 +40,7 @@ module.exports = [
     scenario: 'denied',
     async open(page) {
       await changeDevice(page, ({ state }) => (state.notifier.grantsRequests = false));
-      await tap(page, 'Settings', 'Notifications');
+      await pressControl(page, 'Settings', 'Notifications');
     },
   },
   { name: 'settings-goals', scenario: 'free', taps: ['Settings', 'Daily goals'] },

@@ -11,7 +11,7 @@ function findControl(page, name) {
 }
 
 /** Taps each named control in order. */
-async function tap(page, ...names) {
+async function pressControl(page, ...names) {
   for (const name of names) await findControl(page, name).click();
 }
 
@@ -47,14 +47,14 @@ function waitForIdleDatabase(page) {
     (idleDurationMs) =>
       new Promise((resolve) => {
         const { postMessage } = Worker.prototype;
-        function finish() {
+        function resolveIdle() {
           Worker.prototype.postMessage = postMessage;
           resolve();
         }
-        let timer = setTimeout(finish, idleDurationMs);
+        let timer = setTimeout(resolveIdle, idleDurationMs);
         Worker.prototype.postMessage = function postAndRestartTimer(...args) {
           clearTimeout(timer);
-          timer = setTimeout(finish, idleDurationMs);
+          timer = setTimeout(resolveIdle, idleDurationMs);
           postMessage.apply(this, args);
         };
       }),
@@ -64,7 +64,7 @@ function waitForIdleDatabase(page) {
 
 async function earnWithBreathwork(page) {
   await openTab(page, 'Earn');
-  await tap(page, 'Start breathwork', 'Start');
+  await pressControl(page, 'Start breathwork', 'Start');
   await waitForText(page, 'Breathe in');
   await advanceMinutes(page, 5);
   await waitForText(page, 'Credits earned');
@@ -77,7 +77,7 @@ module.exports = {
   fillField,
   findControl,
   openTab,
-  tap,
+  pressControl,
   waitForIdleDatabase,
   waitForText,
 };

@@ -15,13 +15,13 @@ jest.mock('../../../src/components/Icon', () => ({ Icon: () => null }));
 
 export { deviceActivity };
 
-/** Returns the contract's device, with access granted, plus its `system`, `clock` and `relaunch`. */
+/** Returns the contract's device, with access granted, plus its `system`, `clock` and `restartAdapter`. */
 export function createSimulatedIphone(nowMs) {
   const clock = createFakeClock(createClockState(nowMs));
   const system = createSimulatedScreenTimeSystem(clock);
   Object.assign(libraryNativeModule, system.nativeFunctions);
   const nativeModule = { SelectionIconsView: 'SelectionIconsView' };
-  const relaunch = () => createIosScreenTime({ deviceActivity, nativeModule, clock });
+  const restartAdapter = () => createIosScreenTime({ deviceActivity, nativeModule, clock });
   const isShielded = (appLabel) => system.shieldedSelection.apps.includes(appLabel);
 
   function advanceSeconds(seconds, appLabel = null) {
@@ -31,10 +31,10 @@ export function createSimulatedIphone(nowMs) {
   }
 
   return {
-    screenTime: relaunch(),
+    screenTime: restartAdapter(),
     system,
     clock,
-    relaunch,
+    restartAdapter,
     createToken,
     isShielded,
     advanceSeconds,

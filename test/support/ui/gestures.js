@@ -12,7 +12,7 @@ export async function sendEvent(element, eventName, event) {
   await finishTransitions();
 }
 
-export function tap(name, role = 'button') {
+export function pressControl(name, role = 'button') {
   return sendEvent(screen.getByRole(role, { name }), 'press');
 }
 

@@ -3,8 +3,8 @@
 import { cleanupAsync, renderAsync, screen } from '@testing-library/react-native';
 
 import { App } from '../../../App';
-import { createAppListPicker } from '../../../src/adapters/appListPicker';
-import { openServiceContext } from '../../../src/services/serviceContext';
+import { APP_LIST_VIEWS } from '../../../src/components/picker/appListViews';
+import { openServiceContext } from '../../../src/services/system/serviceContext';
 import { createTestDevice } from '../testDevice';
 import { finishTransitions, installSystemEvents } from './systemEvents';
 
@@ -26,11 +26,9 @@ afterEach(async () => {
   expect(loggedCalls).toEqual([]);
 });
 
-/** Returns a test device with the app list picker, after running each `seed(context, device)`. */
+/** Returns a test device after running each `seed(context, device)`. */
 export async function createSeededDevice(...seeds) {
   const device = await createTestDevice();
-  const { screenTime } = device.adapters;
-  Object.assign(screenTime, createAppListPicker(screenTime.listApps));
   for (const seed of seeds) await seed(await openServiceContext(device.adapters), device);
   return device;
 }
@@ -41,7 +39,7 @@ export async function createSeededDevice(...seeds) {
  */
 export async function renderApp({ adapters }, launchUrl = null) {
   const links = { ...adapters.links, getInitialURL: async () => launchUrl };
-  await renderAsync(<App adapters={{ ...adapters, links }} />);
+  await renderAsync(<App adapters={{ ...adapters, links }} pickerViews={APP_LIST_VIEWS} />);
   await finishTransitions();
 }
 

@@ -5,7 +5,7 @@ import {
   onboardFreeUser,
   onboardProUser,
 } from '../../../dev/scenarios/setUpUser';
-import { setSourceEnabled } from '../../../src/services/sourceService';
+import { setSourceEnabled } from '../../../src/services/earning/sourceService';
 import {
   addAppTime,
   addSteps,
@@ -45,7 +45,7 @@ export function addRule(changes) {
 }
 
 /** Opens the app on each of the next `dayCount` days, which adds 10 Credits a day. */
-export function collectDailyCredits(dayCount) {
+export function openOnConsecutiveDays(dayCount) {
   return async (context) => {
     for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) await openAfterDays(context, 1);
   };

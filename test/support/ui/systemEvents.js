@@ -46,7 +46,7 @@ export async function setAppState(appState) {
 }
 
 /** Sends the app to the background, runs `action`, and returns to the app. */
-export async function leaveAndReturn(action) {
+export async function cycleAppState(action) {
   await setAppState('background');
   action?.();
   await setAppState('active');

@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePickerViews } from '../../context/PickerViewsContext';
+import { useSnapshot } from '../../context/SnapshotContext';
+import { describeSelectionCounts, describeSelectionNames } from '../../locales/describeSelection';
+import { Banner, ErrorBanner } from '../Banner';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { PageTitle } from '../PageTitle';
+import { ScreenTimeBanner } from '../ScreenTimeBanner';
+import { Text } from '../Text';
+
+/** The body of the App Picker. `draft` comes from `useBlockSetDraft`. */
+export function BlockSetEditor({ draft }) {
+  const { t } = useTranslation();
+  const { isScreenTimeOff, session } = useSnapshot();
+  return (
+    <>
+      <PageTitle title={t('picker.title')} description={t('picker.description')} />
+      {isScreenTimeOff && <ScreenTimeBanner />}
+      <ErrorBanner error={draft.error} />
+      {draft.isEmpty ? (
+        <EmptyState
+          illustration="apps"
+          title={t('picker.emptyTitle')}
+          message={t(draft.keepsStoredList ? 'picker.keepsStoredList' : 'picker.emptyMessage')}
+        />
+      ) : (
+        <SelectionCard draft={draft} canEdit={!isScreenTimeOff} />
+      )}
+      {session && <Banner tone="info" icon="time" message={t('picker.duringUnlock')} />}
+      <Banner tone="info" icon="bulb" message={t('picker.advice')} />
+    </>
+  );
+}
+
+/** The App Picker's primary button: it opens the picker until there is something to save. */
+export function BlockSetButton({ draft, onSaved }) {
+  const { t } = useTranslation();
+  const { isScreenTimeOff } = useSnapshot();
+  if (draft.isEmpty) {
+    return (
+      <Button label={t('picker.choose')} isDisabled={isScreenTimeOff} onPress={draft.pickApps} />
+    );
+  }
+  return (
+    <Button
+      label={t('common.save')}
+      isBusy={draft.isSaving}
+      onPress={() => draft.saveDraft(onSaved)}
+    />
+  );
+}
+
+function SelectionCard({ draft, canEdit }) {
+  const { t } = useTranslation();
+  const { SelectionIcons } = usePickerViews();
+  const { summary, token } = draft;
+  const names = summary && describeSelectionNames(summary);
+  return (
+    <Card style={styles.card}>
+      <SelectionIcons token={token} />
+      <View>
+        <Text variant="heading" isCentered>
+          {summary ? t('picker.selected', { items: describeSelectionCounts(summary) }) : ' '}
+        </Text>
+        {names ? (
+          <Text variant="secondary" color="textMuted" isCentered>
+            {names}
+          </Text>
+        ) : null}
+      </View>
+      {canEdit && (
+        <Button
+          label={t('picker.change')}
+          variant="secondary"
+          onPress={draft.pickApps}
+          style={styles.button}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: 16, paddingTop: 28 },
+  button: { alignSelf: 'stretch' },
+});

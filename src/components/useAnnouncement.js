@@ -1,9 +1,0 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
-/** Speaks `message` to a screen reader whenever it changes. iOS has no live regions. */
-export function useAnnouncement(message) {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-}

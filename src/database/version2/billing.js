@@ -1,0 +1,2 @@
+export const BILLING_SCHEMA = `
+`;

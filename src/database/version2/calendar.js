@@ -1,0 +1,2 @@
+export const CALENDAR_SCHEMA = `
+`;

@@ -1,0 +1,2 @@
+export const GOALS_SCHEMA = `
+`;

@@ -1,0 +1,2 @@
+export const LIMITS_SCHEMA = `
+`;

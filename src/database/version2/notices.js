@@ -1,0 +1,3 @@
+export const NOTICES_SCHEMA = `
+  CREATE TABLE noticeDismissal (id TEXT PRIMARY KEY, date TEXT NOT NULL) WITHOUT ROWID;
+`;

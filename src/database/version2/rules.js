@@ -1,0 +1,5 @@
+export const RULES_SCHEMA = `
+  -- The goal of the rule that paid. A version 1 entry has it as English text in note instead.
+  ALTER TABLE ledgerEntry ADD COLUMN ruleThreshold REAL;
+  ALTER TABLE ledgerEntry ADD COLUMN ruleUnit TEXT;
+`;

@@ -1,0 +1,3 @@
+export function syncBackgroundReading({ backgroundTask }, { dependsOnDeviceData }) {
+  return dependsOnDeviceData ? backgroundTask.register() : backgroundTask.unregister();
+}

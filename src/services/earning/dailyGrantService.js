@@ -1,0 +1,37 @@
+import { calculatePreload, DAILY_CREDITS, PRELOAD_DAY_COUNT } from '../../domain/credits';
+import { shiftDate } from '../../domain/dates';
+import { appendEntry, hasEntry } from '../../models/ledgerEntryModel';
+import { getTotals } from '../../models/ledgerTotalModel';
+import { getProfile } from '../../models/profileModel';
+import { isDateOpen, recordDate } from './calendarTransactions';
+import { createEntryTimestamp } from '../system/clock';
+
+/** Grants the daily credits and any preload, if this is the first open of the date. */
+export function grantDailyCredits({ database, clock }) {
+  return database.write(async (connection) => {
+    const { at, date } = createEntryTimestamp(clock);
+    await recordDate(connection, date);
+    const profile = await getProfile(connection);
+    if (!profile.onboardingDone || !(await isDateOpen(connection, profile, date))) return;
+
+    const idempotencyKey = `dailyCredits:${date}`;
+    if (await hasEntry(connection, idempotencyKey)) return;
+    await appendEntry(connection, {
+      at,
+      date,
+      type: 'earn',
+      amount: DAILY_CREDITS,
+      idempotencyKey,
+    });
+    await grantPreload(connection, profile, { at, date });
+  });
+}
+
+async function grantPreload(connection, profile, { at, date }) {
+  const week = { fromDate: shiftDate(date, -PRELOAD_DAY_COUNT), toDate: shiftDate(date, -1) };
+  const { earned } = await getTotals(connection, week);
+  const amount = calculatePreload({ ...profile, weekEarnedCredits: earned });
+  if (amount === 0) return;
+  const idempotencyKey = `preload:${date}`;
+  await appendEntry(connection, { at, date, type: 'preload', amount, idempotencyKey });
+}

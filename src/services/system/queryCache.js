@@ -1,0 +1,46 @@
+import { notifyManager, QueryCache, QueryClient } from '@tanstack/query-core';
+
+export const SNAPSHOT_QUERY_KEY = ['snapshot'];
+
+// With the default timer, an action would finish one frame before the screen shows its result.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
+
+/**
+ * Holds the query `client`, and reloads the queries that a change outdates. A topic is the name of
+ * a table, `status`, `clock` (time changed the state) or `appOpen`. The snapshot follows every
+ * topic, and any other query those in its `meta.topics`.
+ */
+export function createQueryCache(logger) {
+  const client = new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', retry: false } },
+    queryCache: new QueryCache({
+      onError: (error, { queryKey }) => logger.logError(queryKey[0], error),
+    }),
+  });
+  const changedTopics = new Set();
+  let flushTimer = null;
+  let snapshotReload = Promise.resolve();
+
+  /** Starts the reloads now. Resolves once the snapshot includes every reported change. */
+  function flushChanges() {
+    clearTimeout(flushTimer);
+    flushTimer = null;
+    if (changedTopics.size > 0) {
+      const topics = [...changedTopics];
+      changedTopics.clear();
+      snapshotReload = client.invalidateQueries({ queryKey: SNAPSHOT_QUERY_KEY });
+      client.invalidateQueries({
+        predicate: ({ meta }) => topics.some((topic) => meta?.topics?.includes(topic)),
+      });
+    }
+    return snapshotReload;
+  }
+
+  /** Changes reported within one timer tick share one reload. */
+  function reportChanges(topics) {
+    topics.forEach((topic) => changedTopics.add(topic));
+    flushTimer ??= setTimeout(flushChanges);
+  }
+
+  return { client, reportChanges, flushChanges };
+}

@@ -1,0 +1,34 @@
+import { listLatestEntries } from '../../models/ledgerEntryModel';
+import { getBalance, getTotals } from '../../models/ledgerTotalModel';
+import { getDismissalDates } from '../../models/noticeDismissalModel';
+import { loadProStatus } from '../billing/entitlementTransactions';
+import { loadEarningSnapshot } from '../earning/earningSnapshotTransactions';
+import { loadReadingSnapshot } from '../earning/readingSnapshotTransactions';
+import { loadLock } from '../unlock/lockTransactions';
+import { loadPolicySnapshot } from '../unlock/policySnapshotTransactions';
+import { getToday } from './clock';
+
+const LATEST_ENTRY_COUNT = 4;
+
+/** Reads the snapshot. Each function whose result is spread documents the fields that it adds. */
+export async function readSnapshot(connection, context) {
+  const today = getToday(context.clock);
+  const lock = await loadLock(connection, context);
+  const earning = await loadEarningSnapshot(connection, context, today);
+  return {
+    ...lock,
+    ...earning,
+    ...(await loadProStatus(connection, context)),
+    ...(await loadReadingSnapshot(connection, context, earning)),
+    ...(await loadPolicySnapshot(connection, context, lock)),
+    balance: await getBalance(connection),
+    // `{ earned, spent }` on today's date.
+    todayTotals: await getTotals(connection, { fromDate: today, toDate: today }),
+    latestEntries: await listLatestEntries(connection, LATEST_ENTRY_COUNT),
+    // The date on which each notice was last dismissed, by its id.
+    dismissalDates: await getDismissalDates(connection),
+    // The state of `context.status`.
+    deviceStatus: context.status.getState(),
+    isScreenTimeOff: lock.lockState.status === 'noAccess',
+  };
+}

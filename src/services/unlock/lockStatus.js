@@ -1,0 +1,8 @@
+/** The fields of `context.status` that describe the lock. */
+export const INITIAL_LOCK_STATUS = {
+  // The result of `screenTime.getAccessStatus`, or `null` until it has been read.
+  screenTimeAccess: null,
+  hasShieldFailed: false,
+  // When enforcement was last running before it stopped, or `null`.
+  interruptedAt: null,
+};
