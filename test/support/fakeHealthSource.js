@@ -1,4 +1,6 @@
 const HEALTH_KINDS = ['steps', 'activeCalories', 'workout', 'sleep', 'standHours'];
+const DEVICE_RECORDERS = ['watch', 'phone'];
+const BREAKDOWN_DATE_COUNT = 2;
 
 export function createHealthState() {
   return {
@@ -7,6 +9,8 @@ export function createHealthState() {
     supportedKinds: HEALTH_KINDS,
     deniedKinds: [],
     failsReads: false,
+    backgroundStatus: 'available',
+    backgroundKinds: [],
     samples: [],
     mindfulSessions: [],
   };
@@ -14,9 +18,31 @@ export function createHealthState() {
 
 /** A `HealthSource` over scripted samples. `state` is serializable. */
 export function createFakeHealthSource(state) {
+  let backgroundTask = null;
+
   function getGrantedKinds() {
     if (state.status !== 'granted') return [];
     return state.supportedKinds.filter((kind) => !state.deniedKinds.includes(kind));
+  }
+
+  async function readDays(kind, dateRanges) {
+    if (!getGrantedKinds().includes(kind)) return 'denied';
+    if (state.failsReads) throw new Error(`Scripted read failure for ${kind}`);
+    const breakdownDates = dateRanges
+      .map(({ date }) => date)
+      .sort()
+      .slice(-BREAKDOWN_DATE_COUNT);
+    return dateRanges.map(({ date }) => {
+      const rows = createBreakdown(
+        state.samples.filter((sample) => sample.kind === kind && sample.date === date),
+      );
+      const countedRows = rows.filter((row) => row.exclusion === null);
+      return {
+        date,
+        value: countedRows.length > 0 ? countedRows.reduce((sum, row) => sum + row.value, 0) : null,
+        breakdown: breakdownDates.includes(date) ? rows : [],
+      };
+    });
   }
 
   return {
@@ -29,24 +55,73 @@ export function createFakeHealthSource(state) {
       return state.status;
     },
     async openSettings() {},
+    readDays,
     async readDaily(kind, date) {
-      if (!getGrantedKinds().includes(kind)) return 'denied';
-      if (state.failsReads) throw new Error(`Scripted read failure for ${kind} on ${date}`);
-      const values = state.samples
-        .filter((sample) => sample.kind === kind && sample.date === date && !sample.isManual)
-        .map((sample) => sample.value);
-      const value = values.length > 0 ? values.reduce((sum, addend) => sum + addend) : null;
-      return { value, verified: true };
+      const days = await readDays(kind, [{ date }]);
+      return days === 'denied' ? days : { value: days[0].value, verified: true };
     },
     async writeMindful(start, end) {
       if (state.status !== 'granted') return false;
       state.mindfulSessions.push({ start, end });
       return true;
     },
+    getBackgroundStatus: async () => state.backgroundStatus,
+    async requestBackgroundAccess() {
+      if (state.backgroundStatus !== 'unsupported' && state.grantsRequests) {
+        state.backgroundStatus = 'available';
+      }
+    },
+    async setBackgroundKinds(kinds) {
+      state.backgroundKinds = kinds;
+    },
+    subscribeBackgroundDelivery(task) {
+      backgroundTask = task;
+    },
 
-    // A control of the fake, outside the interface.
-    addSample({ kind, date, value, isManual = false }) {
-      state.samples.push({ kind, date, value, isManual });
+    // Controls of the fake, outside the interface.
+
+    /**
+     * `recorder` is `watch`, `phone` or an app's name. `exclusion` is the breakdown's reason for a
+     * sample that does not count, such as `overlap`.
+     */
+    addSample({ kind, date, value, isManual, recorder = 'watch', endMs = null, exclusion = null }) {
+      state.samples.push({
+        kind,
+        date,
+        value,
+        recorder: isManual ? null : recorder,
+        endMs,
+        exclusion: isManual ? 'manual' : exclusion,
+      });
+    },
+
+    /** Runs the subscribed task, as the system does after a new sample of `kind`. */
+    async deliverInBackground(kind) {
+      if (state.backgroundKinds.includes(kind)) await backgroundTask?.();
     },
   };
+}
+
+function createBreakdown(samples) {
+  const rowsByKey = new Map();
+  for (const { recorder, exclusion, value, endMs } of samples) {
+    const key = `${exclusion}/${recorder}`;
+    const row = rowsByKey.get(key);
+    rowsByKey.set(key, {
+      key,
+      ...describeRecorder(recorder),
+      value: (row?.value ?? 0) + value,
+      lastEndMs: endMs ?? row?.lastEndMs ?? null,
+      exclusion,
+    });
+  }
+  const rows = [...rowsByKey.values()];
+  return [...rows.filter((row) => !row.exclusion), ...rows.filter((row) => row.exclusion)];
+}
+
+function describeRecorder(recorder) {
+  if (recorder === null || DEVICE_RECORDERS.includes(recorder)) {
+    return { label: null, recorderType: recorder };
+  }
+  return { label: recorder, recorderType: 'app' };
 }
