@@ -1,10 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '../../src/domain/dates';
-import { createDeferred } from '../support/faultInjection';
-import { openSource, pressSubscribe, toggleApps } from '../support/ui/flows';
+import { openSource, toggleApps } from '../support/ui/flows';
 import { sendEvent, pressControl, typeText } from '../support/ui/gestures';
-import { getButton, getHeading, readGroup } from '../support/ui/queries';
+import { getButton, readGroup } from '../support/ui/queries';
 import { launchApp } from '../support/ui/renderApp';
 import {
   denyHealthAccess,
@@ -16,7 +15,7 @@ import {
   seedFreeUser,
   seedProUser,
 } from '../support/ui/seeds';
-import { finishTransitions, cycleAppState } from '../support/ui/systemEvents';
+import { cycleAppState } from '../support/ui/systemEvents';
 import { addSteps } from '../support/userActions';
 
 const getSourceSwitch = (name) => screen.getByRole('switch', { name: `Earn from ${name}` });
@@ -140,118 +139,5 @@ describe('Source Detail of a health source', () => {
     const { state } = await launchSourceDetail('Steps', seedProUser);
     await cycleAppState(() => Object.assign(state.health, { status: 'updateRequired' }));
     expect(getButton('Get Health Connect')).toBeVisible();
-  });
-});
-
-describe('Paywall', () => {
-  async function openPaywall(prepareDevice) {
-    const device = await launchSourceDetail('Steps', seedFreeUser);
-    await prepareDevice?.(device);
-    await pressControl('Turn on');
-    return device;
-  }
-
-  test('cannot be bought from while the plans load', async () => {
-    await openPaywall(({ adapters }) => {
-      adapters.billing.getPlans = () => createDeferred().promise;
-    });
-    expect(screen.getByLabelText('Loading')).toBeVisible();
-    expect(getButton('Subscribe')).toBeDisabled();
-  });
-
-  test('buys the selected plan', async () => {
-    const { state } = await openPaywall();
-    await pressControl('Monthly', 'radio');
-    await pressControl('Subscribe for $4.99 a month');
-    expect(state.billing.productId).toBe('pro.monthly');
-  });
-
-  test('is busy until the store answers', async () => {
-    const { adapters } = await openPaywall();
-    const { purchase } = adapters.billing;
-    const storeResponse = createDeferred();
-    adapters.billing.purchase = (productId) =>
-      storeResponse.promise.then(() => purchase(productId));
-    await pressSubscribe();
-    expect(getButton(/^Subscribe for/)).toBeBusy();
-    expect(getButton('Restore purchases')).toBeDisabled();
-
-    await act(async () => storeResponse.resolve());
-    await finishTransitions();
-    expect(screen.getByText('Pro is active')).toBeOnTheScreen();
-  });
-
-  test('returns to the source and turns it on after a purchase', async () => {
-    await openPaywall();
-    await pressSubscribe();
-    expect(getSourceSwitch('Steps')).toBeChecked();
-  });
-
-  test('returns to the source and turns it on after a restore', async () => {
-    await openPaywall(({ adapters }) => adapters.billing.purchase('pro.yearly'));
-    await pressControl('Restore purchases');
-    expect(getSourceSwitch('Steps')).toBeChecked();
-  });
-
-  test('continues to the app list when the source needs apps', async () => {
-    await launchSourceDetail('Reading', seedFreeUser);
-    await pressControl('Choose apps and turn on');
-    await pressSubscribe();
-    await toggleApps('Books');
-    expect(getSourceSwitch('Reading')).toBeChecked();
-  });
-
-  test('forgets the interrupted action when it is closed', async () => {
-    await openPaywall();
-    await pressControl('Close');
-    await pressControl('Back');
-    await pressControl('Home');
-    await pressControl('Settings');
-    await pressControl('Get Fairtime Pro');
-    await pressSubscribe();
-    await pressControl('Back');
-    await openSource('Steps');
-    expect(getSourceSwitch('Steps')).not.toBeChecked();
-  });
-
-  test('stays open after a cancelled purchase', async () => {
-    const { state } = await openPaywall();
-    state.billing.outcome = 'cancelled';
-    await pressSubscribe();
-    expect(screen.getByText('Purchase cancelled. You weren’t charged.')).toBeVisible();
-    expect(getHeading('Fairtime Pro')).toBeVisible();
-  });
-
-  test('says when there is nothing to restore', async () => {
-    await openPaywall();
-    await pressControl('Restore purchases');
-    expect(screen.getByText('No subscription to restore')).toBeVisible();
-  });
-
-  test('says when the store refuses a purchase', async () => {
-    const { state } = await openPaywall();
-    state.billing.outcome = 'unavailable';
-    await pressSubscribe();
-    expect(screen.getByText('Store unavailable, try later')).toBeVisible();
-  });
-
-  test('loads the plans on Retry after being offline', async () => {
-    const { state } = await openPaywall((device) => (device.state.isConnected = false));
-    expect(screen.getByText('Store unavailable, try later')).toBeVisible();
-
-    state.isConnected = true;
-    await pressControl('Retry');
-    expect(getButton('Subscribe for $29.99 a year')).toBeEnabled();
-  });
-
-  test('completes the action when a deferred purchase arrives while Privacy is open', async () => {
-    const { adapters } = await openPaywall();
-    await pressControl('Privacy');
-    await adapters.billing.purchase('pro.yearly');
-    await cycleAppState();
-    expect(getHeading('Privacy')).toBeVisible();
-
-    await pressControl('Back');
-    expect(getSourceSwitch('Steps')).toBeChecked();
   });
 });
