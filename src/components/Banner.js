@@ -1,9 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { describeError } from '../locales/describeError';
 import { layout } from '../styles/theme';
 import { useColors } from '../styles/useTheme';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { useAnnouncement } from '../context/announcements';
@@ -11,10 +13,21 @@ import { useAnnouncement } from '../context/announcements';
 const TOKENS_BY_TONE = {
   warning: { fill: 'warningSurface', accent: 'warning', text: 'warning', icon: 'alert-circle' },
   info: { fill: 'accentSurface', accent: 'accentText', text: 'text', icon: 'information-circle' },
+  success: { fill: 'accentSurface', accent: 'accentText', text: 'text', icon: 'checkmark-circle' },
 };
 
-/** `actions` is a list of `{ label, onPress }`. */
-export function Banner({ tone = 'warning', icon, title, message, actions = [], role }) {
+/** `actions` is a list of `{ label, onPress }`. `onDismiss` adds a close button. */
+export function Banner({
+  tone = 'warning',
+  icon,
+  title,
+  message,
+  actions = [],
+  role,
+  onDismiss,
+  children,
+}) {
+  const { t } = useTranslation();
   const colors = useColors();
   const tokens = TOKENS_BY_TONE[tone];
   useAnnouncement(role === 'alert' && message);
@@ -32,6 +45,7 @@ export function Banner({ tone = 'warning', icon, title, message, actions = [], r
             {message}
           </Text>
         )}
+        {children}
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map(({ label, onPress }) => (
@@ -46,6 +60,17 @@ export function Banner({ tone = 'warning', icon, title, message, actions = [], r
           </View>
         )}
       </View>
+      {onDismiss && (
+        <View style={styles.closeButton}>
+          <IconButton
+            icon="close"
+            label={t('common.dismiss')}
+            fill="transparent"
+            color="textMuted"
+            onPress={onDismiss}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -56,6 +81,7 @@ export function ErrorBanner({ error, actions }) {
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: 10, padding: layout.cardPadding, borderRadius: 16 },
+  closeButton: { margin: -12, marginLeft: -6 },
   texts: { flex: 1, gap: 2 },
   actions: {
     flexDirection: 'row',

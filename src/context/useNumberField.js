@@ -6,11 +6,12 @@ import { i18n } from '../locales/i18n';
 
 /**
  * Holds the text of a `NumberField`. `value` is `undefined` while the text is invalid, and
- * `errorMessage` appears once the field has lost focus or `revealError` was called.
+ * `errorMessage` appears once the field has lost focus or `revealError` was called. With
+ * `limits.isOptional`, an empty text is the value `null`.
  */
 export function useNumberField(initialValue, limits) {
   const formatLimit = (number) => formatNumber(number, limits.decimalCount);
-  const [text, setText] = useState(formatLimit(initialValue));
+  const [text, setText] = useState(initialValue === null ? '' : formatLimit(initialValue));
   const [isErrorRevealed, setIsErrorRevealed] = useState(false);
   const { value, errorCode } = parseNumberInput(text, limits, getFormatSettings().decimalSeparator);
   const range = { min: formatLimit(limits.min), max: formatLimit(limits.max) };

@@ -11,7 +11,7 @@ const INTEGER_AND_FRACTION = /^(.*)[.,](\d*)$/;
  */
 export function parseNumberInput(text, limits, decimalSeparator) {
   const normalizedText = normalizeText(text);
-  if (normalizedText === '') return { errorCode: 'empty' };
+  if (normalizedText === '') return limits.isOptional ? { value: null } : { errorCode: 'empty' };
 
   // "7.000" is seven thousand, unless the field takes decimals and "." is the decimal separator.
   const groupSeparator = normalizedText.match(GROUPED_INTEGER)?.[1];

@@ -1,23 +1,32 @@
-import { insertRow } from '../database/rows';
+// The table holds the dates that time really reached. The earliest open one is the current date.
 
-export async function isDateClosed(connection, date) {
-  const row = await connection.getFirstAsync('SELECT isClosed FROM calendarDay WHERE date = ?', [
-    date,
-  ]);
-  return Boolean(row?.isClosed);
-}
-
-/** Returns the latest recorded date on or before `date`, or `null`. */
-export async function findLatestDate(connection, date) {
-  const row = await connection.getFirstAsync(
-    'SELECT max(date) AS date FROM calendarDay WHERE date <= ?',
-    [date],
+/**
+ * Returns the `clockAnchor`, the `currentDate` with its stored `currentEndMs`, and the `latestDate`
+ * ever reached. Both dates are at least the installation date until one has been recorded.
+ */
+export async function getCalendar(connection) {
+  const { currentDate, currentEndMs, latestDate, ...clockAnchor } = await connection.getFirstAsync(
+    `SELECT clockAnchor.*, coalesce(day.date, firstEarningDate) AS currentDate,
+       day.endMs AS currentEndMs,
+       max(firstEarningDate, coalesce((SELECT max(date) FROM calendarDay), '')) AS latestDate
+     FROM clockAnchor, profile
+     LEFT JOIN calendarDay AS day ON day.date = (SELECT min(date) FROM calendarDay WHERE isClosed = 0)`,
   );
-  return row.date;
+  return { clockAnchor, currentDate, currentEndMs, latestDate };
 }
 
-export function insertDate(connection, date) {
-  return insertRow(connection, 'calendarDay', { date, isClosed: false }, 'ON CONFLICT DO NOTHING');
+export function listDateEnds(connection, { fromDate, toDate }) {
+  return connection.getAllAsync('SELECT date, endMs FROM calendarDay WHERE date BETWEEN ? AND ?', [
+    fromDate,
+    toDate,
+  ]);
+}
+
+export function saveOpenDate(connection, { date, endMs }) {
+  return connection.runAsync('REPLACE INTO calendarDay (date, isClosed, endMs) VALUES (?, 0, ?)', [
+    date,
+    endMs,
+  ]);
 }
 
 export function closeDatesBefore(connection, date) {
@@ -25,4 +34,13 @@ export function closeDatesBefore(connection, date) {
     'UPDATE calendarDay SET isClosed = 1 WHERE isClosed = 0 AND date < ?',
     [date],
   );
+}
+
+/** Returns the time of the latest reading that was taken for `date`, or `null`. */
+export async function findLastReadingTime(connection, date) {
+  const row = await connection.getFirstAsync(
+    'SELECT max(fetchedAt) AS fetchedAt FROM dailyMetric WHERE date = ?',
+    [date],
+  );
+  return row.fetchedAt;
 }

@@ -97,6 +97,7 @@ describe('a monthly subscriber', () => {
     await refreshEntitlement(context);
     expect(await loadIsPro()).toBe(true);
     advanceMinutes(context, 1);
+    await refreshEntitlement(context);
     expect(await loadIsPro()).toBe(false);
   });
 

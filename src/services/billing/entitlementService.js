@@ -1,38 +1,28 @@
-import pTimeout from 'p-timeout';
-
-import { isProActive } from '../../domain/entitlement';
-import { AppError } from '../../domain/errors';
-import { updateEntitlement } from '../../models/entitlementModel';
+import { MINUTE_MS } from '../../domain/dates';
+import { getEntitlement, updateEntitlement } from '../../models/entitlementModel';
 import { commitWithEarnings } from '../earning/earningService';
+import { callStore, checkEntitlement, storeEntitlement } from './storeService';
 
-const STORE_TIMEOUT_MS = 15_000;
+// The store can ask the user to sign in first. The next check picks up a later response.
+const RESTORE_TIMEOUT_MS = MINUTE_MS;
 
 export function loadPlans(context) {
-  return callStore(context, (billing) =>
-    pTimeout(billing.getPlans(), { milliseconds: STORE_TIMEOUT_MS }),
-  );
+  return callStore(context, (billing) => billing.getPlans());
 }
 
-/** Resolves to whether the user has Pro afterwards. */
+/** Waits for the user, so it has no timeout. Resolves to whether the user has Pro afterwards. */
 export function purchasePlan(context, productId) {
-  return storeEntitlementFrom(context, (billing) => billing.purchase(productId));
+  return applyStoreRequest(context, (billing) => billing.purchase(productId), Infinity);
 }
 
 /** Resolves to whether the user has Pro afterwards. */
 export function restorePurchases(context) {
-  return storeEntitlementFrom(context, (billing) => billing.restore());
+  return applyStoreRequest(context, (billing) => billing.restore(), RESTORE_TIMEOUT_MS);
 }
 
-/** Picks up a renewal or a refund. An unreachable store leaves the stored entitlement as it is. */
+/** Applies a renewal, a refund or a lapse. Resolves to the Credits earned. */
 export async function refreshEntitlement(context) {
-  try {
-    await storeEntitlementFrom(context, (billing) =>
-      pTimeout(billing.getEntitlement(), { milliseconds: STORE_TIMEOUT_MS }),
-    );
-  } catch (error) {
-    if (error.code !== 'STORE_UNAVAILABLE') throw error;
-    context.logger.logError('billing', error);
-  }
+  return (await checkEntitlement(context)) ? commitWithEarnings(context) : 0;
 }
 
 export function acknowledgeLapse({ database }) {
@@ -41,28 +31,8 @@ export function acknowledgeLapse({ database }) {
   );
 }
 
-function storeEntitlementFrom(context, request) {
-  // The queue keeps a stale response from overwriting a purchase.
-  return context.enqueueStoreTask(async () => {
-    const entitlement = await callStore(context, request);
-    const lastCheckedAt = context.clock.getNowMs();
-    // The store's own isPro is saved, so that a wrong clock suspends Pro only while it is wrong.
-    const { isPro, productId, expiresAt } = entitlement;
-    // After a lapse the stored productId stays: it tells a former subscriber from a free user.
-    const changes = isPro ? { productId, expiresAt, isLapseAcknowledged: false } : {};
-    await commitWithEarnings(context, (connection) =>
-      updateEntitlement(connection, { ...changes, isPro, lastCheckedAt }),
-    );
-    return isProActive(entitlement, lastCheckedAt);
-  });
-}
-
-async function callStore({ network, billing }, request) {
-  try {
-    if (!(await network.isConnected())) throw new Error('network.isConnected returned false');
-    return await request(billing);
-  } catch (cause) {
-    if (cause.code === 'PURCHASE_CANCELLED') throw cause;
-    throw new AppError('STORE_UNAVAILABLE', `Store request failed: ${cause.message}`, { cause });
-  }
+async function applyStoreRequest(context, request, timeoutMs) {
+  await storeEntitlement(context, () => callStore(context, request, timeoutMs));
+  await commitWithEarnings(context);
+  return (await context.database.read(getEntitlement)).isPro;
 }

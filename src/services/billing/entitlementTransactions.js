@@ -1,12 +1,50 @@
-import { isProActive } from '../../domain/entitlement';
+import { getDayBounds } from '../../domain/dates';
+import { evaluateProStatus, hasExpired } from '../../domain/entitlement';
+import { getTrustedNowMs } from '../../domain/trustedTime';
+import { getCalendar } from '../../models/calendarDayModel';
 import { restoreSuspendedSources, suspendProSources } from '../../models/earnSourceModel';
 import { getEntitlement } from '../../models/entitlementModel';
+import { readClocks } from '../system/clock';
+import { loadTrustedTime } from '../system/trustedTimeTransactions';
 
-/** Loads the `entitlement`, and whether the user has Pro at `atMs` or has had it and lost it. */
-export async function loadProStatus(connection, { clock }, atMs = clock.getNowMs()) {
+/**
+ * Loads the `entitlement`, the `clockAnchor` and the result of `evaluateProStatus`. With `atMs`,
+ * `isPro` tells whether the subscription covered that earlier time.
+ */
+export async function loadProStatus(connection, { clock }, atMs) {
   const entitlement = await getEntitlement(connection);
-  const isPro = isProActive(entitlement, atMs);
-  return { entitlement, isPro, hasLapsed: !isPro && entitlement.productId !== null };
+  if (atMs !== undefined) {
+    const isPro = entitlement.productId !== null && !hasExpired(entitlement, atMs);
+    return { entitlement, isPro, isRenewalPending: false };
+  }
+  const { clockAnchor, nowMs } = await loadTrustedTime(connection, clock);
+  return { entitlement, clockAnchor, ...evaluateProStatus(entitlement, nowMs) };
+}
+
+/**
+ * Returns the changes that the store's `response` makes to the `stored` entitlement, or `null`.
+ * `response` is `null` when the store could not be reached.
+ */
+export async function findEntitlementChanges(connection, clock, { stored, response }) {
+  const { clockAnchor, currentDate } = await getCalendar(connection);
+  const trustedNowMs = getTrustedNowMs(clockAnchor, readClocks(clock));
+  // The current date survives a reboot, which the trusted clock does not.
+  const nowMs = Math.max(trustedNowMs, getDayBounds(currentDate).startMs);
+  if (!response) {
+    return stored.isPro && hasExpired(stored, nowMs)
+      ? { isPro: false, isLapseUnconfirmed: true }
+      : null;
+  }
+  const lastCheckedAt = clock.getNowMs();
+  const isPro = response.isPro && !hasExpired(response, nowMs);
+  if (isPro) {
+    const { productId, expiresAt } = response;
+    const flags = { isLapseAcknowledged: false, isLapseUnconfirmed: false };
+    return { isPro, productId, expiresAt, lastCheckedAt, ...flags };
+  }
+  // After a lapse the stored productId stays: it tells a former subscriber from a free user.
+  const expiresAt = stored.isPro ? Math.min(stored.expiresAt ?? nowMs, nowMs) : stored.expiresAt;
+  return { isPro, expiresAt, lastCheckedAt, isLapseUnconfirmed: false };
 }
 
 /** Suspends the Pro sources after a lapse, or restores them. Resolves to whether it did either. */

@@ -1,21 +1,21 @@
 import { calculatePreload, DAILY_CREDITS, PRELOAD_DAY_COUNT } from '../../domain/credits';
 import { shiftDate } from '../../domain/dates';
-import { appendEntry, hasEntry } from '../../models/ledgerEntryModel';
+import { appendEntry } from '../../models/ledgerEntryModel';
 import { getTotals } from '../../models/ledgerTotalModel';
 import { getProfile } from '../../models/profileModel';
-import { isDateOpen, recordDate } from './calendarTransactions';
+import { getGrantKey, isGrantDue, recordDate, recordGrant } from './calendarTransactions';
 import { createEntryTimestamp } from '../system/clock';
 
 /** Grants the daily credits and any preload, if this is the first open of the date. */
 export function grantDailyCredits({ database, clock }) {
   return database.write(async (connection) => {
     const { at, date } = createEntryTimestamp(clock);
-    await recordDate(connection, date);
+    await recordDate(connection, clock);
     const profile = await getProfile(connection);
-    if (!profile.onboardingDone || !(await isDateOpen(connection, profile, date))) return;
+    if (!profile.onboardingDone || !(await isGrantDue(connection, clock))) return;
 
-    const idempotencyKey = `dailyCredits:${date}`;
-    if (await hasEntry(connection, idempotencyKey)) return;
+    const idempotencyKey = getGrantKey(date);
+    await recordGrant(connection, clock);
     await appendEntry(connection, {
       at,
       date,

@@ -11,7 +11,7 @@ import { appendDueEarnings, loadEarningInputs } from './earningTransactions';
 export function commitWithEarnings(context, change = async () => {}) {
   return context.database.write(async (connection) => {
     const today = getToday(context.clock);
-    await recordDate(connection, today);
+    await recordDate(connection, context.clock);
     await change(connection, today);
 
     let inputs = await loadEarningInputs(connection, context, today);

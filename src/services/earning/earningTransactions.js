@@ -1,4 +1,5 @@
 import { evaluateEarningDay, listDueEarnings, sumEarnings } from '../../domain/earningDay';
+import { selectFreeEarnings } from '../../domain/entitlement';
 import { AppError } from '../../domain/errors';
 import { isHealthSource } from '../../domain/sources';
 import { listRules } from '../../models/earnRuleModel';
@@ -13,15 +14,16 @@ import { isDateOpen } from './calendarTransactions';
 export async function loadEarningInputs(connection, context, today, atMs) {
   const { status, healthSource } = context;
   const profile = await getProfile(connection);
-  const { entitlement, isPro } = await loadProStatus(connection, context, atMs);
+  const { entitlement, isPro, isRenewalPending } = await loadProStatus(connection, context, atMs);
   const supportedKinds = healthSource.getSupportedKinds();
   const sources = await listSources(connection, today);
   return {
     today,
-    isTodayOpen: await isDateOpen(connection, profile, today),
+    isTodayOpen: await isDateOpen(connection, context.clock, today),
     profile,
     entitlement,
     isPro,
+    isRenewalPending,
     sources: sources.filter(
       (source) => !isHealthSource(source) || supportedKinds.includes(source.kind),
     ),
@@ -46,7 +48,10 @@ export async function loadSource(connection, context, sourceId, today) {
 export async function appendDueEarnings(connection, inputs, at) {
   const day = evaluateEarningDay(inputs);
   await storeChangedRates(connection, inputs.sources, day.sources);
-  const earnings = day.profile.onboardingDone ? listDueEarnings(day) : [];
+  const dueEarnings = day.profile.onboardingDone ? listDueEarnings(day) : [];
+  const earnings = inputs.isRenewalPending
+    ? selectFreeEarnings(dueEarnings, day.rules)
+    : dueEarnings;
   for (const earning of earnings) {
     await appendEntry(connection, createEarnEntry(earning, at, day.today));
   }

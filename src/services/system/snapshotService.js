@@ -1,6 +1,7 @@
-import { isProActive } from '../../domain/entitlement';
+import { evaluateProStatus } from '../../domain/entitlement';
+import { getTrustedNowMs } from '../../domain/trustedTime';
 import { isPolicyOutdated } from '../unlock/policySnapshotTransactions';
-import { getRemainingMs, getToday } from './clock';
+import { getRemainingMs, getToday, readClocks } from './clock';
 import { SNAPSHOT_QUERY_KEY } from './queryCache';
 import { readSnapshot } from './snapshotTransactions';
 
@@ -27,11 +28,16 @@ export async function fetchSnapshot(context) {
 
 /** Whether time has passed a moment at which `snapshot` changes without a write. */
 export function isSnapshotOutdated({ clock }, snapshot) {
-  const nowMs = clock.getNowMs();
+  const clocks = readClocks(clock);
+  const proStatus = evaluateProStatus(
+    snapshot.entitlement,
+    getTrustedNowMs(snapshot.clockAnchor, clocks),
+  );
   return (
     getToday(clock) !== snapshot.today ||
     (snapshot.session !== null && getRemainingMs(clock, snapshot.session) === 0) ||
-    isProActive(snapshot.entitlement, nowMs) !== snapshot.isPro ||
+    proStatus.isRenewalPending !== snapshot.isRenewalPending ||
+    (snapshot.earningResumesAt !== null && snapshot.earningResumesAt <= clocks.nowMs) ||
     isPolicyOutdated(clock, snapshot)
   );
 }

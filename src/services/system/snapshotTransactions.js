@@ -2,6 +2,7 @@ import { listLatestEntries } from '../../models/ledgerEntryModel';
 import { getBalance, getTotals } from '../../models/ledgerTotalModel';
 import { getDismissalDates } from '../../models/noticeDismissalModel';
 import { loadProStatus } from '../billing/entitlementTransactions';
+import { findEarningResumeTime } from '../earning/calendarTransactions';
 import { loadEarningSnapshot } from '../earning/earningSnapshotTransactions';
 import { loadReadingSnapshot } from '../earning/readingSnapshotTransactions';
 import { loadLock } from '../unlock/lockTransactions';
@@ -21,6 +22,8 @@ export async function readSnapshot(connection, context) {
     ...(await loadProStatus(connection, context)),
     ...(await loadReadingSnapshot(connection, context, earning)),
     ...(await loadPolicySnapshot(connection, context, lock)),
+    // When a date that cannot earn starts to, or `null`.
+    earningResumesAt: await findEarningResumeTime(connection, context.clock),
     balance: await getBalance(connection),
     // `{ earned, spent }` on today's date.
     todayTotals: await getTotals(connection, { fromDate: today, toDate: today }),
