@@ -14,7 +14,12 @@ import { getPackageName, INSTALLED_APPS } from './installedApps';
 const CLEARED_STATE = {
   shieldedToken: null,
   schedule: null,
+  lastEndedAt: null,
+  lastLiftedEndAt: null,
   shieldMessage: null,
+  unlockNotices: null,
+  coverFailure: null,
+  voidedTokens: [],
   ...CLEARED_USAGE_STATE,
 };
 
@@ -23,6 +28,11 @@ export function createScreenTimeState() {
     ...CLEARED_STATE,
     isGranted: false,
     grantsRequests: true,
+    // The code with which `requestAccess` rejects, or `null`.
+    accessErrorCode: null,
+    failsShield: false,
+    isBatteryOptimized: null,
+    openedSettingsPage: null,
     interruptedAt: null,
     installedApps: INSTALLED_APPS,
     ...createUsageState(),
@@ -36,6 +46,7 @@ export function createToken(...appLabels) {
 /** A `ScreenTime`. `state` is serializable and stands for the system's state. */
 export function createFakeScreenTime(state, clock) {
   const listApps = async () => state.installedApps;
+  const picker = createPickerRequests();
 
   function assertAccess() {
     if (!state.isGranted) throw new AppError('SCREEN_TIME_DENIED', 'Screen-time access is denied');
@@ -44,9 +55,11 @@ export function createFakeScreenTime(state, clock) {
   function applyDueSchedule() {
     const { schedule } = state;
     if (!schedule) return;
-    if (clock.getNowMs() >= schedule.endAt || clock.getUptimeMs() >= schedule.endUptimeMs) {
-      Object.assign(state, { shieldedToken: schedule.token, schedule: null });
-    }
+    const isDueByUptime =
+      schedule.bootId === clock.getBootId() && clock.getUptimeMs() >= schedule.endUptimeMs;
+    if (clock.getNowMs() < schedule.endAt && !isDueByUptime) return;
+    const { token, endAt } = schedule;
+    Object.assign(state, { shieldedToken: token, schedule: null, lastEndedAt: endAt });
   }
 
   function setAccess(isGranted) {
@@ -56,13 +69,14 @@ export function createFakeScreenTime(state, clock) {
 
   return {
     ...createSelectionQueries(listApps),
-    ...createPickerRequests(),
+    ...picker,
     ...createFakeUsage(state, clock),
     ...createFakeUsageHistory(state, clock),
     listApps,
     capabilities: {
       ...USAGE_CAPABILITIES,
       invalidatesTokensOnRevoke: false,
+      postsUnlockNotices: false,
     },
 
     async getAccessStatus() {
@@ -70,24 +84,51 @@ export function createFakeScreenTime(state, clock) {
       return { isGranted, steps: [{ id: 'screenTime', isGranted }] };
     },
     async requestAccess() {
+      if (state.accessErrorCode) throw new AppError(state.accessErrorCode, 'Authorization failed');
       if (state.grantsRequests) setAccess(true);
       return state.isGranted ? 'granted' : 'denied';
     },
-    async openSettings() {},
+    async openSettings(page = 'access') {
+      state.openedSettingsPage = page;
+    },
+
+    async pickApps(request) {
+      const token = await picker.pickApps(request);
+      // iOS issues new tokens for the same apps. The fake's are equal to the voided ones.
+      state.voidedTokens = state.voidedTokens.filter((voidedToken) => voidedToken !== token);
+      return token;
+    },
+    isSelectionValid: async (token) => !state.voidedTokens.includes(token),
 
     async shield(token) {
       assertAccess();
+      if (state.failsShield) throw new Error('state.failsShield is set');
+      applyDueSchedule();
       Object.assign(state, { shieldedToken: token, schedule: null });
     },
     async scheduleEnd(endAt, token) {
       assertAccess();
       applyDueSchedule();
       const endUptimeMs = clock.getUptimeMs() + endAt - clock.getNowMs();
-      state.schedule = { endAt, endUptimeMs, token };
+      state.schedule = { endAt, endUptimeMs, bootId: clock.getBootId(), token };
     },
     async unshield() {
       assertAccess();
       state.shieldedToken = null;
+      state.lastLiftedEndAt = state.schedule?.endAt ?? null;
+    },
+    async getEnforcementStatus() {
+      applyDueSchedule();
+      const { shieldedToken, schedule } = state;
+      return {
+        isRunning: shieldedToken !== null || schedule !== null,
+        isShieldUp: shieldedToken !== null,
+        scheduledEndAt: schedule?.endAt ?? null,
+        lastEndedAt: state.lastEndedAt,
+        lastLiftedEndAt: state.lastLiftedEndAt,
+        coverFailure: state.coverFailure,
+        isBatteryOptimized: state.isBatteryOptimized,
+      };
     },
     async consumeInterruption() {
       const { interruptedAt } = state;
@@ -97,12 +138,25 @@ export function createFakeScreenTime(state, clock) {
     async updateShieldText({ message }) {
       state.shieldMessage = message;
     },
+    async setUnlockNotices(notices) {
+      state.unlockNotices = notices;
+    },
     async clearAll() {
       Object.assign(state, CLEARED_STATE);
     },
 
     // The members below are controls of the fake, outside the interface.
     setAccess,
+    /** Does what iOS does when access is turned off and on: every token in use becomes void. */
+    voidSelections() {
+      const trackedTokens = state.trackedSelections.map(({ token }) => token);
+      const tokens = [state.shieldedToken, state.schedule?.token, ...trackedTokens];
+      state.voidedTokens = [...state.voidedTokens, ...tokens.filter(Boolean)];
+      Object.assign(state, { shieldedToken: null, schedule: null });
+    },
+    uninstallApp(appLabel) {
+      state.installedApps = state.installedApps.filter((app) => app.label !== appLabel);
+    },
     isShielded(appLabel) {
       applyDueSchedule();
       const shieldedApps = filterSelectedApps(state.installedApps, state.shieldedToken);

@@ -3,6 +3,7 @@
 import { MINUTE_MS } from '../../domain/dates';
 import { appendEntry, findLatestSpend } from '../../models/ledgerEntryModel';
 import { insertSession, updateSession } from '../../models/unlockSessionModel';
+import { recordUnusedMinutes } from '../../models/unlockUsageModel';
 import { createId } from '../../utils/createId';
 
 export async function startSession(connection, { startAt, deadline, minutes, cost }) {
@@ -48,6 +49,7 @@ export async function refundPendingPurchase(connection, session) {
     amount: pendingCost,
     minutes: -pendingMinutes,
   });
+  await recordUnusedMinutes(connection, { minutes: pendingMinutes, isRefunded: true });
   await updateSession(connection, session.id, {
     endAt: session.endAt - pendingMinutes * MINUTE_MS,
     endUptimeMs: session.endUptimeMs - pendingMinutes * MINUTE_MS,
@@ -64,6 +66,15 @@ export function closeSession(connection, session, state) {
   return wasShieldLifted(session)
     ? updateSession(connection, session.id, { state })
     : refundPendingPurchase(connection, session);
+}
+
+/** Closes the session early. The whole minutes of `remainingMs` no longer count as unlocked. */
+export async function cancelSession(connection, session, remainingMs) {
+  if (wasShieldLifted(session)) {
+    const minutes = Math.min(session.minutes, Math.floor(remainingMs / MINUTE_MS));
+    await recordUnusedMinutes(connection, { minutes, isRefunded: false });
+  }
+  await closeSession(connection, session, 'cancelled');
 }
 
 function wasShieldLifted(session) {

@@ -4,9 +4,9 @@ import { AppError } from '../../domain/errors';
 import { getBlockSet } from '../../models/blockSetModel';
 import { appendEntry, hasEntry } from '../../models/ledgerEntryModel';
 import { getActiveSession } from '../../models/unlockSessionModel';
-import { createEntryTimestamp, readClocks } from '../system/clock';
+import { createEntryTimestamp, getRemainingMs, readClocks } from '../system/clock';
 import { quotePurchase } from './purchaseTransactions';
-import { closeSession, extendSession, startSession } from './sessionTransactions';
+import { cancelSession, closeSession, extendSession, startSession } from './sessionTransactions';
 import { liftShield, runShieldOperation } from './shieldService';
 
 /**
@@ -14,14 +14,15 @@ import { liftShield, runShieldOperation } from './shieldService';
  * before the charge and the shield is lifted after it, so the apps are never open without an end.
  * Repeating a call with the same `purchaseId` buys nothing more.
  */
-export function purchaseUnlock(context, { minutes, purchaseId }) {
+export function purchaseUnlock(context, request) {
+  const { minutes, purchaseId } = request;
   const { database, clock } = context;
   const idempotencyKey = `purchase:${purchaseId}`;
 
   return runShieldOperation(context, async () => {
     if (await database.read((connection) => hasEntry(connection, idempotencyKey))) return;
-    const { cost, token, session } = await database.read((connection) =>
-      quotePurchase(connection, context, minutes),
+    const { cost, token, session, countedDate } = await database.read((connection) =>
+      quotePurchase(connection, context, request),
     );
     const clocks = readClocks(clock);
     const remainingMs = session ? calculateRemainingMs(session, clocks) : 0;
@@ -29,7 +30,15 @@ export function purchaseUnlock(context, { minutes, purchaseId }) {
     await scheduleEnd(context, deadline.endAt, token);
 
     const paidSession = await database.write(async (connection) => {
-      const entry = { type: 'spend', amount: -cost, minutes, idempotencyKey };
+      const entry = {
+        type: 'spend',
+        amount: -cost,
+        minutes,
+        idempotencyKey,
+        countedDate,
+        isExtension: remainingMs > 0,
+        isEmergency: Boolean(request.emergency),
+      };
       await appendEntry(connection, { ...createEntryTimestamp(clock), ...entry });
       if (remainingMs > 0) return extendSession(connection, session, { deadline, minutes, cost });
       if (session) await closeSession(connection, session, 'ended');
@@ -41,7 +50,7 @@ export function purchaseUnlock(context, { minutes, purchaseId }) {
 
 /** Locks the apps now, without a refund. If the shield fails, the session continues. */
 export function cancelUnlock(context) {
-  const { database, screenTime } = context;
+  const { database, screenTime, clock } = context;
   return runShieldOperation(context, async () => {
     const session = await database.read(getActiveSession);
     if (!session) return;
@@ -49,7 +58,9 @@ export function cancelUnlock(context) {
     await screenTime.shield(blockSet.selectionToken).catch((cause) => {
       throw new AppError('SHIELD_FAILED', 'screenTime.shield failed', { cause });
     });
-    await database.write((connection) => closeSession(connection, session, 'cancelled'));
+    await database.write((connection) =>
+      cancelSession(connection, session, getRemainingMs(clock, session)),
+    );
   });
 }
 
