@@ -20,7 +20,7 @@ export function evaluateBaseline({ dailyValues, goal }) {
   return { baseline, basis: baseline > median ? 'lowerLimit' : 'upperLimit' };
 }
 
-function calculateMedian(values) {
+export function calculateMedian(values) {
   const sortedValues = [...values].sort((first, second) => first - second);
   const middleIndex = (sortedValues.length - 1) / 2;
   return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;

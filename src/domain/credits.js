@@ -11,25 +11,39 @@ export function calculateDailyTarget({ dailyUnlockTargetMin, creditsPerMinute })
   return dailyUnlockTargetMin * creditsPerMinute;
 }
 
+/**
+ * Returns the settings that give a date's daily target: `profile`, unless its target is above that
+ * of `targetCap`, the settings at the date's first payment.
+ */
+export function applyTargetCap(profile, targetCap) {
+  if (!targetCap) return profile;
+  const excessCredits = calculateDailyTarget(profile) - calculateDailyTarget(targetCap);
+  // `roundUp` discards the floating-point error between two products that are equal.
+  return roundUp(excessCredits) > 0 ? targetCap : profile;
+}
+
 /** Returns one source's unrounded share of the daily target. */
 export function calculateTargetCredits(profile, enabledCount) {
   return calculateDailyTarget(profile) / enabledCount;
 }
 
-export function calculateSourceCredits({ value, goal, baseline, targetCredits }) {
+/** Returns the multiple of `targetCredits` that `value` earns, from 0 to 1.5. */
+export function calculateTargetMultiple({ value, goal, baseline }) {
   const startValue = baseline / 2;
-  const progress = (value - startValue) / (goal - startValue);
-  return roundHalfUp(targetCredits * clamp(progress, 0, MAX_TARGET_MULTIPLE));
+  return clamp((value - startValue) / (goal - startValue), 0, MAX_TARGET_MULTIPLE);
 }
 
-/** Returns the notable points on the line that `calculateSourceCredits` follows. */
+export function calculateSourceCredits({ value, goal, baseline, targetCredits }) {
+  return roundHalfUp(targetCredits * calculateTargetMultiple({ value, goal, baseline }));
+}
+
+/** Returns the slope of `calculateSourceCredits`, and its value at the start, goal and maximum. */
 export function calculateRatePoints({ goal, baseline, targetCredits }) {
   const startValue = baseline / 2;
   const ratePerUnit = targetCredits / (goal - startValue);
   return {
     ratePerUnit,
     startValue,
-    firstCreditValue: startValue + 0.5 / ratePerUnit,
     maxValue: startValue + MAX_TARGET_MULTIPLE * (goal - startValue),
     goalCredits: roundHalfUp(targetCredits),
     maxCredits: roundHalfUp(MAX_TARGET_MULTIPLE * targetCredits),

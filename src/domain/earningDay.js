@@ -1,7 +1,7 @@
-import { calculateDailyMaximum } from './credits';
+import { applyTargetCap, calculateDailyMaximum, calculateDailyTarget } from './credits';
 import { getWeekday } from './dates';
 import { evaluateRule, isThresholdMet } from './rules';
-import { BREATHWORK_LENGTHS_MIN, BREATHWORK_SOURCE_ID, evaluateSource } from './sources';
+import { BREATHWORK_SOURCE_ID, evaluateSource } from './sources';
 
 /**
  * Evaluates every source and rule for today. Each of `sources` carries today's `value` and
@@ -10,9 +10,11 @@ import { BREATHWORK_LENGTHS_MIN, BREATHWORK_SOURCE_ID, evaluateSource } from './
 export function evaluateEarningDay(inputs) {
   const { today, isTodayOpen, profile, isPro, deviceStatus, paidRuleIds } = inputs;
   const enabledCount = inputs.sources.filter((source) => source.enabled).length;
-  const sources = inputs.sources.map((source) =>
-    evaluateSource(source, { profile, isPro, enabledCount, deviceStatus }),
-  );
+  const targetSettings = applyTargetCap(profile, inputs.targetCap);
+  const sources = inputs.sources.map((source) => {
+    const shareCount = countSharingSources(source, inputs);
+    return evaluateSource(source, { targetSettings, shareCount, isPro, deviceStatus });
+  });
   const weekday = getWeekday(today);
   const rules = inputs.rules.map((rule, index) =>
     evaluateRule(rule, {
@@ -24,7 +26,7 @@ export function evaluateEarningDay(inputs) {
       isPaid: paidRuleIds.includes(rule.id),
     }),
   );
-  const dailyMaximum = calculateDailyMaximum(profile, enabledCount);
+  const dailyMaximum = calculateDailyMaximum(targetSettings, enabledCount);
   const paidCredits = sources.reduce((total, source) => total + source.paidCredits, 0);
   const payableCredits = Math.max(0, dailyMaximum - paidCredits);
   return {
@@ -35,10 +37,24 @@ export function evaluateEarningDay(inputs) {
     sources,
     rules,
     enabledCount,
+    dailyTarget: calculateDailyTarget(targetSettings),
+    // Whether the profile has a higher daily target, which applies from tomorrow.
+    isTargetCapped: targetSettings !== profile,
     dailyMaximum,
     payableCredits,
     isAtDailyMaximum: enabledCount > 0 && payableCredits === 0,
   };
+}
+
+/** Returns whether `source` is enabled once the user has Pro, which ends a lapse's suspension. */
+export function isEnabledWithPro(source) {
+  return Boolean(source.enabledBeforeLapse ?? source.enabled);
+}
+
+/** Counts `source` and the other sources that would be enabled together with it. */
+function countSharingSources(source, { sources, isPro }) {
+  const isEnabled = source.proOnly && !isPro ? isEnabledWithPro : ({ enabled }) => enabled;
+  return 1 + sources.filter((other) => other !== source && isEnabled(other)).length;
 }
 
 /** Returns the `{ source, rule, amount }` earnings that the ledger does not hold yet. */
@@ -65,20 +81,13 @@ export function sumEarnings(earnings) {
   return earnings.reduce((total, earning) => total + earning.amount, 0);
 }
 
-/** Returns `{ lengthMin, credits }` for each breathwork length, rule rewards included. */
-export function listBreathworkOptions(inputs) {
-  const isBreathwork = (source) => source.id === BREATHWORK_SOURCE_ID;
-  return BREATHWORK_LENGTHS_MIN.map((lengthMin) => {
-    const sources = inputs.sources.map((source) =>
-      isBreathwork(source) ? { ...source, value: (source.value ?? 0) + lengthMin } : source,
-    );
-    const earnings = listDueEarnings(evaluateEarningDay({ ...inputs, sources }));
-    const credits = sumEarnings(earnings.filter((earning) => isBreathwork(earning.source)));
-    return { lengthMin, credits };
-  });
+/** Returns whether more activity can still make the evaluated `source` pay on `day`. */
+export function canEarnMore(source, day) {
+  const hasCreditsLeft = day.payableCredits > 0 && source.paidCredits < source.maxCredits;
+  return day.isTodayOpen && source.enabled && hasCreditsLeft;
 }
 
-/** Whether anything earns from health or app-time data, which has to be read before midnight. */
+/** Whether any source or rule earns from health or app-time data. */
 export function dependsOnDeviceData(day) {
   const isMeasured = (source) => source.id !== BREATHWORK_SOURCE_ID;
   return (

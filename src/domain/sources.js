@@ -25,7 +25,7 @@ export function findHealthStatusError(status) {
   return ERROR_BY_HEALTH_STATUS[status] ?? 'healthOff';
 }
 
-/** Returns the permission problem that stops `source` from being read. Unknown access is none. */
+/** Returns the permission error that prevents reading `source`. Unknown access gives `null`. */
 export function findAccessError(source, { screenTimeAccess, healthAccess }) {
   if (isAppTimeSource(source)) {
     return screenTimeAccess?.isGranted === false ? 'screenTimeOff' : null;
@@ -37,12 +37,11 @@ export function findAccessError(source, { screenTimeAccess, healthAccess }) {
 }
 
 /**
- * Adds what follows from a source's stored fields and today's `value`. The rate of a disabled
- * source is the one it would have once enabled.
+ * Adds the fields that derive from a source's stored fields and today's `value`. `shareCount` is
+ * the number of sources that share the daily target of `targetSettings` while this one is enabled.
  */
-export function evaluateSource(source, { profile, isPro, enabledCount, deviceStatus }) {
-  const shareCount = source.enabled ? enabledCount : enabledCount + 1;
-  const targetCredits = calculateTargetCredits(profile, shareCount);
+export function evaluateSource(source, { targetSettings, shareCount, isPro, deviceStatus }) {
+  const targetCredits = calculateTargetCredits(targetSettings, shareCount);
   const rate = calculateRatePoints({ ...source, targetCredits });
   return {
     ...source,
@@ -50,7 +49,7 @@ export function evaluateSource(source, { profile, isPro, enabledCount, deviceSta
     shareCount,
     targetCredits,
     computedCredits: calculateSourceCredits({ ...source, value: source.value ?? 0, targetCredits }),
-    valueToFirstCredit: calculateValueToFirstCredit(source, rate, deviceStatus.usageStepMinutes),
+    valueToNextCredit: calculateValueToNextCredit(source, rate, deviceStatus.usageStepMinutes),
     needsPro: source.proOnly && !isPro,
     needsApps: isAppTimeSource(source) && source.appSelectionToken === null,
     accessError: findAccessError(source, deviceStatus),
@@ -64,7 +63,9 @@ export function findUnavailableReason(source) {
   return source.accessError ?? (source.needsApps ? 'needsApps' : null);
 }
 
-function calculateValueToFirstCredit(source, { firstCreditValue }, usageStepMinutes) {
+function calculateValueToNextCredit(source, { startValue, ratePerUnit }, usageStepMinutes) {
   const step = { appTime: usageStepMinutes, sleep: SLEEP_STEP_HOURS }[source.kind] ?? 1;
-  return Math.max(0, roundUp((firstCreditValue - (source.value ?? 0)) / step) * step);
+  // Credits round half up, so the next one is due half a Credit above `paidCredits`.
+  const nextCreditValue = startValue + (source.paidCredits + 0.5) / ratePerUnit;
+  return Math.max(0, roundUp((nextCreditValue - (source.value ?? 0)) / step) * step);
 }

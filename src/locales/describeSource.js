@@ -38,7 +38,7 @@ export function describeStaleData({ fetchedAt }) {
 
 /** Returns one line on where an enabled source stands today. */
 export function describeSourceStatus(source, day) {
-  const { value, goal, unit, valueToFirstCredit } = source;
+  const { value, goal, unit, valueToNextCredit } = source;
   const blocker = describeUnreadableReason(source);
   if (blocker) return blocker;
   if (source.isStale) return describeStaleData(source);
@@ -50,8 +50,9 @@ export function describeSourceStatus(source, day) {
     const option = day.breathworkOptions.find(({ credits }) => credits > 0);
     if (option) return i18n.t('earn.status.nextBreathwork', option);
   }
-  const amount = valueToFirstCredit > 0 ? valueToFirstCredit : goal - value;
-  return i18n.t(valueToFirstCredit > 0 ? 'earn.status.toStart' : 'earn.status.toGoal', {
+  const isBeforeStart = source.paidCredits === 0;
+  const amount = isBeforeStart ? valueToNextCredit : goal - value;
+  return i18n.t(isBeforeStart ? 'earn.status.toStart' : 'earn.status.toGoal', {
     quantity: i18n.t(`earn.more.${unit}`, { count: amount, amount: formatValue(amount, unit) }),
   });
 }

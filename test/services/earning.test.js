@@ -132,8 +132,8 @@ describe('incremental earning', () => {
 
   test('the source reports the value still needed for the first Credit', async () => {
     await refreshWithSteps(1000);
-    const { valueToFirstCredit } = await loadSourceState(context, 'steps');
-    expect(await refreshWithSteps(valueToFirstCredit - 1)).toBe(0);
+    const { valueToNextCredit } = await loadSourceState(context, 'steps');
+    expect(await refreshWithSteps(valueToNextCredit - 1)).toBe(0);
     expect(await refreshWithSteps(1)).toBe(1);
   });
 });
