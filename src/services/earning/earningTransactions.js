@@ -6,6 +6,7 @@ import { listRules } from '../../models/earnRuleModel';
 import { listSources, updateSource } from '../../models/earnSourceModel';
 import { appendEntry, listPaidRuleIds } from '../../models/ledgerEntryModel';
 import { getProfile } from '../../models/profileModel';
+import { getTargetCap, insertTargetCap } from '../../models/targetCapModel';
 import { loadProStatus } from '../billing/entitlementTransactions';
 import { getToday } from '../system/clock';
 import { isDateOpen } from './calendarTransactions';
@@ -17,10 +18,12 @@ export async function loadEarningInputs(connection, context, today, atMs) {
   const { entitlement, isPro, isRenewalPending } = await loadProStatus(connection, context, atMs);
   const supportedKinds = healthSource.getSupportedKinds();
   const sources = await listSources(connection, today);
+  const hasSourcePaid = sources.some((source) => source.paidCredits > 0);
   return {
     today,
     isTodayOpen: await isDateOpen(connection, context.clock, today),
     profile,
+    targetCap: hasSourcePaid ? await getTargetCap(connection, today) : null,
     entitlement,
     isPro,
     isRenewalPending,
@@ -54,6 +57,9 @@ export async function appendDueEarnings(connection, inputs, at) {
     : dueEarnings;
   for (const earning of earnings) {
     await appendEntry(connection, createEarnEntry(earning, at, day.today));
+  }
+  if (!inputs.targetCap && earnings.some(({ rule }) => !rule)) {
+    await insertTargetCap(connection, day.today, day.profile);
   }
   return sumEarnings(earnings);
 }
