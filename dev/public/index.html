@@ -18,6 +18,9 @@
       #root {
         display: flex;
       }
+      #root input {
+        outline: none;
+      }
 
       /* In a wide window the body is the phone. Its transform keeps modals inside it. */
       @media (min-width: 760px) {

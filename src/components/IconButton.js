@@ -5,13 +5,22 @@ import { useColors } from '../styles/useTheme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** `fill` and `color` are theme tokens or colour values. */
-export function IconButton({ icon, label, fill = 'surface', color = 'text', isDisabled, onPress }) {
+/** `fill` and `color` are theme tokens or colour values. A stepper is `isRepeatable`. */
+export function IconButton({
+  icon,
+  label,
+  fill = 'surface',
+  color = 'text',
+  isDisabled,
+  isRepeatable,
+  onPress,
+}) {
   const colors = useColors();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,

@@ -24,7 +24,6 @@ export function NumberField({ label, unit, hint, field }) {
       <View style={[styles.box, isFocused && styles.focusedBox, errorMessage && styles.invalidBox]}>
         <TextInput
           aria-label={label}
-          aria-invalid={Boolean(errorMessage)}
           value={field.text}
           onChangeText={field.setText}
           onFocus={() => setIsFocused(true)}
@@ -80,7 +79,5 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
     fontFamily: fonts.bold,
     fontSize: 18,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -9,7 +9,15 @@ import { createThemedStyles } from '../styles/useTheme';
  * while `children` scroll. With `isTab`, the tab bar already clears the bottom inset. Without
  * `isScrollable`, the child is a list that scrolls itself.
  */
-export function Page({ toolbar, footer, isTab, isScrollable = true, refreshControl, children }) {
+export function Page({
+  toolbar,
+  footer,
+  isTab,
+  isScrollable = true,
+  refreshControl,
+  scrollRef,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -19,7 +27,7 @@ export function Page({ toolbar, footer, isTab, isScrollable = true, refreshContr
       {toolbar}
       {isScrollable ? (
         <ScrollView
-          tabIndex={0}
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[

@@ -1,54 +1,78 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../styles/theme';
 import { createThemedStyles } from '../styles/useTheme';
+import { acceptPress } from './doubleTap';
 import { Text } from './Text';
 
-/** The content of a sheet route. The navigator supplies the scrim and swipe to dismiss. */
+const DISMISS_DISTANCE = 80;
+const DISMISS_VELOCITY = 800;
+
+/** The content of a sheet route. Only its handle drags it, never a slider or scrolling. */
 export function Sheet({ title, subtitle, trailing, footer, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .withTestId('sheetHandle')
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) navigation.goBack();
+    })
+    // A form with changes refuses to close, and then returns to its position.
+    .onFinalize(() => navigation.isFocused() && dragOffset.set(withTiming(0)));
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Pressable
         role="button"
         aria-label={t('common.close')}
-        onPress={() => navigation.goBack()}
+        onPress={(event) => acceptPress(event, false) && navigation.goBack()}
         style={[styles.backdrop, { minHeight: insets.top + layout.touchTarget }]}
       />
-      <View
+      <Animated.View
         accessibilityViewIsModal
         onAccessibilityEscape={() => navigation.goBack()}
-        style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, 16) }]}
+        style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, 16) }, dragStyle]}
       >
-        <View style={styles.handle} />
+        <GestureDetector gesture={dragGesture}>
+          <View testID="sheet-handle" collapsable={false} style={styles.handleArea}>
+            <View style={styles.handle} />
+          </View>
+        </GestureDetector>
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <View style={styles.header}>
-            <View style={styles.titles}>
-              <Text variant="heading" role="heading">
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="secondary" color="textMuted" numberOfLines={3}>
-                  {subtitle}
+          {title && (
+            <View style={styles.header}>
+              <View style={styles.titles}>
+                <Text variant="heading" role="heading">
+                  {title}
                 </Text>
-              ) : null}
+                {subtitle ? (
+                  <Text variant="secondary" color="textMuted" numberOfLines={3}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              {trailing}
             </View>
-            {trailing}
-          </View>
+          )}
           {children}
         </ScrollView>
         <View style={styles.footer}>{footer}</View>
-      </View>
+      </Animated.View>
     </KeyboardAvoidingView>
   );
 }
@@ -62,11 +86,17 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: layout.headerRadius,
     backgroundColor: colors.surface,
   },
+  // The area overlaps the title's top margin, to be high enough for a thumb.
+  handleArea: {
+    zIndex: 1,
+    height: layout.touchTarget,
+    marginBottom: -19,
+    paddingTop: 10,
+    alignItems: 'center',
+  },
   handle: {
-    alignSelf: 'center',
     width: 40,
     height: 5,
-    marginVertical: 10,
     borderRadius: 3,
     backgroundColor: colors.border,
   },

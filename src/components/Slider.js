@@ -12,14 +12,8 @@ export function Slider({ label, value, valueText, range, onChange }) {
   const [dragStartValue, setDragStartValue] = useState(null);
   return (
     <NativeSlider
-      // React Native translates aria-* props only for its own components, so a phone needs both.
       accessibilityLabel={label}
       accessibilityValue={{ text: valueText }}
-      aria-label={label}
-      aria-valuemin={range.min}
-      aria-valuemax={range.max}
-      aria-valuenow={value}
-      aria-valuetext={valueText}
       value={dragStartValue ?? value}
       minimumValue={range.min}
       maximumValue={range.max}

@@ -23,6 +23,11 @@ export function showErrorToast(error) {
   showToast(describeError(error), { icon: 'alert-circle', isLong: true });
 }
 
+/** Takes the result of a query's `refetch`, whose second failure would otherwise look like the first. */
+export function showRetryFailure({ isError }) {
+  if (isError) showToast(i18n.t('errors.stillFailing'), { icon: 'alert-circle' });
+}
+
 export function showEarnedToast(credits) {
   if (credits > 0) showToast(i18n.t('common.earnedNotice', { credits: formatCredits(credits) }));
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { parseNumberInput } from '../domain/numberInput';
-import { formatNumber, getFormatSettings } from '../locales/format';
+import { formatNumber, getDecimalSeparator } from '../locales/format';
 import { i18n } from '../locales/i18n';
 
 /**
@@ -13,7 +13,7 @@ export function useNumberField(initialValue, limits) {
   const formatLimit = (number) => formatNumber(number, limits.decimalCount);
   const [text, setText] = useState(initialValue === null ? '' : formatLimit(initialValue));
   const [isErrorRevealed, setIsErrorRevealed] = useState(false);
-  const { value, errorCode } = parseNumberInput(text, limits, getFormatSettings().decimalSeparator);
+  const { value, errorCode } = parseNumberInput(text, limits, getDecimalSeparator());
   const range = { min: formatLimit(limits.min), max: formatLimit(limits.max) };
 
   return {

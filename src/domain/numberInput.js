@@ -1,13 +1,14 @@
+import { convertToLatinDigits } from './digits';
 import { AppError } from './errors';
 
-// The code points of zero in the Arabic, Persian, Devanagari, Bengali and Myanmar scripts.
-const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x1040];
 const GROUPED_INTEGER = /^-?[1-9]\d{0,2}([ ,.'’])(\d{2,3}\1)*\d{3}$/;
+// A grouped integer with digits added or removed, as in "10,00", "7,0000" or ",000".
+const EDITED_GROUPED_INTEGER = /^\d*([.,])(\d*\1)*(0|\d{2,})$/;
 const INTEGER_AND_FRACTION = /^(.*)[.,](\d*)$/;
 
 /**
- * Parses a number as people type it, and checks it against `limits`. Returns `{ value }`, or
- * `{ errorCode }` with `empty`, `notNumber`, `notWhole`, `tooPrecise` or `outOfRange`.
+ * Parses a number in any common notation, and checks it against `limits`. Returns `{ value }`, or
+ * `{ errorCode }` with `empty`, `notNumber`, `ambiguous`, `notWhole`, `tooPrecise` or `outOfRange`.
  */
 export function parseNumberInput(text, limits, decimalSeparator) {
   const normalizedText = normalizeText(text);
@@ -17,6 +18,9 @@ export function parseNumberInput(text, limits, decimalSeparator) {
   const groupSeparator = normalizedText.match(GROUPED_INTEGER)?.[1];
   const isDecimal = limits.decimalCount > 0 && groupSeparator === decimalSeparator;
   const isGrouped = groupSeparator !== undefined && !isDecimal;
+  if (!isGrouped && limits.decimalCount === 0 && EDITED_GROUPED_INTEGER.test(normalizedText)) {
+    return { errorCode: 'ambiguous' };
+  }
   const value = isGrouped ? parseInteger(normalizedText) : parseDecimal(normalizedText);
 
   const errorCode = findNumberError(value, limits);
@@ -36,20 +40,10 @@ function findNumberError(value, { min, max, decimalCount }) {
 }
 
 function normalizeText(text) {
-  return text
-    .normalize('NFKC')
-    .replace(/\D/g, convertNativeDigit)
-    .replace(/\u066b/g, '.')
-    .replace(/\u066c/g, ',')
+  return convertToLatinDigits(text.normalize('NFKC'))
     .replace(/\s+/g, ' ')
     .replace(/ ?([.,]) ?/g, '$1')
     .trim();
-}
-
-/** Returns the ASCII form of a digit from another script, and any other `character` unchanged. */
-function convertNativeDigit(character) {
-  const offsets = ZERO_CODE_POINTS.map((zeroCodePoint) => character.charCodeAt(0) - zeroCodePoint);
-  return offsets.find((offset) => offset >= 0 && offset <= 9) ?? character;
 }
 
 function parseInteger(text) {

@@ -1,7 +1,5 @@
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-
-import { MINUTE_MS, shiftDate } from '../domain/dates';
+import { getMinuteOfDay, shiftDate } from '../domain/dates';
+import { convertToLatinDigits } from '../domain/digits';
 import { i18n } from './i18n';
 
 const DATE_STYLES = {
@@ -14,11 +12,13 @@ const DATE_STYLES = {
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
 };
-const REFERENCE_SUNDAY = { year: 2023, monthIndex: 0, day: 1 };
+// A `date` is Gregorian, and `Date.parse` reads it as midnight UTC.
+const CALENDAR_OPTIONS = { calendar: 'gregory', timeZone: 'UTC' };
+const REFERENCE_SUNDAY = '2023-01-01';
+const padDigits = (number) => String(number).padStart(2, '0');
 
 let settings = {
   languageTag: 'en-US',
-  decimalSeparator: '.',
   uses24HourClock: false,
   firstWeekday: 0,
 };
@@ -28,7 +28,6 @@ const formatterCache = new Map();
 /** Applies the device's regional settings. `firstWeekday` is 0 for Sunday. */
 export function configureFormats(deviceSettings) {
   settings = deviceSettings;
-  formatterCache.clear();
 }
 
 export function getFormatSettings() {
@@ -36,7 +35,12 @@ export function getFormatSettings() {
 }
 
 export function formatNumber(value, maximumFractionDigits = 0) {
-  return getFormatter(Intl.NumberFormat, { maximumFractionDigits }).format(value);
+  return formatWithOptions(value, { maximumFractionDigits });
+}
+
+/** Returns the separator that `formatNumber` writes, so that a field accepts its own text. */
+export function getDecimalSeparator() {
+  return formatNumber(1.5, 1).charAt(1);
 }
 
 export function formatSignedNumber(value) {
@@ -44,11 +48,11 @@ export function formatSignedNumber(value) {
 }
 
 export function formatPercent(fraction) {
-  return getFormatter(Intl.NumberFormat, { style: 'percent' }).format(fraction);
+  return formatWithOptions(fraction, { style: 'percent' });
 }
 
 export function formatPrice(price, currency) {
-  return getFormatter(Intl.NumberFormat, { style: 'currency', currency }).format(price);
+  return formatWithOptions(price, { style: 'currency', currency });
 }
 
 export function formatCredits(count) {
@@ -73,7 +77,6 @@ export function formatCompactDuration(totalMinutes) {
 
 /** Formats as m:ss, or as h:mm:ss from one hour up. */
 export function formatCountdown(totalSeconds) {
-  const padDigits = (number) => String(number).padStart(2, '0');
   const hours = Math.floor(totalSeconds / 3600);
   const minutes = Math.floor(totalSeconds / 60) % 60;
   const seconds = padDigits(totalSeconds % 60);
@@ -90,15 +93,21 @@ export function formatQuantity(value, unit) {
 }
 
 export function formatTime(timestampMs) {
-  // With Intl's h23 cycle, Hermes on Android prints five past midnight as "24:05".
-  if (settings.uses24HourClock) return lightFormat(timestampMs, 'HH:mm');
-  const options = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
-  return formatWallTime(new Date(timestampMs), options);
+  return formatMinuteOfDay(getMinuteOfDay(timestampMs));
+}
+
+/** Formats a time of day given in minutes after midnight. */
+export function formatMinuteOfDay(minuteOfDay) {
+  const hour = Math.floor(minuteOfDay / 60) % 24;
+  const minute = padDigits(minuteOfDay % 60);
+  if (settings.uses24HourClock) return `${padDigits(hour)}:${minute}`;
+  return i18n.t(hour < 12 ? 'common.time.am' : 'common.time.pm', { hour: hour % 12 || 12, minute });
 }
 
 /** Formats a yyyy-MM-dd `date` in one of `DATE_STYLES`. */
 export function formatDate(date, style) {
-  return formatWallTime(parseISO(date), DATE_STYLES[style]);
+  const options = { ...DATE_STYLES[style], ...CALENDAR_OPTIONS };
+  return getFormatter(Intl.DateTimeFormat, getDateLocale(), options).format(Date.parse(date));
 }
 
 export function formatRelativeDate(date, today) {
@@ -108,8 +117,7 @@ export function formatRelativeDate(date, today) {
 }
 
 export function formatWeekday(weekday, style) {
-  const { year, monthIndex, day } = REFERENCE_SUNDAY;
-  return formatWallTime(new Date(year, monthIndex, day + weekday, 12), DATE_STYLES[style]);
+  return formatDate(shiftDate(REFERENCE_SUNDAY, weekday), style);
 }
 
 export function listWeekdaysInLocaleOrder() {
@@ -123,16 +131,24 @@ export function formatList(names) {
   return i18n.t('common.list', { head, last: names[names.length - 1] });
 }
 
-// A formatter keeps the time zone it was created in, so the cached ones use UTC and shifted times.
-function formatWallTime(time, options) {
-  const wallTimeMs = time.getTime() - time.getTimezoneOffset() * MINUTE_MS;
-  return getFormatter(Intl.DateTimeFormat, { ...options, timeZone: 'UTC' }).format(wallTimeMs);
+/** The text is in English, so numbers have Latin digits, with the device's separators. */
+function formatWithOptions(value, options) {
+  return convertToLatinDigits(
+    getFormatter(Intl.NumberFormat, settings.languageTag, options).format(value),
+  );
 }
 
-function getFormatter(Formatter, options) {
-  const key = JSON.stringify(options);
-  if (!formatterCache.has(key)) {
-    formatterCache.set(key, new Formatter(settings.languageTag, options));
-  }
+/** Returns the English locale whose dates have the day and the month in the device's order. */
+function getDateLocale() {
+  if (settings.languageTag.startsWith('en')) return settings.languageTag;
+  const options = { day: 'numeric', month: 'numeric', ...CALENDAR_OPTIONS };
+  const formatter = getFormatter(Intl.DateTimeFormat, settings.languageTag, options);
+  const sampleText = convertToLatinDigits(formatter.format(Date.parse('2023-11-22')));
+  return sampleText.indexOf('22') < sampleText.indexOf('11') ? 'en-GB' : 'en-US';
+}
+
+function getFormatter(Formatter, locale, options) {
+  const key = JSON.stringify([locale, options]);
+  if (!formatterCache.has(key)) formatterCache.set(key, new Formatter(locale, options));
   return formatterCache.get(key);
 }

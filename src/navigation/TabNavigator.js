@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
 import { EarnPage } from '../pages/EarnPage';
 import { HomePage } from '../pages/HomePage';
 import { RulesPage } from '../pages/RulesPage';
@@ -20,6 +21,10 @@ const TABS = [
   { name: 'Stats', component: StatsPage, titleKey: 'stats.title', icon: 'stats-chart' },
 ];
 
+function renderTabButton({ href, hoverEffect, pressOpacity, ...props }) {
+  return <Touchable {...props} />;
+}
+
 export function TabNavigator() {
   const { t } = useTranslation();
   const colors = useColors();
@@ -29,6 +34,7 @@ export function TabNavigator() {
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,
+        tabBarButton: renderTabButton,
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',

@@ -1,19 +1,22 @@
 import { TransitionPresets } from '@react-navigation/stack';
 
-// Sheets start low on the screen, so a swipe must dismiss them from any height.
-const SHEET_GESTURE_DISTANCE = 2000;
+// The status bar and the toolbar of the smallest phone, so that scrolling never dismisses a modal.
+const MODAL_GESTURE_DISTANCE = 80;
 
 export const PAGE_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
-export const MODAL_OPTIONS = { ...TransitionPresets.ModalSlideFromBottomIOS };
+export const MODAL_OPTIONS = {
+  ...TransitionPresets.ModalSlideFromBottomIOS,
+  gestureResponseDistance: MODAL_GESTURE_DISTANCE,
+};
 
 export function createSheetOptions(scrimColor) {
   return {
     ...TransitionPresets.ModalSlideFromBottomIOS,
     presentation: 'transparentModal',
     cardOverlayEnabled: true,
-    gestureEnabled: true,
-    gestureResponseDistance: SHEET_GESTURE_DISTANCE,
+    // The navigator's gesture would cover the whole sheet. `Sheet` has one on its handle instead.
+    gestureEnabled: false,
     cardStyleInterpolator: ({ current: { progress }, layouts: { screen } }) => ({
       cardStyle: {
         transform: [

@@ -10,17 +10,31 @@ const testOnPhone = setUpPhoneTests();
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 const MIN_TOUCH_TARGET = 44;
+// The rules that VoiceOver and TalkBack users meet too. The others concern HTML and keyboards.
+const PHONE_AXE_RULES = [
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-progressbar-name',
+  'aria-toggle-field-name',
+  'button-name',
+  'color-contrast',
+  'empty-heading',
+  'image-alt',
+  'label',
+  'nested-interactive',
+  'role-img-alt',
+];
 
 async function findAxeViolations(page) {
   await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => {
+  const { violations } = await page.evaluate((runOnly) => {
     // React Navigation hides the screens behind the current one in markup of its own.
     const exclude = document.querySelectorAll('[aria-hidden="true"]:has(h1)');
-    return window.axe.run({ include: [document.body], exclude: [...exclude] });
-  });
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+    return window.axe.run({ include: [document.body], exclude: [...exclude] }, { runOnly });
+  }, PHONE_AXE_RULES);
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`),
+  );
 }
 
 function findSmallTouchTargets(page) {

@@ -1,3 +1,4 @@
+import { configureTimeZone, HOUR_MS } from '../../src/domain/dates';
 import { describeRule } from '../../src/locales/describeRule';
 import {
   configureFormats,
@@ -7,6 +8,7 @@ import {
   formatDate,
   formatDuration,
   formatList,
+  formatMinuteOfDay,
   formatNumber,
   formatQuantity,
   formatRelativeDate,
@@ -18,13 +20,15 @@ import {
 const DEFAULT_SETTINGS = getFormatSettings();
 const GERMAN_SETTINGS = {
   languageTag: 'de-DE',
-  decimalSeparator: ',',
   uses24HourClock: true,
   firstWeekday: 1,
 };
 const READING_RULE = { sourceId: 'reading', threshold: 30, unit: 'min', rewardCredits: 15 };
 
-afterEach(() => configureFormats(DEFAULT_SETTINGS));
+afterEach(() => {
+  configureFormats(DEFAULT_SETTINGS);
+  configureTimeZone();
+});
 
 test.each([
   ['1 Credit', formatCredits, [1]],
@@ -74,6 +78,34 @@ test('times follow a change of time zone', () => {
 test.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])('a date keeps its day in %s', (timeZone) => {
   setTimeZone(timeZone);
   expect(formatDate('2027-01-10', 'dayMonth')).toBe('Jan 10');
+});
+
+test('times follow the zone that the system reports while the engine keeps its own', () => {
+  configureTimeZone(() => -8 * HOUR_MS);
+  expect(formatTime(Date.UTC(2027, 0, 10, 14))).toMatch(/^6:00\sAM$/);
+});
+
+test.each([
+  [5, /^12:05\sAM$/],
+  [12 * 60, /^12:00\sPM$/],
+])('minute %d of the day is %s on a 12-hour clock', (minuteOfDay, expected) => {
+  expect(formatMinuteOfDay(minuteOfDay)).toMatch(expected);
+});
+
+test.each(['ar-EG', 'fa-IR', 'bn-BD'])('a duration in %s has Latin digits only', (languageTag) => {
+  configureFormats({ ...DEFAULT_SETTINGS, languageTag });
+  expect(formatDuration(135)).toBe('2 h 15 min');
+});
+
+test.each([
+  ['de-DE', '10 Jan'],
+  ['ar-EG', '10 Jan'],
+  ['fa-IR', 'Jan 10'],
+  ['ja-JP', 'Jan 10'],
+  ['th-TH', '10 Jan'],
+])('a date in %s has the English Gregorian month, as "%s"', (languageTag, expected) => {
+  configureFormats({ ...DEFAULT_SETTINGS, languageTag });
+  expect(formatDate('2027-01-10', 'dayMonth')).toBe(expected);
 });
 
 test('a rule reads as a sentence', () => {

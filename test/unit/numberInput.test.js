@@ -1,5 +1,6 @@
 import { GOAL_LIMITS_BY_KIND } from '../../src/domain/inputLimits';
 import { parseNumberInput } from '../../src/domain/numberInput';
+import { configureFormats, formatNumber, getDecimalSeparator } from '../../src/locales/format';
 
 const { steps: STEP_LIMITS, sleep: SLEEP_LIMITS } = GOAL_LIMITS_BY_KIND;
 
@@ -25,6 +26,7 @@ describe.each(['.', ','])('with "%s" as the decimal separator', (decimalSeparato
     '７０００',
     '٧٬٠٠٠',
     '۷۰۰۰',
+    '๗,๐๐๐',
   ])('"%s" is 7,000 steps', (text) => {
     expect(parseSteps(text)).toEqual({ value: 7000 });
   });
@@ -51,8 +53,14 @@ describe.each(['.', ','])('with "%s" as the decimal separator', (decimalSeparato
     ['.', 'notNumber'],
     ['-', 'notNumber'],
     ['70 00', 'notNumber'],
-    ['7,,000', 'notNumber'],
-    ['7.0.0', 'notNumber'],
+    ['7,,000', 'ambiguous'],
+    ['7.0.0', 'ambiguous'],
+    ['10,00', 'ambiguous'],
+    ['10,0', 'ambiguous'],
+    ['7,0000', 'ambiguous'],
+    ['7.5000', 'ambiguous'],
+    [',000', 'ambiguous'],
+    ['1,000,00', 'ambiguous'],
     ['7000,5', 'notWhole'],
     ['-7000', 'outOfRange'],
     ['499', 'outOfRange'],
@@ -81,13 +89,14 @@ test.each([
   'mr-IN',
   'ne-NP',
   'my-MM',
+  'th-TH-u-nu-thai',
+  'dz-BT',
 ])('numbers formatted for %s are read back', (languageTag) => {
-  const formatter = new Intl.NumberFormat(languageTag);
-  const decimalSeparator = formatter
-    .formatToParts(0.5)
-    .find(({ type }) => type === 'decimal').value;
+  configureFormats({ languageTag });
   const limits = { min: 0, max: 200_000, decimalCount: 2 };
   for (const value of [0.25, 7.25, 6000, 98_765, 134_000]) {
-    expect(parseNumberInput(formatter.format(value), limits, decimalSeparator)).toEqual({ value });
+    expect(parseNumberInput(formatNumber(value, 2), limits, getDecimalSeparator())).toEqual({
+      value,
+    });
   }
 });

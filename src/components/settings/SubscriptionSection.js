@@ -20,7 +20,7 @@ export function SubscriptionSection() {
   const restoreAction = useAction({ isErrorInline: true });
 
   function describeSubscription() {
-    if (!isPro) return t(hasLapsed ? 'lock.banner.lapsedTitle' : 'settings.freePlan');
+    if (!isPro) return t(hasLapsed ? 'paywall.banner.lapsedTitle' : 'settings.freePlan');
     if (entitlement.expiresAt === null) return t('paywall.active');
     const date = formatDate(getLocalDate(entitlement.expiresAt), 'dayMonthYear');
     return t('settings.proUntil', { date });

@@ -1,3 +1,5 @@
+import { getWallTimeMs } from '../../domain/dates';
+import { getFormatSettings } from '../../locales/format';
 import { listLatestEntries } from '../../models/ledgerEntryModel';
 import { getBalance, getTotals } from '../../models/ledgerTotalModel';
 import { getDismissalDates } from '../../models/noticeDismissalModel';
@@ -13,6 +15,7 @@ const LATEST_ENTRY_COUNT = 4;
 
 /** Reads the snapshot. Each function whose result is spread documents the fields that it adds. */
 export async function readSnapshot(connection, context) {
+  const nowMs = context.clock.getNowMs();
   const today = getToday(context.clock);
   const lock = await loadLock(connection, context);
   const earning = await loadEarningSnapshot(connection, context, today);
@@ -30,6 +33,8 @@ export async function readSnapshot(connection, context) {
     latestEntries: await listLatestEntries(connection, LATEST_ENTRY_COUNT),
     // The date on which each notice was last dismissed, by its id.
     dismissalDates: await getDismissalDates(connection),
+    // Included so that a change of zone or format renders every time and number again.
+    formats: { ...getFormatSettings(), utcOffsetMs: getWallTimeMs(nowMs) - nowMs },
     // The state of `context.status`.
     deviceStatus: context.status.getState(),
     isScreenTimeOff: lock.lockState.status === 'noAccess',

@@ -1,4 +1,6 @@
 const IDLE_DURATION_MS = 600;
+// Longer than the interval within which the app treats two taps as a double tap.
+const TAP_INTERVAL_MS = 420;
 const TAPPABLE_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
 /** Locates the app's control whose accessible name starts with `name`. */
@@ -12,11 +14,16 @@ function findControl(page, name) {
 
 /** Taps each named control in order. */
 async function pressControl(page, ...names) {
-  for (const name of names) await findControl(page, name).click();
+  for (const name of names) await clickOnce(page, findControl(page, name));
 }
 
-async function openTab(page, name) {
-  await page.getByRole('tab', { name, exact: true }).click();
+function openTab(page, name) {
+  return clickOnce(page, page.getByRole('tab', { name, exact: true }));
+}
+
+async function clickOnce(page, locator) {
+  await locator.click();
+  await page.waitForTimeout(TAP_INTERVAL_MS);
 }
 
 function waitForText(page, text) {
