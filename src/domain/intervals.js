@@ -26,3 +26,26 @@ export function clipIntervals(intervals, bounds) {
 export function sumDurationsMs(intervals) {
   return intervals.reduce((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0);
 }
+
+/** Returns the parts of `intervals` that `removedIntervals` do not cover, merged and sorted. */
+export function subtractIntervals(intervals, removedIntervals) {
+  const mergedRemovals = mergeIntervals(removedIntervals);
+  const gaps = [...mergedRemovals, { startMs: Infinity }].map((removal, index) => ({
+    startMs: mergedRemovals[index - 1]?.endMs ?? -Infinity,
+    endMs: removal.startMs,
+  }));
+  return mergeIntervals(intervals).flatMap((interval) => clipIntervals(gaps, interval));
+}
+
+/** Returns the shortest interval that contains all of `intervals`. */
+export function getEnclosingInterval(intervals) {
+  return {
+    startMs: Math.min(...intervals.map(({ startMs }) => startMs)),
+    endMs: Math.max(...intervals.map(({ endMs }) => endMs)),
+  };
+}
+
+/** An interval includes its start and excludes its end. */
+export function includesTimestamp({ startMs, endMs }, timestampMs) {
+  return timestampMs >= startMs && timestampMs < endMs;
+}

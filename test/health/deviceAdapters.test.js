@@ -1,11 +1,8 @@
 import { listDatesBefore, SECOND_MS } from '../../src/domain/dates';
-import { createHealthConnectDevice, createHealthKitDevice } from './healthDevices';
+import { HEALTH_DEVICES } from './healthDevices';
 import { createInterval, parseTime, TODAY, TOMORROW, YESTERDAY } from './healthSamples';
 
-describe.each([
-  ['HealthKit', createHealthKitDevice],
-  ['Health Connect', createHealthConnectDevice],
-])('%s', (_, createDevice) => {
+describe.each(HEALTH_DEVICES)('%s', (_, createDevice) => {
   let device;
 
   beforeEach(async () => {
@@ -146,25 +143,25 @@ describe.each([
     });
 
     describe('while a read never resolves', () => {
-      let stalledRead;
+      let hangingRead;
 
       beforeEach(() => {
         device.addSample({ kind: 'sleep', date: TODAY, value: 7 });
-        device.stallReads('steps');
-        stalledRead = readValue('steps');
+        device.hangReads('steps');
+        hangingRead = readValue('steps');
       });
 
       test('reads another kind', async () => {
-        expect(await Promise.race([stalledRead, readValue('sleep')])).toBe(7);
+        expect(await Promise.race([hangingRead, readValue('sleep')])).toBe(7);
       });
 
       test('reports no data for another kind', async () => {
-        expect(await Promise.race([stalledRead, readValue('workout')])).toBeNull();
+        expect(await Promise.race([hangingRead, readValue('workout')])).toBeNull();
       });
 
       test('reports the access status', async () => {
         const accessStatus = device.healthSource.getAccessStatus();
-        expect(await Promise.race([stalledRead, accessStatus])).toHaveProperty('status', 'granted');
+        expect(await Promise.race([hangingRead, accessStatus])).toHaveProperty('status', 'granted');
       });
     });
   });

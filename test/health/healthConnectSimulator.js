@@ -1,54 +1,58 @@
-import {
-  DeviceType,
-  ExerciseSegmentType,
-  RecordingMethod,
-  SdkAvailabilityStatus,
-} from 'react-native-health-connect';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/dates';
+import { HEALTH_CONNECT_ENUMS, RECORD_TYPE_BY_KIND, serializeRecord } from './healthConnectRecords';
+import { countCalls, waitForever } from './simulatorSupport';
 
-export const RECORD_TYPE_BY_KIND = {
-  steps: 'Steps',
-  activeCalories: 'ActiveCaloriesBurned',
-  workout: 'ExerciseSession',
-  sleep: 'SleepSession',
-};
+const { SDK_AVAILABLE } = HEALTH_CONNECT_ENUMS.SdkAvailabilityStatus;
+const BACKGROUND_RECORD_TYPE = 'BackgroundAccessPermission';
 
+// These limits are the defaults of Android's open-source Health Connect service.
 const DEFAULT_PAGE_SIZE = 1000;
-// The library's `DeviceType` omits this value of the Android SDK.
-const DEVICE_TYPE_WATCH = 1;
-
-const RECORDERS = {
-  watch: { dataOrigin: 'com.example.health', device: createDevice(DEVICE_TYPE_WATCH, 'Watch 3') },
-  phone: { dataOrigin: 'com.example.health', device: createDevice(DeviceType.TYPE_PHONE, 'P9') },
-  tracker: {
-    dataOrigin: 'com.example.band',
-    device: createDevice(DeviceType.TYPE_FITNESS_BAND, 'B2'),
-  },
-  appWithoutDevice: { dataOrigin: 'com.example.fitness', device: null },
-  otherAppWithoutDevice: { dataOrigin: 'com.example.pedometer', device: null },
-};
+const MAX_PAGE_SIZE = 5000;
+const READ_QUOTAS = [
+  { isInForeground: true, windowMs: 15 * MINUTE_MS, maxReadCount: 2000 },
+  { isInForeground: true, windowMs: DAY_MS, maxReadCount: 16_000 },
+  { isInForeground: false, windowMs: 15 * MINUTE_MS, maxReadCount: 1000 },
+  { isInForeground: false, windowMs: DAY_MS, maxReadCount: 8000 },
+];
 
 /**
  * Simulates the module `react-native-health-connect` on a phone that was never asked for access.
- * Replies and error codes have the shapes of the library's Kotlin serializers.
+ * Error codes are those of the library's Kotlin source.
  */
-export function createHealthConnectSimulator() {
-  const recordsByType = Object.fromEntries(
-    Object.values(RECORD_TYPE_BY_KIND).map((recordType) => [recordType, []]),
-  );
+export function createHealthConnectSimulator(clock) {
+  const storedRecords = [];
   const state = {
-    sdkStatus: SdkAvailabilityStatus.SDK_AVAILABLE,
+    sdkStatus: SDK_AVAILABLE,
     isInitialized: false,
+    isInForeground: true,
     showsPrompt: true,
     failsReads: false,
+    supportsBackgroundReads: true,
+    // Android 14 and later return no record to a background read without the permission; earlier
+    // versions reject it.
+    rejectsBackgroundReads: false,
     // Android 14 and later match a time range by start time; earlier versions by overlap.
     matchesByOverlap: false,
     lastPageToken: null,
     grantedPermissions: [],
     deniedTypes: [],
-    stalledTypes: [],
+    hangingTypes: [],
     insertedRecords: [],
+    reads: [],
     settingsOpenCount: 0,
+    callCount: 0,
   };
+
+  function hasPermission(accessType, recordType) {
+    return state.grantedPermissions.some(
+      (permission) => permission.accessType === accessType && permission.recordType === recordType,
+    );
+  }
+
+  function isGrantable({ recordType }) {
+    if (recordType === BACKGROUND_RECORD_TYPE && !state.supportsBackgroundReads) return false;
+    return !state.deniedTypes.includes(recordType);
+  }
 
   function assertInitialized() {
     if (!state.isInitialized) {
@@ -58,22 +62,44 @@ export function createHealthConnectSimulator() {
 
   function assertPermission(accessType, recordType) {
     assertInitialized();
-    const isGranted = state.grantedPermissions.some(
-      (permission) => permission.accessType === accessType && permission.recordType === recordType,
-    );
-    if (!isGranted) throw createError('PERMISSION_ERROR', `Cannot ${accessType} ${recordType}`);
+    if (!hasPermission(accessType, recordType)) {
+      throw createError('PERMISSION_ERROR', `Cannot ${accessType} ${recordType}`);
+    }
   }
 
-  function matchesTimeRange(record, { startTime, endTime }) {
-    if (Date.parse(record.startTime) >= Date.parse(endTime)) return false;
-    const comparedTime = state.matchesByOverlap ? record.endTime : record.startTime;
-    return Date.parse(comparedTime) >= Date.parse(startTime);
+  function consumeReadQuota() {
+    const nowMs = clock.getNowMs();
+    const { isInForeground } = state;
+    state.reads = state.reads.filter(({ timeMs }) => nowMs - timeMs < DAY_MS);
+    const countReads = (windowMs) =>
+      state.reads.filter(
+        (read) => read.isInForeground === isInForeground && nowMs - read.timeMs < windowMs,
+      ).length;
+    const isExceeded = READ_QUOTAS.some(
+      (quota) =>
+        quota.isInForeground === isInForeground && countReads(quota.windowMs) >= quota.maxReadCount,
+    );
+    if (isExceeded) throw createError('SERVICE_UNAVAILABLE', 'API call quota exceeded');
+    state.reads.push({ timeMs: nowMs, isInForeground });
+  }
+
+  function findRecords(recordType, { startTime, endTime }) {
+    if (!state.isInForeground && !hasPermission('read', BACKGROUND_RECORD_TYPE)) {
+      if (!state.rejectsBackgroundReads) return [];
+      throw createError('PERMISSION_ERROR', `Must be in foreground to read ${recordType}`);
+    }
+    const [rangeStartMs, rangeEndMs] = [startTime, endTime].map(Date.parse);
+    return storedRecords
+      .filter((stored) => stored.recordType === recordType && stored.startMs < rangeEndMs)
+      .filter(({ startMs, endMs }) => (state.matchesByOverlap ? endMs : startMs) >= rangeStartMs)
+      .sort((first, second) => first.startMs - second.startMs)
+      .map(({ record }) => record);
   }
 
   const library = {
     getSdkStatus: async () => state.sdkStatus,
     async initialize() {
-      if (state.sdkStatus !== SdkAvailabilityStatus.SDK_AVAILABLE) {
+      if (state.sdkStatus !== SDK_AVAILABLE) {
         throw createError('SERVICE_UNAVAILABLE', 'Service not available');
       }
       state.isInitialized = true;
@@ -82,10 +108,11 @@ export function createHealthConnectSimulator() {
     async requestPermission(permissions) {
       assertInitialized();
       if (!state.showsPrompt) return [];
-      state.grantedPermissions = permissions.filter(
-        ({ recordType }) => !state.deniedTypes.includes(recordType),
-      );
-      return state.grantedPermissions;
+      const newPermissions = permissions
+        .filter(isGrantable)
+        .filter(({ accessType, recordType }) => !hasPermission(accessType, recordType));
+      state.grantedPermissions = [...state.grantedPermissions, ...newPermissions];
+      return newPermissions;
     },
     async getGrantedPermissions() {
       assertInitialized();
@@ -93,12 +120,13 @@ export function createHealthConnectSimulator() {
     },
     async readRecords(recordType, { timeRangeFilter, pageToken, pageSize = DEFAULT_PAGE_SIZE }) {
       assertPermission('read', recordType);
-      if (state.stalledTypes.includes(recordType)) await new Promise(() => {});
-      if (state.failsReads) throw createError('UNDERLYING_ERROR', 'API call quota exceeded');
-      if (pageToken === '') throw createError('ARGUMENT_VALIDATION_ERROR', 'Invalid page token');
-      const matches = recordsByType[recordType].filter((record) =>
-        matchesTimeRange(record, timeRangeFilter),
-      );
+      consumeReadQuota();
+      if (state.hangingTypes.includes(recordType)) await waitForever();
+      if (state.failsReads) throw createError('UNDERLYING_ERROR', 'Binder transaction failed');
+      if (pageToken === '' || pageSize > MAX_PAGE_SIZE) {
+        throw createError('ARGUMENT_VALIDATION_ERROR', 'Invalid pageToken or pageSize');
+      }
+      const matches = findRecords(recordType, timeRangeFilter);
       const startIndex = Number(pageToken ?? 0);
       const endIndex = startIndex + pageSize;
       return {
@@ -117,43 +145,12 @@ export function createHealthConnectSimulator() {
   };
 
   function recordSample(sample) {
-    recordsByType[RECORD_TYPE_BY_KIND[sample.kind]].push(serializeRecord(sample));
+    const { kind, startMs, endMs } = sample;
+    const recordType = RECORD_TYPE_BY_KIND[kind];
+    storedRecords.push({ recordType, startMs, endMs, record: serializeRecord(sample) });
   }
 
-  return { library, state, recordSample };
-}
-
-function serializeRecord({ kind, recorder = 'watch', isManual, recordingMethod, ...fields }) {
-  const defaultMethod = isManual
-    ? RecordingMethod.RECORDING_METHOD_MANUAL_ENTRY
-    : RecordingMethod.RECORDING_METHOD_AUTOMATICALLY_RECORDED;
-  const record = {
-    ...serializeInterval(fields),
-    metadata: { ...RECORDERS[recorder], recordingMethod: recordingMethod ?? defaultMethod },
-  };
-  const { quantity, pause, stages = [] } = fields;
-  if (kind === 'steps') return { ...record, count: quantity };
-  if (kind === 'activeCalories') {
-    return { ...record, energy: { inKilocalories: quantity, inCalories: quantity * 1000 } };
-  }
-  if (kind === 'workout') {
-    const segmentType = ExerciseSegmentType.PAUSE;
-    return { ...record, segments: pause ? [{ ...serializeInterval(pause), segmentType }] : [] };
-  }
-  return {
-    ...record,
-    stages: stages.map(({ stage, ...interval }) => ({ ...serializeInterval(interval), stage })),
-  };
-}
-
-// Java's `Instant.toString` omits a zero fraction.
-function serializeInterval({ startMs, endMs }) {
-  const formatInstant = (timeMs) => new Date(timeMs).toISOString().replace('.000', '');
-  return { startTime: formatInstant(startMs), endTime: formatInstant(endMs) };
-}
-
-function createDevice(type, model) {
-  return { type, manufacturer: 'Example', model };
+  return { library: countCalls(library, state), state, recordSample };
 }
 
 function createError(code, message) {

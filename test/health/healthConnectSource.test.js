@@ -6,7 +6,7 @@ import {
 } from 'react-native-health-connect';
 
 import { getDayBounds, SECOND_MS } from '../../src/domain/dates';
-import { RECORD_TYPE_BY_KIND } from './healthConnectSimulator';
+import { RECORD_TYPE_BY_KIND } from './healthConnectRecords';
 import { createHealthConnectDevice } from './healthDevices';
 import { createInterval, parseTime, TODAY, YESTERDAY } from './healthSamples';
 
@@ -130,9 +130,9 @@ describe('access', () => {
   test('opens the store listing when Health Connect is missing or outdated', async () => {
     device.state.sdkStatus = SdkAvailabilityStatus.SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED;
     await healthSource.openSettings();
-    expect(device.openUrl).toHaveBeenCalledWith(
+    expect(device.openedUrls).toEqual([
       expect.stringContaining('market://details?id=com.google.android.apps.healthdata'),
-    );
+    ]);
   });
 });
 
@@ -141,11 +141,11 @@ describe('records', () => {
 
   test.each([null, ''])('reads every page until the token %p', async (lastPageToken) => {
     device.state.lastPageToken = lastPageToken;
-    for (let index = 0; index < 2500; index += 1) {
+    for (let index = 0; index < 12_000; index += 1) {
       const startMs = parseTime('08:00') + index * SECOND_MS;
       recordSample('steps', { startMs, endMs: startMs + SECOND_MS }, { quantity: 2 });
     }
-    expect(await readValue('steps')).toBe(5000);
+    expect(await readValue('steps')).toBe(24_000);
   });
 
   test('counts a record with an unknown recording method', async () => {

@@ -1,27 +1,51 @@
+import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { createHealthConnectSource } from '../../src/adapters/android/healthConnectSource';
 import { createHealthKitSource } from '../../src/adapters/ios/healthKitSource';
-import { createHealthConnectSimulator, RECORD_TYPE_BY_KIND } from './healthConnectSimulator';
-import { createHealthKitSimulator, MINDFUL_TYPE, TYPE_BY_KIND } from './healthKitSimulator';
+import { APP_LABEL_BY_PACKAGE_NAME, RECORD_TYPE_BY_KIND } from './healthConnectRecords';
+import { createHealthConnectSimulator } from './healthConnectSimulator';
+import { MINDFUL_TYPE, TYPE_BY_KIND } from './healthKitObjects';
+import { createHealthKitSimulator } from './healthKitSimulator';
 import { createDailySampleWriter, createInterval, parseTime } from './healthSamples';
 
 // Each device pairs an adapter with its simulator and has the controls of the `HealthSource`
-// contract. `createSource` returns another adapter over the same simulator.
+// contract. `createSource` returns the adapter of a new process on the same phone. This module
+// loads in plain Node.
 
-export function createHealthKitDevice({ hasHistory = true } = {}) {
-  const { library, state, recordSample } = createHealthKitSimulator();
-  const openUrl = jest.fn();
-  const clock = { getNowMs: () => parseTime('20:00') };
-  const createSource = () => createHealthKitSource(library, { clock, openUrl });
+const EVENING_CLOCK = { getNowMs: () => parseTime('20:00') };
+
+export function createHealthKitDevice({ clock = EVENING_CLOCK, hasHistory = true } = {}) {
+  const simulator = createHealthKitSimulator(clock);
+  const { library, state, recordSample } = simulator;
+  const openedUrls = [];
+  const loggedErrors = [];
+  const options = {
+    clock,
+    openUrl: async (url) => void openedUrls.push(url),
+    logger: { logError: (_scope, error) => void loggedErrors.push(error) },
+    system: {
+      isInForeground: () => state.isInForeground,
+      getBackgroundAvailability: async () =>
+        state.isBackgroundRefreshOn ? 'available' : 'refreshDisabled',
+      openAppSettings: async () => void openedUrls.push('app-settings:'),
+      storage: createFakeStorage(),
+    },
+  };
   // Without any recent sample, granted access is indistinguishable from denied access.
   if (hasHistory) {
     recordSample({ kind: 'steps', ...createInterval('09:00', '10:00', '2027-01-02'), quantity: 1 });
   }
   return {
-    healthSource: createSource(),
-    createSource,
+    healthSource: createHealthKitSource(library, options),
+    createSource() {
+      simulator.restartProcess();
+      return createHealthKitSource(library, options);
+    },
+    library,
     state,
-    openUrl,
+    openedUrls,
+    loggedErrors,
     recordSample,
+    runDueDeliveries: simulator.runDueDeliveries,
     addSample: createDailySampleWriter(recordSample),
     denyAccess() {
       state.deniedTypes = [...Object.values(TYPE_BY_KIND), MINDFUL_TYPE];
@@ -29,23 +53,32 @@ export function createHealthKitDevice({ hasHistory = true } = {}) {
     failReads() {
       state.failsReads = true;
     },
-    stallReads: (kind) => state.stalledTypes.push(TYPE_BY_KIND[kind]),
+    hangReads: (kind) => state.hangingTypes.push(TYPE_BY_KIND[kind]),
     getMindfulSessions: () => state.mindfulSessions,
   };
 }
 
-export function createHealthConnectDevice() {
-  const { library, state, recordSample } = createHealthConnectSimulator();
-  const openUrl = jest.fn();
-  return {
-    healthSource: createHealthConnectSource(library, { openUrl }),
-    createSource() {
-      // A background task can start in a new process, whose client is not initialized.
-      state.isInitialized = false;
-      return createHealthConnectSource(library);
+export function createHealthConnectDevice({ clock = EVENING_CLOCK } = {}) {
+  const { library, state, recordSample } = createHealthConnectSimulator(clock);
+  const openedUrls = [];
+  const options = {
+    openUrl: async (url) => void openedUrls.push(url),
+    system: {
+      isInForeground: () => state.isInForeground,
+      getBackgroundAvailability: async () =>
+        state.supportsBackgroundReads ? 'available' : 'unsupported',
+      getAppLabel: (packageName) => APP_LABEL_BY_PACKAGE_NAME[packageName] ?? null,
     },
+  };
+  return {
+    healthSource: createHealthConnectSource(library, options),
+    createSource() {
+      state.isInitialized = false;
+      return createHealthConnectSource(library, options);
+    },
+    library,
     state,
-    openUrl,
+    openedUrls,
     recordSample,
     addSample: createDailySampleWriter(recordSample),
     denyAccess() {
@@ -55,7 +88,7 @@ export function createHealthConnectDevice() {
     failReads() {
       state.failsReads = true;
     },
-    stallReads: (kind) => state.stalledTypes.push(RECORD_TYPE_BY_KIND[kind]),
+    hangReads: (kind) => state.hangingTypes.push(RECORD_TYPE_BY_KIND[kind]),
     getMindfulSessions: () =>
       state.insertedRecords.map(({ startTime, endTime }) => ({
         start: Date.parse(startTime),
@@ -63,3 +96,9 @@ export function createHealthConnectDevice() {
       })),
   };
 }
+
+/** `[name, createDevice]` for `describe.each`. */
+export const HEALTH_DEVICES = [
+  ['HealthKit', createHealthKitDevice],
+  ['Health Connect', createHealthConnectDevice],
+];

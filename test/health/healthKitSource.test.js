@@ -5,7 +5,7 @@ import {
 
 import { shiftDate } from '../../src/domain/dates';
 import { createHealthKitDevice } from './healthDevices';
-import { MINDFUL_TYPE, TYPE_BY_KIND } from './healthKitSimulator';
+import { MINDFUL_TYPE, TYPE_BY_KIND } from './healthKitObjects';
 import { createInterval, parseTime, TODAY, YESTERDAY } from './healthSamples';
 
 let device;
@@ -76,7 +76,7 @@ describe('access', () => {
 
   test('opens the Health app as the settings', async () => {
     await healthSource.openSettings();
-    expect(device.openUrl).toHaveBeenCalledWith('x-apple-health://Sources/');
+    expect(device.openedUrls).toEqual(['x-apple-health://Sources/']);
   });
 });
 

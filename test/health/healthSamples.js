@@ -35,3 +35,8 @@ export function createDailySampleWriter(recordSample) {
     nextStartMsByKey.set(key, startMs);
   };
 }
+
+/** Returns the `dateRanges` of `readDays` for `dates` in the current time zone. */
+export function createDateRanges(...dates) {
+  return dates.map((date) => ({ date, ...getDayBounds(date) }));
+}

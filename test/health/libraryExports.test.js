@@ -2,9 +2,12 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import * as healthKit from '@kingstinct/react-native-healthkit';
+import * as healthKitTypes from '@kingstinct/react-native-healthkit/types';
 import * as healthConnect from 'react-native-health-connect';
 
+import { HEALTH_CONNECT_ENUMS } from './healthConnectRecords';
 import { createHealthConnectSimulator } from './healthConnectSimulator';
+import { HEALTH_KIT_ENUMS } from './healthKitObjects';
 import { createHealthKitSimulator } from './healthKitSimulator';
 
 // The HealthKit module binds its native methods on import.
@@ -37,4 +40,11 @@ describe.each([
   test('the simulator has exactly the functions that the adapter calls', () => {
     expect(Object.keys(createSimulator().library).sort()).toEqual(usedNames);
   });
+});
+
+test.each([
+  ['HealthKit', healthKitTypes, HEALTH_KIT_ENUMS],
+  ['Health Connect', healthConnect, HEALTH_CONNECT_ENUMS],
+])('the %s simulator has the enum values of the installed library', (_, library, enums) => {
+  expect({ ...library }).toMatchObject(enums);
 });

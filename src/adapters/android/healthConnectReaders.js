@@ -1,95 +1,141 @@
-import { getDayBounds, getLocalDate } from '../../domain/dates';
-import { clipIntervals, mergeIntervals } from '../../domain/intervals';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../domain/dates';
+import { getEnclosingInterval, includesTimestamp, subtractIntervals } from '../../domain/intervals';
+import { summarizeDays } from '../healthBreakdown';
 import {
-  calculateQuantityTotal,
-  calculateSleepHours,
-  calculateWorkoutMinutes,
   getSessionQueryRange,
-} from '../healthTotals';
-
-export const RECORD_TYPE_BY_KIND = {
-  steps: 'Steps',
-  activeCalories: 'ActiveCaloriesBurned',
-  workout: 'ExerciseSession',
-  sleep: 'SleepSession',
-};
+  groupItems,
+  listQuantityEntries,
+  listSleepEntries,
+  listWorkoutEntries,
+} from '../healthEntries';
 
 export const DEVICE_TYPE_PHONE = 2;
+const DEVICE_TYPE_WATCH = 1;
 const RECORDING_METHOD_MANUAL_ENTRY = 3;
 const SEGMENT_TYPE_PAUSE = 39;
 // Awake, out of bed, and awake in bed.
 const AWAKE_SLEEP_STAGES = [1, 3, 7];
 
-/** Each reader takes `(healthConnect, date)` and resolves to the day's value, or `null`. */
-export const READER_BY_KIND = {
-  steps: (healthConnect, date) =>
-    readQuantity(healthConnect, 'steps', date, (record) => record.count),
-  activeCalories: (healthConnect, date) =>
-    readQuantity(healthConnect, 'activeCalories', date, (record) => record.energy.inKilocalories),
-  workout: readWorkoutMinutes,
-  sleep: readSleepHours,
+const MIN_UTC_OFFSET_MS = -12 * HOUR_MS;
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
+
+const RECORDER_TYPE_BY_DEVICE_TYPE = { [DEVICE_TYPE_WATCH]: 'watch', [DEVICE_TYPE_PHONE]: 'phone' };
+
+const QUANTITY_READER = { getQueryRange: getQuantityQueryRange, listEntries: listDateEntries };
+
+// Every kind uses raw records, because aggregates include manual entries and report no data as 0.
+const READER_BY_KIND = {
+  steps: {
+    ...QUANTITY_READER,
+    parseFields: (record) => parseQuantity(record, record.count),
+  },
+  activeCalories: {
+    ...QUANTITY_READER,
+    parseFields: (record) => parseQuantity(record, record.energy.inKilocalories),
+  },
+  workout: {
+    getQueryRange: getSessionQueryRange,
+    listEntries: listWorkoutEntries,
+    parseFields: parseWorkout,
+  },
+  sleep: {
+    getQueryRange: getSessionQueryRange,
+    listEntries: listSleepEntries,
+    parseFields: parseSleep,
+  },
 };
 
-// Some apps keep a single record for the whole day that ends in the future. A record therefore
-// counts in full on the date it starts, and recorders are compared over the whole day.
-async function readQuantity(healthConnect, kind, date, getValue) {
-  const records = await readNonManualRecords(healthConnect, kind, getDayBounds(date));
-  const entries = records
-    .filter((record) => getLocalDate(parseInterval(record).startMs) === date)
-    .map((record) => ({
-      periodKey: date,
-      recorderKey: getRecorderKey(record.metadata),
-      value: getValue(record),
-    }));
-  return calculateQuantityTotal(entries);
+/** Returns the range of start times that holds every record of `kind` for `dateRanges`. */
+export function getQueryRange(kind, dateRanges) {
+  return READER_BY_KIND[kind].getQueryRange(dateRanges);
 }
 
-async function readWorkoutMinutes(healthConnect, date) {
-  const records = await readNonManualRecords(healthConnect, 'workout', getSessionQueryRange(date));
-  const intervals = records
-    // Many tracker apps omit `device`, so only an explicit phone is excluded.
-    .filter((record) => record.metadata.device?.type !== DEVICE_TYPE_PHONE)
-    .flatMap((record) => {
-      const pauses = record.segments?.filter((part) => part.segmentType === SEGMENT_TYPE_PAUSE);
-      return subtractParts(record, pauses);
-    });
-  return calculateWorkoutMinutes(intervals, date);
-}
-
-async function readSleepHours(healthConnect, date) {
-  const records = await readNonManualRecords(healthConnect, 'sleep', getSessionQueryRange(date));
-  const sleepRecords = records.map((record) => {
-    const awakeStages = record.stages?.filter(({ stage }) => AWAKE_SLEEP_STAGES.includes(stage));
-    return { ...parseInterval(record), asleepIntervals: subtractParts(record, awakeStages) };
+/** Returns the result of `readDays`. `getAppLabel(packageName)` names the app of a record. */
+export function summarizeRecords(kind, records, dateRanges, getAppLabel) {
+  const { parseFields, listEntries } = READER_BY_KIND[kind];
+  const recordersByKey = createRecorders(records, getAppLabel);
+  const samples = records.map((record) => {
+    const { exclusion = null, ...fields } = parseFields(record);
+    const isManual = record.metadata.recordingMethod === RECORDING_METHOD_MANUAL_ENTRY;
+    return {
+      ...parseInterval(record),
+      ...fields,
+      recorder: recordersByKey.get(getRecorderKey(record)),
+      exclusion: isManual ? 'manual' : exclusion,
+    };
   });
-  return calculateSleepHours(sleepRecords, date);
+  return summarizeDays(kind, dateRanges, (range) => listEntries(samples, range));
 }
 
-// Reads raw records, because aggregates include manual entries and report no data as 0.
-async function readNonManualRecords(healthConnect, kind, { startMs, endMs }) {
-  const timeRangeFilter = {
-    operator: 'between',
-    startTime: new Date(startMs).toISOString(),
-    endTime: new Date(endMs).toISOString(),
-  };
-  const records = [];
-  let pageToken;
-  // The last page's token is `null` or an empty string, depending on the Android version.
-  do {
-    const page = await healthConnect.readRecords(RECORD_TYPE_BY_KIND[kind], {
-      timeRangeFilter,
-      pageToken,
-    });
-    records.push(...page.records);
-    pageToken = page.pageToken;
-  } while (pageToken);
-  return records.filter(
-    ({ metadata }) => metadata.recordingMethod !== RECORDING_METHOD_MANUAL_ENTRY,
+// A record can belong to a date in any time zone.
+function getQuantityQueryRange(dateRanges) {
+  const rangesInAnyZone = dateRanges.map(({ date }) => ({
+    startMs: getUtcMidnightMs(date) - MAX_UTC_OFFSET_MS,
+    endMs: getUtcMidnightMs(date) + DAY_MS - MIN_UTC_OFFSET_MS,
+  }));
+  return getEnclosingInterval([...dateRanges, ...rangesInAnyZone]);
+}
+
+// Some apps keep a single record for the whole day that ends in the future. A record therefore
+// counts in full on the date it starts, in its own time zone if it names one.
+function listDateEntries(samples, range) {
+  const midnightMs = getUtcMidnightMs(range.date);
+  const wallTimeRange = { startMs: midnightMs, endMs: midnightMs + DAY_MS };
+  return listQuantityEntries(
+    samples.filter(({ startMs, utcOffsetMs }) =>
+      utcOffsetMs === null
+        ? includesTimestamp(range, startMs)
+        : includesTimestamp(wallTimeRange, startMs + utcOffsetMs),
+    ),
   );
 }
 
-function getRecorderKey({ dataOrigin, device }) {
+function parseQuantity({ startZoneOffset }, value) {
+  return { value, utcOffsetMs: startZoneOffset ? startZoneOffset.totalSeconds * SECOND_MS : null };
+}
+
+function parseWorkout(record) {
+  const pauses = record.segments?.filter(({ segmentType }) => segmentType === SEGMENT_TYPE_PAUSE);
+  return {
+    activeIntervals: subtractParts(record, pauses),
+    // Many tracker apps omit `device`, so only an explicit phone is excluded.
+    exclusion: getRecorderType(record) === 'phone' ? 'noWatch' : null,
+  };
+}
+
+function parseSleep(record) {
+  const awakeStages = record.stages?.filter(({ stage }) => AWAKE_SLEEP_STAGES.includes(stage));
+  const activeIntervals = subtractParts(record, awakeStages);
+  if (activeIntervals.length > 0) return { activeIntervals };
+  return { activeIntervals: [parseInterval(record)], exclusion: 'inBedOnly' };
+}
+
+/** A watch or a phone gets its app's label only where that tells it apart from another one. */
+function createRecorders(records, getAppLabel) {
+  const firstRecords = groupItems(records, getRecorderKey).map(([record]) => record);
+  return new Map(
+    firstRecords.map((record) => {
+      const key = getRecorderKey(record);
+      const recorderType = getRecorderType(record);
+      const needsLabel =
+        recorderType === 'app' ||
+        firstRecords.some((other) => other !== record && getRecorderType(other) === recorderType);
+      const label = needsLabel ? getAppLabel(record.metadata.dataOrigin) : null;
+      return [key, { key, label, recorderType }];
+    }),
+  );
+}
+
+function getRecorderKey({ metadata: { dataOrigin, device } }) {
   return [dataOrigin, device?.type, device?.manufacturer, device?.model].join('/');
+}
+
+function getRecorderType({ metadata }) {
+  return RECORDER_TYPE_BY_DEVICE_TYPE[metadata.device?.type] ?? 'app';
+}
+
+function getUtcMidnightMs(date) {
+  return Date.parse(`${date}T00:00:00Z`);
 }
 
 function parseInterval({ startTime, endTime }) {
@@ -98,13 +144,5 @@ function parseInterval({ startTime, endTime }) {
 
 /** Returns the intervals of `record` outside `parts`, a subset of its stages or segments. */
 function subtractParts(record, parts = []) {
-  const bounds = parseInterval(record);
-  const remainingIntervals = [];
-  let startMs = bounds.startMs;
-  for (const part of mergeIntervals(parts.map(parseInterval))) {
-    remainingIntervals.push({ startMs, endMs: part.startMs });
-    startMs = part.endMs;
-  }
-  remainingIntervals.push({ startMs, endMs: bounds.endMs });
-  return clipIntervals(remainingIntervals, bounds);
+  return subtractIntervals([parseInterval(record)], parts.map(parseInterval));
 }

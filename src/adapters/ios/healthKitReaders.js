@@ -1,10 +1,20 @@
-import { getDayBounds, getLocalDate, HOUR_MS, SECOND_MS } from '../../domain/dates';
+import { clipIntervals, getEnclosingInterval, includesTimestamp } from '../../domain/intervals';
+import { isRecentRange, summarizeDays } from '../healthBreakdown';
 import {
-  calculateQuantityTotal,
-  calculateSleepHours,
-  calculateWorkoutMinutes,
   getSessionQueryRange,
-} from '../healthTotals';
+  groupItems,
+  listQuantityEntries,
+  listSleepEntries,
+  listWorkoutEntries,
+  sumValues,
+} from '../healthEntries';
+import {
+  parseQuantitySample,
+  parseSleepSample,
+  parseStandHour,
+  parseStatistic,
+  parseWorkout,
+} from './healthKitSamples';
 
 export const READ_TYPE_BY_KIND = {
   steps: 'HKQuantityTypeIdentifierStepCount',
@@ -13,132 +23,113 @@ export const READ_TYPE_BY_KIND = {
   sleep: 'HKCategoryTypeIdentifierSleepAnalysis',
   standHours: 'HKCategoryTypeIdentifierAppleStandHour',
 };
+const UNIT_BY_KIND = { steps: 'count', activeCalories: 'kcal' };
 
 const NO_LIMIT = 0;
 const OPERATOR_NOT_EQUAL_TO = 5;
-const STAND_HOUR_STOOD = 0;
-const SLEEP_IN_BED = 0;
-// Unspecified, core, deep and REM sleep.
-const SLEEP_ASLEEP_VALUES = [1, 3, 4, 5];
+const NOT_MANUAL_FILTER = {
+  withMetadataKey: 'HKWasUserEntered',
+  operatorType: OPERATOR_NOT_EQUAL_TO,
+  value: true,
+};
 
-// These apps save typed values. The iPhone's sensors use `com.apple.health.<UUID>` instead.
-const MANUAL_ENTRY_BUNDLE_IDS = ['com.apple.Health', 'com.apple.shortcuts'];
-const HANDHELD_DEVICE_PATTERN = /^(iPhone|iPad|iPod)/;
-
-/** Each reader takes `(healthKit, date)` and resolves to the day's value, or `null` for no data. */
-export const READER_BY_KIND = {
-  steps: (healthKit, date) => readQuantity(healthKit, READ_TYPE_BY_KIND.steps, 'count', date),
-  activeCalories: (healthKit, date) =>
-    readQuantity(healthKit, READ_TYPE_BY_KIND.activeCalories, 'kcal', date),
-  workout: readWorkoutMinutes,
-  sleep: readSleepHours,
+// Each reader resolves to a function that lists the entries of one date range.
+const READER_BY_KIND = {
+  steps: readQuantity,
+  activeCalories: readQuantity,
+  workout: readWorkouts,
+  sleep: readSleep,
   standHours: readStandHours,
 };
 
-/** Starts one query per read type. Each resolves to at most one sample that overlaps `range`. */
-export function probeReadTypes(healthKit, range) {
-  const options = { filter: createDateFilter(range), limit: 1 };
-  return [
-    healthKit.queryQuantitySamples(READ_TYPE_BY_KIND.steps, { ...options, unit: 'count' }),
-    healthKit.queryQuantitySamples(READ_TYPE_BY_KIND.activeCalories, { ...options, unit: 'kcal' }),
-    healthKit.queryWorkoutSamples(options),
-    healthKit.queryCategorySamples(READ_TYPE_BY_KIND.sleep, options),
-    healthKit.queryCategorySamples(READ_TYPE_BY_KIND.standHours, options),
-  ];
+/** Resolves to the result of `readDays`, from one query, or two for a quantity with history. */
+export async function readKind(healthKit, kind, dateRanges) {
+  const listEntries = await READER_BY_KIND[kind](healthKit, kind, dateRanges);
+  return summarizeDays(kind, dateRanges, listEntries);
+}
+
+/** Resolves to the library's objects of `kind` that overlap `range`. */
+export function querySamples(healthKit, kind, range, limit = NO_LIMIT) {
+  const type = READ_TYPE_BY_KIND[kind];
+  const unit = UNIT_BY_KIND[kind];
+  const options = { filter: createDateFilter(range), limit };
+  if (unit) return healthKit.queryQuantitySamples(type, { ...options, unit });
+  if (kind === 'workout') return healthKit.queryWorkoutSamples(options);
+  return healthKit.queryCategorySamples(type, options);
+}
+
+// Only today and yesterday use raw samples, because a watch saves thousands in two weeks.
+async function readQuantity(healthKit, kind, dateRanges) {
+  const recentRanges = dateRanges.filter((range) => isRecentRange(range, dateRanges));
+  const olderRanges = dateRanges.filter((range) => !recentRanges.includes(range));
+  const [objects, statistics] = await Promise.all([
+    querySamples(healthKit, kind, getEnclosingInterval(recentRanges)),
+    olderRanges.length > 0 ? queryStatistics(healthKit, kind, olderRanges) : [],
+  ]);
+  const samples = objects.map(parseQuantitySample);
+  return (range) =>
+    recentRanges.includes(range)
+      ? listQuantityEntries(samples.flatMap((sample) => clipSample(sample, range)))
+      : selectLargestRecorder(filterByStart(statistics, range));
+}
+
+async function readWorkouts(healthKit, kind, dateRanges) {
+  const objects = await querySamples(healthKit, kind, getEnclosingInterval(dateRanges));
+  const samples = objects.map(parseWorkout);
+  return (range) => listWorkoutEntries(samples, range);
+}
+
+async function readSleep(healthKit, kind, dateRanges) {
+  const objects = await querySamples(healthKit, kind, getSessionQueryRange(dateRanges));
+  const samples = objects.map(parseSleepSample);
+  return (range) => listSleepEntries(samples, range);
+}
+
+async function readStandHours(healthKit, kind, dateRanges) {
+  const objects = await querySamples(healthKit, kind, getEnclosingInterval(dateRanges));
+  const samples = objects.map(parseStandHour);
+  return (range) => listQuantityEntries(filterByStart(samples, range));
 }
 
 // HealthKit's merged total can add a phone to a watch once a metadata filter is set, so the
-// statistics are read per source.
-async function readQuantity(healthKit, type, unit, date) {
-  const dayBounds = getDayBounds(date);
-  const metadata = {
-    withMetadataKey: 'HKWasUserEntered',
-    operatorType: OPERATOR_NOT_EQUAL_TO,
-    value: true,
-  };
-  const hourlyStatistics = await healthKit.queryStatisticsCollectionForQuantitySeparateBySource(
-    type,
+// statistics are per source. They are hourly because its days follow the current time zone, and
+// `dateRanges` do not.
+async function queryStatistics(healthKit, kind, dateRanges) {
+  const range = getEnclosingInterval(dateRanges);
+  const statistics = await healthKit.queryStatisticsCollectionForQuantitySeparateBySource(
+    READ_TYPE_BY_KIND[kind],
     ['cumulativeSum'],
-    new Date(dayBounds.startMs),
+    new Date(range.startMs),
     { hour: 1 },
-    { filter: { ...createDateFilter(dayBounds), metadata }, unit },
+    {
+      filter: { ...createDateFilter(range), metadata: NOT_MANUAL_FILTER },
+      unit: UNIT_BY_KIND[kind],
+    },
   );
-  const entries = hourlyStatistics
-    // A sample that crosses midnight also produces an hour of the adjacent day.
-    .filter(({ startDate }) => getLocalDate(startDate.getTime()) === date)
-    .filter(({ source, sumQuantity }) => sumQuantity && !isManualEntrySource(source))
-    .map(({ startDate, source, sumQuantity }) => ({
-      periodKey: startDate.getTime(),
-      recorderKey: `${source.bundleIdentifier}/${source.name}`,
-      value: sumQuantity.quantity,
-    }));
-  return calculateQuantityTotal(entries);
+  return statistics.filter(({ sumQuantity }) => sumQuantity).map(parseStatistic);
 }
 
-async function readWorkoutMinutes(healthKit, date) {
-  const workouts = await healthKit.queryWorkoutSamples({
-    filter: createDateFilter(getDayBounds(date)),
-    limit: NO_LIMIT,
-  });
-  const intervals = workouts
-    .filter((workout) => !isManualEntry(workout) && isRecordedByWearable(workout))
-    // `duration` excludes pauses and `endDate` does not.
-    .map(({ startDate, duration }) => ({
-      startMs: startDate.getTime(),
-      endMs: startDate.getTime() + duration.quantity * SECOND_MS,
-    }));
-  return calculateWorkoutMinutes(intervals, date);
+function selectLargestRecorder(statistics) {
+  const verifiedStatistics = statistics.filter(({ exclusion }) => exclusion === null);
+  const groups = groupItems(verifiedStatistics, ({ recorder }) => recorder.key);
+  return groups.sort((first, second) => sumValues(second) - sumValues(first))[0] ?? [];
 }
 
-async function readSleepHours(healthKit, date) {
-  const range = getSessionQueryRange(date);
-  const samples = await queryNonManualSamples(healthKit, READ_TYPE_BY_KIND.sleep, range);
-  const records = samples
-    .filter(({ value }) => value !== SLEEP_IN_BED)
-    .map(({ startDate, endDate, value }) => {
-      const interval = { startMs: startDate.getTime(), endMs: endDate.getTime() };
-      const asleepIntervals = SLEEP_ASLEEP_VALUES.includes(value) ? [interval] : [];
-      return { ...interval, asleepIntervals };
-    });
-  return calculateSleepHours(records, date);
+/** As in HealthKit's statistics, a sample that crosses midnight is divided by duration. */
+function clipSample(sample, range) {
+  const durationMs = sample.endMs - sample.startMs;
+  if (durationMs === 0) return filterByStart([sample], range);
+  return clipIntervals([sample], range).map((part) => ({
+    ...sample,
+    ...part,
+    value: sample.value * ((part.endMs - part.startMs) / durationMs),
+  }));
 }
 
-async function readStandHours(healthKit, date) {
-  const dayBounds = getDayBounds(date);
-  const samples = await queryNonManualSamples(healthKit, READ_TYPE_BY_KIND.standHours, dayBounds);
-  const daySamples = samples.filter(({ startDate }) => getLocalDate(startDate.getTime()) === date);
-  if (daySamples.length === 0) return null;
-  const hourIndexes = daySamples
-    .filter(({ value }) => value === STAND_HOUR_STOOD)
-    .map(({ startDate }) => Math.floor((startDate.getTime() - dayBounds.startMs) / HOUR_MS));
-  return new Set(hourIndexes).size;
-}
-
-async function queryNonManualSamples(healthKit, categoryType, range) {
-  const samples = await healthKit.queryCategorySamples(categoryType, {
-    filter: createDateFilter(range),
-    limit: NO_LIMIT,
-  });
-  return samples.filter((sample) => !isManualEntry(sample));
+function filterByStart(samples, range) {
+  return samples.filter(({ startMs }) => includesTimestamp(range, startMs));
 }
 
 function createDateFilter({ startMs, endMs }) {
   return { date: { startDate: new Date(startMs), endDate: new Date(endMs) } };
-}
-
-function isManualEntry({ metadata, sourceRevision }) {
-  return Boolean(metadata.HKWasUserEntered) || isManualEntrySource(sourceRevision.source);
-}
-
-function isManualEntrySource(source) {
-  return MANUAL_ENTRY_BUNDLE_IDS.includes(source.bundleIdentifier);
-}
-
-// `productType` is the hardware that saved the workout; `device` is the hardware that measured it.
-function isRecordedByWearable({ sourceRevision, device }) {
-  if (sourceRevision.productType?.startsWith('Watch')) return true;
-  const deviceLabels = [device?.model, device?.hardwareVersion, device?.name].filter(Boolean);
-  return (
-    deviceLabels.length > 0 && !deviceLabels.some((label) => HANDHELD_DEVICE_PATTERN.test(label))
-  );
 }

@@ -1,5 +1,7 @@
 import { getDayBounds, getLocalDate, shiftDate } from '../../domain/dates';
-import { probeReadTypes, READ_TYPE_BY_KIND, READER_BY_KIND } from './healthKitReaders';
+import { FOREGROUND_ONLY_SYSTEM } from '../healthSystemDefaults';
+import { createBackgroundDelivery } from './healthKitDelivery';
+import { querySamples, READ_TYPE_BY_KIND, readKind } from './healthKitReaders';
 
 const SUPPORTED_KINDS = Object.keys(READ_TYPE_BY_KIND);
 const READ_TYPES = Object.values(READ_TYPE_BY_KIND);
@@ -13,44 +15,57 @@ const PROBE_DAY_COUNT = 14;
 const HEALTH_APP_SOURCES_URL = 'x-apple-health://Sources/';
 
 /**
- * A `HealthSource` over the module `@kingstinct/react-native-healthkit`.
+ * A `HealthSource` over the module `@kingstinct/react-native-healthkit`. Background delivery needs
+ * `logger`, and `healthSystem` as `system`.
  *
  * HealthKit reports a denied read as an empty result. Access therefore counts as denied when it was
  * never requested, or when every read type is empty for `PROBE_DAY_COUNT` days.
  */
-export function createHealthKitSource(healthKit, { clock, openUrl }) {
+export function createHealthKitSource(
+  healthKit,
+  { clock, openUrl, logger, system = FOREGROUND_ONLY_SYSTEM },
+) {
+  const delivery = createBackgroundDelivery(healthKit, { system, logger, wasAccessRequested });
+  let isRequestConfirmed = false;
+  let lastStatus = null;
+
   // Must be true before any query: querying a type that was never requested can crash.
   async function wasAccessRequested() {
-    if (!healthKit.isHealthDataAvailable()) return false;
-    const requestStatus = await healthKit.getRequestStatusForAuthorization({ toRead: READ_TYPES });
-    return requestStatus === REQUEST_STATUS_UNNECESSARY;
+    isRequestConfirmed ||=
+      healthKit.isHealthDataAvailable() &&
+      (await healthKit.getRequestStatusForAuthorization({ toRead: READ_TYPES })) ===
+        REQUEST_STATUS_UNNECESSARY;
+    return isRequestConfirmed;
   }
 
   // Resolves at the first sample found, without waiting for the other probes. A failed probe, as on
   // a locked phone, is not evidence of denial.
   function isEveryReadTypeEmpty() {
     const today = getLocalDate(clock.getNowMs());
-    const probes = probeReadTypes(healthKit, {
+    const range = {
       startMs: getDayBounds(shiftDate(today, -PROBE_DAY_COUNT)).startMs,
       endMs: getDayBounds(today).endMs,
-    });
+    };
     return new Promise((resolve) => {
-      const checks = probes.map(async (probe) => {
-        if ((await probe).length > 0) resolve(false);
+      const probes = SUPPORTED_KINDS.map(async (kind) => {
+        if ((await querySamples(healthKit, kind, range, 1)).length > 0) resolve(false);
       });
-      Promise.all(checks).then(
+      Promise.all(probes).then(
         () => resolve(true),
         () => resolve(false),
       );
     });
   }
 
+  async function readStatus() {
+    if (await wasAccessRequested()) return (await isEveryReadTypeEmpty()) ? 'denied' : 'granted';
+    return healthKit.isHealthDataAvailable() ? 'denied' : 'unavailable';
+  }
+
   async function getAccessStatus() {
-    if (!healthKit.isHealthDataAvailable()) return { status: 'unavailable', grantedKinds: [] };
-    if (!(await wasAccessRequested()) || (await isEveryReadTypeEmpty())) {
-      return { status: 'denied', grantedKinds: [] };
-    }
-    return { status: 'granted', grantedKinds: SUPPORTED_KINDS };
+    const status = await readStatus();
+    lastStatus = status;
+    return { status, grantedKinds: status === 'granted' ? SUPPORTED_KINDS : [] };
   }
 
   return {
@@ -68,9 +83,17 @@ export function createHealthKitSource(healthKit, { clock, openUrl }) {
       await openUrl(HEALTH_APP_SOURCES_URL);
     },
 
+    async readDays(kind, dateRanges) {
+      if (!(await wasAccessRequested())) return 'denied';
+      if (dateRanges.length === 0) return [];
+      const days = await readKind(healthKit, kind, dateRanges);
+      const isEmpty = days.every((day) => day.value === null && day.breakdown.length === 0);
+      return isEmpty && lastStatus === 'denied' ? 'denied' : days;
+    },
+
     async readDaily(kind, date) {
       if (!(await wasAccessRequested())) return 'denied';
-      const value = await READER_BY_KIND[kind](healthKit, date);
+      const [{ value }] = await readKind(healthKit, kind, [{ date, ...getDayBounds(date) }]);
       if (value === null && (await isEveryReadTypeEmpty())) return 'denied';
       return { value, verified: true };
     },
@@ -86,5 +109,18 @@ export function createHealthKitSource(healthKit, { clock, openUrl }) {
       );
       return Boolean(savedSample);
     },
+
+    getBackgroundStatus: () => system.getBackgroundAvailability(),
+
+    async requestBackgroundAccess() {
+      if ((await system.getBackgroundAvailability()) === 'refreshDisabled') {
+        await system.openAppSettings();
+      }
+    },
+
+    setBackgroundKinds: (kinds) =>
+      delivery.setTypes(kinds.map((kind) => READ_TYPE_BY_KIND[kind]).sort()),
+
+    subscribeBackgroundDelivery: delivery.subscribe,
   };
 }
