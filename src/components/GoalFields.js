@@ -5,7 +5,6 @@ import { useAction } from '../context/useAction';
 import { useNumberField, validateFields } from '../context/useNumberField';
 import { GOAL_LIMITS_BY_KIND, UNLOCK_TARGET_LIMITS } from '../domain/inputLimits';
 import { saveGoals } from '../services/earning/targetService';
-import { ErrorBanner } from './Banner';
 import { NumberField } from './NumberField';
 
 /** The form of the two daily goals, shared by onboarding and Settings. */
@@ -25,7 +24,8 @@ export function useGoalsForm() {
   return { stepGoal, unlockTarget, isDirty, isPending, error, submitForm };
 }
 
-export function GoalFields({ form }) {
+/** `stepGoalOffer` is shown under the step goal. */
+export function GoalFields({ form, stepGoalOffer }) {
   const { t } = useTranslation();
   return (
     <>
@@ -35,13 +35,13 @@ export function GoalFields({ form }) {
         hint={t('settings.goals.stepGoalHint')}
         field={form.stepGoal}
       />
+      {stepGoalOffer}
       <NumberField
         label={t('settings.goals.unlockTarget')}
         unit={t('common.unit.min')}
         hint={t('settings.goals.unlockTargetHint')}
         field={form.unlockTarget}
       />
-      <ErrorBanner error={form.error} />
     </>
   );
 }

@@ -1,8 +1,7 @@
-import { getLocalDate } from '../domain/dates';
-import { formatNumber, formatQuantity, formatTime, formatValue } from './format';
+import { canEarnMore } from '../domain/earningDay';
+import { BREATHWORK_SOURCE_ID, DEFAULT_BREATHWORK_LENGTH_MIN } from '../domain/sources';
+import { formatQuantity, formatTime, formatValue } from './format';
 import { i18n } from './i18n';
-
-const RATE_QUANTITY_BY_UNIT = { steps: 1000, kcal: 100, min: 1, h: 1 };
 
 export function getSourceName(sourceId) {
   return i18n.t(`sources.${sourceId}.name`);
@@ -12,23 +11,19 @@ export function getSourceName(sourceId) {
 export function describeProgress({ value, goal, unit }) {
   return i18n.t('earn.progress', {
     value: formatValue(value ?? 0, unit),
-    goal: unit === 'steps' ? formatValue(goal, unit) : formatQuantity(goal, unit),
+    goal: formatGoal(goal, unit),
   });
 }
 
-/** Returns, for example, "7.5 cr per 1,000". */
-export function describeRate({ ratePerUnit, unit }) {
-  const quantity = RATE_QUANTITY_BY_UNIT[unit];
-  return i18n.t(`earn.ratePer.${unit}`, {
-    credits: formatNumber(ratePerUnit * quantity, 1),
-    quantity: formatNumber(quantity),
-  });
+/** Formats a goal with its unit, except for steps, where the source's name is the unit. */
+export function formatGoal(goal, unit) {
+  return unit === 'steps' ? formatValue(goal, unit) : formatQuantity(goal, unit);
 }
 
-/** Returns what stops a source from being read, or `null`. */
-export function describeUnreadableReason(source) {
-  if (source.accessError) return i18n.t(`earn.problem.${source.accessError}.title`);
-  return source.needsApps ? i18n.t('earn.status.needsApps') : null;
+/** Returns why `source` has no current reading, or `null`. */
+export function describeReadError(source) {
+  if (source.accessError) return i18n.t(`earn.accessError.${source.accessError}.title`);
+  return source.isStale ? describeStaleData(source) : null;
 }
 
 export function describeStaleData({ fetchedAt }) {
@@ -36,27 +31,34 @@ export function describeStaleData({ fetchedAt }) {
   return i18n.t('earn.status.stale', { time: formatTime(fetchedAt) });
 }
 
-/** Returns one line on where an enabled source stands today. */
-export function describeSourceStatus(source, day) {
-  const { value, goal, unit, valueToNextCredit } = source;
-  const blocker = describeUnreadableReason(source);
-  if (blocker) return blocker;
-  if (source.isStale) return describeStaleData(source);
-  if (day.isAtDailyMaximum || source.paidCredits >= source.maxCredits) {
-    return i18n.t('earn.status.dailyMaximum');
-  }
+/** Returns the status line of an enabled source that can be read. */
+export function describeSourceStatus(source, snapshot) {
+  const { id, value, goal, unit, paidCredits, valueToNextCredit } = source;
+  if (!snapshot.isTodayOpen) return i18n.t('earn.status.dateClosed');
+  if (!canEarnMore(source, snapshot)) return i18n.t('earn.status.dailyMaximum');
   if (value >= goal) return i18n.t('earn.status.goalReached');
-  if (source.kind === 'breathwork') {
-    const option = day.breathworkOptions.find(({ credits }) => credits > 0);
+  if (id === BREATHWORK_SOURCE_ID) {
+    const option = snapshot.breathworkOptions.find(({ credits }) => credits > 0);
     if (option) return i18n.t('earn.status.nextBreathwork', option);
   }
-  const isBeforeStart = source.paidCredits === 0;
-  const amount = isBeforeStart ? valueToNextCredit : goal - value;
-  return i18n.t(isBeforeStart ? 'earn.status.toStart' : 'earn.status.toGoal', {
-    quantity: i18n.t(`earn.more.${unit}`, { count: amount, amount: formatValue(amount, unit) }),
+  const isBeforeStart = paidCredits === 0 && valueToNextCredit > 0;
+  const count = isBeforeStart ? valueToNextCredit : goal - value;
+  return i18n.t(`earn.status.${isBeforeStart ? 'toStart' : 'toGoal'}.${unit}`, {
+    count,
+    amount: formatValue(count, unit),
   });
 }
 
-export function hasTrackingStartedToday({ appsSelectedAt }, today) {
-  return appsSelectedAt !== null && getLocalDate(appsSelectedAt) === today;
+/** Returns today's breathwork minutes, and what the next session or sessions would pay. */
+export function describeBreathworkSummary(source, snapshot) {
+  const progress = describeProgress(source);
+  const payingOptions = snapshot.breathworkOptions.filter(({ credits }) => credits > 0);
+  const option =
+    payingOptions.find(({ lengthMin }) => lengthMin === DEFAULT_BREATHWORK_LENGTH_MIN) ??
+    payingOptions[0];
+  if (option) return i18n.t('earn.breathwork.reward', { progress, ...option });
+  if (!source.enabled) return i18n.t('earn.breathwork.off', { progress });
+  if (!canEarnMore(source, snapshot)) return i18n.t('earn.breathwork.noReward', { progress });
+  const quantity = formatQuantity(source.valueToNextCredit, source.unit);
+  return i18n.t('earn.breathwork.laterReward', { progress, quantity });
 }

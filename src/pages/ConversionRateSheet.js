@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, ErrorBanner } from '../components/Banner';
+import { Banner } from '../components/Banner';
+import { SettingsPreview } from '../components/earn/SettingsPreview';
 import { Figure } from '../components/Figure';
 import { FormSheet } from '../components/FormSheet';
 import { Slider } from '../components/Slider';
@@ -38,7 +39,9 @@ export function ConversionRateSheet() {
   return (
     <FormSheet
       title={t('settings.rate.title')}
-      subtitle={t('settings.appliesAtOnce')}
+      subtitle={t('earn.settings.rateHint')}
+      preview={<SettingsPreview profile={{ creditsPerMinute }} />}
+      error={error}
       isDirty={creditsPerMinute !== profile.creditsPerMinute}
       isPending={isPending}
       onSubmit={(onSaved) =>
@@ -60,7 +63,6 @@ export function ConversionRateSheet() {
         />
       </View>
       <Banner tone="info" message={example} />
-      <ErrorBanner error={error} />
     </FormSheet>
   );
 }

@@ -7,26 +7,38 @@ import { BreathworkCard } from '../components/earn/BreathworkCard';
 import { SourceRow } from '../components/earn/SourceRow';
 import { Page } from '../components/Page';
 import { PageTitle } from '../components/PageTitle';
+import { Row } from '../components/Row';
 import { SectionHeader } from '../components/SectionHeader';
+import { useOpenPaywall } from '../context/ProGateContext';
 import { useSnapshot } from '../context/SnapshotContext';
 import { BREATHWORK_SOURCE_ID, isAppTimeSource, isHealthSource } from '../domain/sources';
 import { formatCredits } from '../locales/format';
 
 export function EarnPage() {
   const { t } = useTranslation();
-  const { sources, isAtDailyMaximum, dailyMaximum } = useSnapshot();
+  const { sources, isPro, isAtDailyMaximum, dailyMaximum } = useSnapshot();
+  const openPaywall = useOpenPaywall();
   return (
     <Page isTab>
       <PageTitle isTab title={t('earn.title')} />
       {isAtDailyMaximum && (
         <Banner
-          tone="info"
-          icon="checkmark-circle"
+          tone="success"
           title={t('earn.status.dailyMaximum')}
           message={t('earn.dailyMaximum', { credits: formatCredits(dailyMaximum) })}
         />
       )}
       <BreathworkCard source={sources.find(({ id }) => id === BREATHWORK_SOURCE_ID)} />
+      {!isPro && (
+        <ListCard>
+          <Row
+            icon="sparkles"
+            title={t('earn.pro.title')}
+            subtitle={t('earn.pro.message')}
+            onPress={() => openPaywall('sources')}
+          />
+        </ListCard>
+      )}
       <SourceGroup title={t('earn.appTimeGroup')} sources={sources.filter(isAppTimeSource)} />
       <SourceGroup title={t('earn.healthGroup')} sources={sources.filter(isHealthSource)} />
     </Page>
@@ -39,7 +51,7 @@ function SourceGroup({ title, sources }) {
   return (
     <>
       <SectionHeader title={title} />
-      {isGroupBlocked && <AccessErrorBanner problem={sources[0].accessError} />}
+      {isGroupBlocked && <AccessErrorBanner accessError={sources[0].accessError} />}
       <ListCard>
         {sources.map((source) => (
           <SourceRow key={source.id} source={source} />

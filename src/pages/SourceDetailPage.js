@@ -1,27 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ErrorBanner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { ListCard } from '../components/Card';
 import { HistoryCard } from '../components/earn/HistoryCard';
+import { PaymentNotices } from '../components/earn/PaymentNotices';
 import { RateCard } from '../components/earn/RateCard';
 import { SourceAppsRow } from '../components/earn/SourceAppsRow';
+import { SourceHeadline } from '../components/earn/SourceHeadline';
 import { SourceNotices } from '../components/earn/SourceNotices';
 import { useSourceActions } from '../components/earn/useSourceActions';
-import { Figure } from '../components/Figure';
 import { Page } from '../components/Page';
-import { Pill } from '../components/Pill';
 import { Row } from '../components/Row';
-import { SectionHeader } from '../components/SectionHeader';
 import { Text } from '../components/Text';
 import { Toggle } from '../components/Toggle';
 import { Toolbar } from '../components/Toolbar';
 import { useSnapshot } from '../context/SnapshotContext';
 import { BREATHWORK_SOURCE_ID, isAppTimeSource } from '../domain/sources';
-import { describeRate, describeSourceStatus, getSourceName } from '../locales/describeSource';
-import { formatQuantity, formatSignedNumber, formatValue } from '../locales/format';
-import { splitRow } from '../styles/theme';
+import { getSourceName } from '../locales/describeSource';
+import { formatQuantity } from '../locales/format';
 
 export function SourceDetailPage({ navigation, route }) {
   const { t } = useTranslation();
@@ -65,8 +62,9 @@ export function SourceDetailPage({ navigation, route }) {
 
   return (
     <Page toolbar={toolbar} footer={footer}>
-      <SourceHeadline source={source} day={snapshot} />
+      <SourceHeadline source={source} />
       <SourceNotices source={source} />
+      <PaymentNotices source={source} />
       <HistoryCard source={source} />
       <ListCard>
         {isAppTimeSource(source) && <SourceAppsRow source={source} onPress={actions.chooseApps} />}
@@ -77,11 +75,6 @@ export function SourceDetailPage({ navigation, route }) {
           onPress={() => navigation.navigate('SourceGoal', { sourceId: id })}
         />
       </ListCard>
-      <SectionHeader title={t('source.rate.title')}>
-        <Text variant="secondary" color="textMuted">
-          {describeRate(source)}
-        </Text>
-      </SectionHeader>
       <RateCard source={source} />
       <Text variant="caption" color="textMuted">
         {describeMeasurement()}
@@ -89,39 +82,3 @@ export function SourceDetailPage({ navigation, route }) {
     </Page>
   );
 }
-
-function SourceHeadline({ source, day }) {
-  const { t } = useTranslation();
-  const { id, value, goal, unit, enabled, paidCredits } = source;
-  const showsStatus = enabled && !source.accessError && !source.isStale;
-  return (
-    <View>
-      <View style={styles.titleRow}>
-        <Text variant="title" role="heading" style={styles.title}>
-          {getSourceName(id)}
-        </Text>
-        {source.needsPro && <Pill icon="lock-closed" label={t('common.pro')} />}
-        {!source.needsPro && paidCredits > 0 && (
-          <Pill label={t('common.shortCredits', { amount: formatSignedNumber(paidCredits) })} />
-        )}
-      </View>
-      <Figure
-        value={formatValue(value ?? 0, unit)}
-        caption={t('source.ofGoalToday', { goal: formatQuantity(goal, unit) })}
-      />
-      {showsStatus && (
-        <Text variant="secondaryLabel" color="accentText">
-          {describeSourceStatus(source, day)}
-        </Text>
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  titleRow: {
-    ...splitRow,
-    paddingTop: 4,
-  },
-  title: { flexShrink: 1 },
-});

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ErrorBanner } from '../components/Banner';
+import { SettingsPreview } from '../components/earn/SettingsPreview';
 import { FormSheet } from '../components/FormSheet';
 import { NumberField } from '../components/NumberField';
 import { useSnapshot } from '../context/SnapshotContext';
@@ -28,7 +28,9 @@ export function SourceGoalSheet({ route }) {
   return (
     <FormSheet
       title={getSourceName(id)}
-      subtitle={t('settings.appliesAtOnce')}
+      subtitle={t('earn.settings.goalsHint')}
+      preview={<SettingsPreview goal={{ sourceId: id, value: goalField.value ?? goal }} />}
+      error={error}
       isDirty={goalField.isDirty}
       isPending={isPending}
       onSubmit={submitForm}
@@ -42,7 +44,6 @@ export function SourceGoalSheet({ route }) {
         })}
         field={goalField}
       />
-      <ErrorBanner error={error} />
     </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
@@ -22,8 +22,10 @@ import { SessionGuard } from './SessionGuard';
 export function BreathworkGuide({ session, onComplete, onLeave }) {
   const { t } = useTranslation();
   const context = useServiceContext();
-  const { credits } = useSnapshot().breathworkOptions.find(
-    ({ lengthMin }) => lengthMin === session.lengthMin,
+  const { breathworkOptions } = useSnapshot();
+  // Later snapshots price a session that starts later, which can end on another date.
+  const [{ credits }] = useState(() =>
+    breathworkOptions.find(({ lengthMin }) => lengthMin === session.lengthMin),
   );
   const elapsedSeconds = usePolledValue(
     useCallback(

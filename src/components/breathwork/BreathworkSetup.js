@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useSnapshot } from '../../context/SnapshotContext';
 import { useAction } from '../../context/useAction';
+import { canEarnMore } from '../../domain/earningDay';
 import { BREATHWORK_SOURCE_ID } from '../../domain/sources';
 import { formatDuration, formatSignedNumber } from '../../locales/format';
 import { setSourceEnabled } from '../../services/earning/sourceService';
@@ -19,13 +20,9 @@ import { BreathworkLayout } from './BreathworkLayout';
 
 export function BreathworkSetup({ initialLengthMin, onStart }) {
   const { t } = useTranslation();
-  const { breathworkOptions, sources } = useSnapshot();
-  const { runAction } = useAction();
+  const { breathworkOptions } = useSnapshot();
   const [selectedLengthMin, setSelectedLengthMin] = useState(initialLengthMin);
-  const source = sources.find(({ id }) => id === BREATHWORK_SOURCE_ID);
-  const earnsNothing = breathworkOptions.every(({ credits }) => credits === 0);
-  const enableBreathwork = () =>
-    runAction((context) => setSourceEnabled(context, source.id, true), showEarnedToast);
+  const selectedOption = breathworkOptions.find(({ lengthMin }) => lengthMin === selectedLengthMin);
 
   return (
     <BreathworkLayout
@@ -33,19 +30,13 @@ export function BreathworkSetup({ initialLengthMin, onStart }) {
       title={t('sources.breathwork.name')}
       message={t('breathwork.intro')}
     >
-      {!source.enabled && (
-        <Banner
-          message={t('breathwork.sourceOff', { count: source.shareCount })}
-          actions={[{ label: t('source.turnOn'), onPress: enableBreathwork }]}
-        />
-      )}
-      {source.enabled && earnsNothing && <Banner tone="info" message={t('breathwork.maximum')} />}
+      <RewardNotice option={selectedOption} />
       <ChipGroup label={t('breathwork.length')}>
         {breathworkOptions.map((option) => (
           <LengthOption
             key={option.lengthMin}
             option={option}
-            isSelected={option.lengthMin === selectedLengthMin}
+            isSelected={option === selectedOption}
             onPress={() => setSelectedLengthMin(option.lengthMin)}
           />
         ))}
@@ -57,6 +48,32 @@ export function BreathworkSetup({ initialLengthMin, onStart }) {
       />
     </BreathworkLayout>
   );
+}
+
+/** Explains why `option` pays nothing, or pays on another date. */
+function RewardNotice({ option }) {
+  const { t } = useTranslation();
+  const snapshot = useSnapshot();
+  const { runAction } = useAction();
+  const source = snapshot.sources.find(({ id }) => id === BREATHWORK_SOURCE_ID);
+  const enableBreathwork = () =>
+    runAction((context) => setSourceEnabled(context, source.id, true), showEarnedToast);
+
+  if (!source.enabled) {
+    return (
+      <Banner
+        message={t('breathwork.sourceOff', { count: source.shareCount })}
+        actions={[{ label: t('source.turnOn'), onPress: enableBreathwork }]}
+      />
+    );
+  }
+  if (option.endDate !== snapshot.today) {
+    return <Banner tone="info" icon="moon" message={t('breathwork.endsTomorrow')} />;
+  }
+  if (snapshot.breathworkOptions.some(({ credits }) => credits > 0)) return null;
+  const quantity = formatDuration(source.valueToNextCredit);
+  const key = canEarnMore(source, snapshot) ? 'breathwork.laterReward' : 'breathwork.maximum';
+  return <Banner tone="info" message={t(key, { quantity })} />;
 }
 
 function LengthOption({ option, isSelected, onPress }) {

@@ -1,41 +1,49 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showEarnedToast } from '../../context/toasts';
 import { useAction } from '../../context/useAction';
-import { requestHealthAccessOrOpenSettings } from '../../services/system/permissionService';
 import { refreshEarnings } from '../../services/earning/refreshService';
+import { requestHealthAccessOrOpenSettings } from '../../services/system/permissionService';
 import { Banner } from '../Banner';
 import { ScreenTimeBanner } from '../ScreenTimeBanner';
-import { showEarnedToast } from '../../context/toasts';
 
-/** Explains a source's `accessError`, and offers the way to fix it. */
-export function AccessErrorBanner({ problem }) {
+/** Explains a source's `accessError`, and offers the fix. */
+export function AccessErrorBanner({ problem, accessError = problem }) {
   const { t } = useTranslation();
   const { runAction } = useAction();
-  if (!problem) return null;
-  const message = t(`earn.problem.${problem}.message`);
-  if (problem === 'screenTimeOff') return <ScreenTimeBanner message={message} />;
+  const [hasRequestedAccess, setHasRequestedAccess] = useState(false);
+  const message = t(`earn.accessError.${accessError}.message`);
+  if (accessError === 'screenTimeOff') return <ScreenTimeBanner message={message} />;
 
   async function requestAccessAndRefresh(context) {
     await requestHealthAccessOrOpenSettings(context);
     return refreshEarnings(context);
   }
 
+  function handleRequested(credits) {
+    showEarnedToast(credits);
+    setHasRequestedAccess(true);
+  }
+
   const openSettings = () => runAction(({ healthSource }) => healthSource.openSettings());
-  const actionsByProblem = {
+  const actionsByError = {
     healthOff: [
       {
         label: t('onboarding.health.action'),
-        onPress: () => runAction(requestAccessAndRefresh, showEarnedToast),
+        onPress: () => runAction(requestAccessAndRefresh, handleRequested),
       },
       { label: t('common.openSettings'), onPress: openSettings },
     ],
     healthUpdateRequired: [{ label: t('earn.updateHealthConnect'), onPress: openSettings }],
   };
+  const isRefused = hasRequestedAccess && accessError === 'healthOff';
   return (
     <Banner
-      title={t(`earn.problem.${problem}.title`)}
-      message={message}
-      actions={actionsByProblem[problem]}
+      role={isRefused ? 'alert' : undefined}
+      title={t(`earn.accessError.${accessError}.title`)}
+      message={isRefused ? t('earn.accessError.healthOff.refused') : message}
+      actions={actionsByError[accessError]}
     />
   );
 }

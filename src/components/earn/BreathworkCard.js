@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSnapshot } from '../../context/SnapshotContext';
-import { DEFAULT_BREATHWORK_LENGTH_MIN } from '../../domain/sources';
-import { describeProgress, getSourceName } from '../../locales/describeSource';
+import { describeBreathworkSummary, getSourceName } from '../../locales/describeSource';
 import { brandColors } from '../../styles/theme';
 import { Button } from '../Button';
 import { GradientCard } from '../GradientCard';
@@ -15,15 +14,7 @@ import { Touchable } from '../Touchable';
 export function BreathworkCard({ source }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const option = useSnapshot().breathworkOptions.find(
-    ({ lengthMin }) => lengthMin === DEFAULT_BREATHWORK_LENGTH_MIN,
-  );
-
-  function describeReward() {
-    if (option.credits > 0) return t('earn.breathwork.reward', option);
-    return t(source.enabled ? 'earn.breathwork.noReward' : 'earn.breathwork.off');
-  }
-
+  const snapshot = useSnapshot();
   return (
     <GradientCard style={styles.card}>
       <Touchable
@@ -38,10 +29,7 @@ export function BreathworkCard({ source }) {
             <Icon name="chevron-forward" size={18} color={brandColors.onGradientMuted} />
           </View>
           <Text variant="secondary" color={brandColors.onGradientMuted}>
-            {t('earn.breathwork.summary', {
-              progress: describeProgress(source),
-              reward: describeReward(),
-            })}
+            {describeBreathworkSummary(source, snapshot)}
           </Text>
         </View>
         <Icon name="leaf" size={30} color={brandColors.mint} />

@@ -1,13 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  describeUnreadableReason,
-  describeProgress,
-  describeRate,
-  describeStaleData,
-  getSourceName,
-} from '../../locales/describeSource';
+import { describeRate } from '../../locales/describeRate';
+import { describeProgress, describeReadError, getSourceName } from '../../locales/describeSource';
 import { formatNumber } from '../../locales/format';
 import { ORIGIN_ICONS } from '../originIcons';
 import { Pill } from '../Pill';
@@ -16,19 +11,29 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 
 export function SourceRow({ source }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, value, goal, startValue, enabled, accessError, isStale } = source;
-  const problem = describeUnreadableReason(source) ?? (isStale ? describeStaleData(source) : null);
+  const { id, value, goal, startValue, enabled, needsApps, needsPro } = source;
+  const readError = describeReadError(source);
+
+  function describeToday() {
+    if (!needsApps) return t('earn.progressToday', { progress: describeProgress(source) });
+    return t(needsPro ? `sources.${id}.examples` : 'earn.status.needsApps');
+  }
+
   return (
     <Row
       icon={ORIGIN_ICONS[id]}
       title={getSourceName(id)}
-      subtitle={problem ?? `${describeProgress(source)} · ${describeRate(source)}`}
-      subtitleColor={accessError || isStale ? 'warning' : 'textMuted'}
+      subtitle={readError ?? describeToday()}
+      subtitleColor={readError ? 'warning' : 'textMuted'}
       trailing={<SourceBadge source={source} />}
       onPress={() => navigation.navigate('SourceDetail', { sourceId: id })}
     >
       {enabled && <ProgressBar progress={(value ?? 0) / goal} markPosition={startValue / goal} />}
+      <Text variant="captionLabel" color={enabled || needsPro ? 'accentText' : 'textMuted'}>
+        {describeRate(source)}
+      </Text>
     </Row>
   );
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSnapshot } from '../../context/SnapshotContext';
 import { BREATHWORK_SOURCE_ID } from '../../domain/sources';
-import { formatNumber, formatTime } from '../../locales/format';
+import { formatNumber, formatSignedNumber, formatTime } from '../../locales/format';
 import { layout } from '../../styles/theme';
 import { ListCard } from '../Card';
 import { Icon } from '../Icon';
@@ -23,24 +23,30 @@ export function EarningSection({ onRefresh }) {
 
   return (
     <>
-      <SectionHeader title={t('home.earning')}>
+      <SectionHeader title={t('earn.home.title')}>
         <Text variant="secondary" color="textMuted">
-          <Text variant="secondaryLabel" color="accentText">
-            +{formatNumber(todayTotals.earned)}
-          </Text>{' '}
-          {t('home.earned')} ·{' '}
-          <Text variant="secondaryLabel">{formatNumber(todayTotals.spent)}</Text> {t('home.spent')}
+          <Trans
+            i18nKey="earn.home.totals"
+            values={{
+              earned: formatSignedNumber(todayTotals.earned),
+              spent: formatNumber(todayTotals.spent),
+            }}
+            components={{
+              earned: <Text variant="secondaryLabel" color="accentText" />,
+              spent: <Text variant="secondaryLabel" />,
+            }}
+          />
         </Text>
       </SectionHeader>
       <ListCard>
         {enabledSources.map((source) => (
-          <SourceProgressRow key={source.id} source={source} day={snapshot} />
+          <SourceProgressRow key={source.id} source={source} snapshot={snapshot} />
         ))}
         {enabledSources.length === 0 && (
           <Row
             icon="flash"
-            title={t('home.noSourcesTitle')}
-            subtitle={t('home.noSourcesMessage')}
+            title={t('earn.home.noSourcesTitle')}
+            subtitle={t('earn.home.noSourcesMessage')}
             onPress={() => navigation.navigate('Earn')}
           />
         )}

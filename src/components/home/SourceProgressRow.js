@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   describeProgress,
+  describeReadError,
   describeSourceStatus,
   getSourceName,
 } from '../../locales/describeSource';
@@ -12,10 +13,11 @@ import { ProgressBar } from '../ProgressBar';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
-export function SourceProgressRow({ source, day }) {
+export function SourceProgressRow({ source, snapshot }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, value, goal, startValue, paidCredits } = source;
+  const readError = describeReadError(source);
   return (
     <Row
       icon={ORIGIN_ICONS[id]}
@@ -36,11 +38,8 @@ export function SourceProgressRow({ source, day }) {
       onPress={() => navigation.navigate('SourceDetail', { sourceId: id })}
     >
       <ProgressBar progress={(value ?? 0) / goal} markPosition={startValue / goal} />
-      <Text
-        variant="caption"
-        color={source.accessError || source.isStale ? 'warning' : 'textMuted'}
-      >
-        {describeSourceStatus(source, day)}
+      <Text variant="caption" color={readError ? 'warning' : 'textMuted'}>
+        {readError ?? describeSourceStatus(source, snapshot)}
       </Text>
     </Row>
   );
