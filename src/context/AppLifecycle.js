@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { SECOND_MS } from '../domain/dates';
-import { refreshEntitlement } from '../services/billing/entitlementService';
+import { refreshEarnings } from '../services/earning/refreshService';
 import { handleAppOpen } from '../services/system/lifecycleService';
 import { isSnapshotOutdated } from '../services/system/snapshotService';
 import { useServiceContext } from './ServiceContext';
@@ -25,7 +25,6 @@ export function AppLifecycle() {
   const openApp = useEffectEvent(() => {
     if (isSnapshotOutdated(context, snapshot)) context.queryCache.reportChanges(['clock']);
     handleAppOpen(context).then(showEarnedToast, reportError);
-    refreshEntitlement(context).catch(reportError);
   });
 
   const openIfOutdated = useEffectEvent(() => {
@@ -33,7 +32,8 @@ export function AppLifecycle() {
   });
 
   useEffect(() => {
-    openApp();
+    // iOS mounts the app for a background launch too, which is not an open.
+    if (AppState.currentState !== 'background') openApp();
     const timer = setInterval(() => openIfOutdated(), SECOND_MS);
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') openApp();
@@ -43,6 +43,16 @@ export function AppLifecycle() {
       subscription.remove();
     };
   }, []);
+
+  // Pro sources are not read without Pro, so a purchase or a restore has to read them.
+  const readProSources = useEffectEvent(() =>
+    refreshEarnings(context).then(showEarnedToast, reportError),
+  );
+  const wasProRef = useRef(snapshot.isPro);
+  useEffect(() => {
+    if (snapshot.isPro && !wasProRef.current) readProSources();
+    wasProRef.current = snapshot.isPro;
+  }, [snapshot.isPro]);
 
   return null;
 }

@@ -6,6 +6,17 @@ export function listMetrics(connection, { sourceIds, fromDate, toDate }) {
   );
 }
 
+/** Returns `{ sourceId, measuredDayCount, activeDayCount }` for each source with a metric. */
+export function countMetricDays(connection, { sourceIds, fromDate, toDate }) {
+  return connection.getAllAsync(
+    `SELECT sourceId, count(value) AS measuredDayCount, total(value > 0) AS activeDayCount
+     FROM dailyMetric
+     WHERE sourceId IN (SELECT value FROM json_each(?)) AND date BETWEEN ? AND ?
+     GROUP BY sourceId`,
+    [JSON.stringify(sourceIds), fromDate, toDate],
+  );
+}
+
 /**
  * Stores `{ source, date, value, fetchedAt }` readings in one statement. A `null` value keeps the
  * stored one, and app time never decreases.
@@ -32,4 +43,11 @@ export function saveMetrics(connection, metrics) {
        END`,
     [JSON.stringify(rows)],
   );
+}
+
+export function removeMetricsBefore(connection, sourceId, date) {
+  return connection.runAsync('DELETE FROM dailyMetric WHERE sourceId = ? AND date < ?', [
+    sourceId,
+    date,
+  ]);
 }

@@ -10,16 +10,24 @@ export async function listSources(connection, date) {
      ORDER BY earnSource.rowid`,
     [date, date],
   );
-  return rows.map((row) => parseBooleans(row, ['proOnly', 'enabled']));
+  return rows.map((row) => ({
+    ...parseBooleans(row, ['proOnly', 'enabled']),
+    usageOffsetRows: JSON.parse(row.usageOffsetRows),
+  }));
 }
 
 export function updateSource(connection, id, changes) {
   return updateRow(connection, 'earnSource', changes, id);
 }
 
-/** Makes the next `commitWithEarnings` recompute every baseline. */
-export function invalidateBaselines(connection) {
-  return updateRow(connection, 'earnSource', { baselineDate: null });
+/** Stores what a change of apps adds to the app time that is measured on `date`. */
+export function saveUsageOffset(connection, id, { date, rows, countsFromMs }) {
+  return updateSource(connection, id, {
+    usageOffsetDate: date,
+    usageOffsetMin: 0,
+    usageOffsetRows: JSON.stringify(rows),
+    usageCountsFromMs: countsFromMs,
+  });
 }
 
 /** Remembers which sources are enabled, then leaves only the free one on. */

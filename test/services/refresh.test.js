@@ -77,7 +77,7 @@ describe('a health read that never resolves', () => {
     jest.useFakeTimers();
     advanceDays(context, 1);
     addGoalActivity();
-    jest.spyOn(context.healthSource, 'readDaily').mockReturnValue(createDeferred().promise);
+    jest.spyOn(context.healthSource, 'readDays').mockReturnValue(createDeferred().promise);
     openPromise = handleAppOpen(context);
     await jest.advanceTimersByTimeAsync(1);
   });

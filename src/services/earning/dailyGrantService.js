@@ -1,15 +1,20 @@
 import { calculatePreload, DAILY_CREDITS, PRELOAD_DAY_COUNT } from '../../domain/credits';
 import { shiftDate } from '../../domain/dates';
-import { appendEntry } from '../../models/ledgerEntryModel';
+import { appendEntry, hasEntry } from '../../models/ledgerEntryModel';
 import { getTotals } from '../../models/ledgerTotalModel';
 import { getProfile } from '../../models/profileModel';
-import { getGrantKey, isGrantDue, recordDate, recordGrant } from './calendarTransactions';
 import { createEntryTimestamp } from '../system/clock';
+import { getGrantKey, isGrantDue, recordDate, recordGrant } from './calendarTransactions';
+import { enterStoredReadings } from './storedReadingService';
 
 /** Grants the daily credits and any preload, if this is the first open of the date. */
-export function grantDailyCredits({ database, clock }) {
-  return database.write(async (connection) => {
+export async function grantDailyCredits(context) {
+  const { database, clock } = context;
+  // The preload depends on what the earlier dates earned.
+  await enterStoredReadings(context);
+  await database.write(async (connection) => {
     const { at, date } = createEntryTimestamp(clock);
+    if (await hasEntry(connection, getGrantKey(date))) return;
     await recordDate(connection, clock);
     const profile = await getProfile(connection);
     if (!profile.onboardingDone || !(await isGrantDue(connection, clock))) return;

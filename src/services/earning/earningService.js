@@ -1,16 +1,20 @@
+import { addAwayEarnings, getLastLedgerSequence } from '../../models/awayEarningModel';
 import { applyEntitlementToSources } from '../billing/entitlementTransactions';
 import { getToday } from '../system/clock';
 import { recomputeOutdatedBaselines } from './baselineTransactions';
 import { recordDate } from './calendarTransactions';
 import { appendDueEarnings, loadEarningInputs } from './earningTransactions';
+import { enterStoredReadings } from './storedReadingService';
 
 /**
- * Runs `change(connection, today)` and pays whatever is then due, in one transaction. Resolves to
- * the Credits earned.
+ * Runs `change(connection, today)` and pays whatever is then due, in one transaction. With `isAway`,
+ * Home reports those earnings later. Resolves to the Credits earned.
  */
-export function commitWithEarnings(context, change = async () => {}) {
+export async function commitWithEarnings(context, change = async () => {}, { isAway } = {}) {
+  await enterStoredReadings(context);
   return context.database.write(async (connection) => {
     const today = getToday(context.clock);
+    const sequence = isAway ? await getLastLedgerSequence(connection) : null;
     await recordDate(connection, context.clock);
     await change(connection, today);
 
@@ -20,6 +24,8 @@ export function commitWithEarnings(context, change = async () => {}) {
     if (haveSourcesChanged || haveBaselinesChanged) {
       inputs = await loadEarningInputs(connection, context, today);
     }
-    return appendDueEarnings(connection, inputs, context.clock.getNowMs());
+    const credits = await appendDueEarnings(connection, inputs, context.clock.getNowMs());
+    if (isAway) await addAwayEarnings(connection, sequence);
+    return credits;
   });
 }

@@ -1,45 +1,57 @@
 import pTimeout from 'p-timeout';
 
-import { getLocalDate, shiftDate } from '../../domain/dates';
 import { isAppTimeSource } from '../../domain/sources';
 import { READ_TIMEOUT_MS } from '../system/accessService';
+import { getToday } from '../system/clock';
+import { readUsageDays } from './usageReadService';
 
 /**
- * Reads the stored `baselineDays` that may be incomplete, then today. Resolves to the `history`
- * metrics that could be read, and to today's `metric` or `null` if that read failed.
+ * Reads `source` for the date of `plan`, in one range with the 14 dates before it if
+ * `includesHistory`. Resolves to `{ source, date, value, breakdown, history, readAt, canEarn }`,
+ * where `history` holds the past days with data, or is `null` if they were not read.
  */
-export async function readSourceMetrics(context, source, baselineDays, today) {
-  const readMetricOrNull = (date) =>
-    readMetric(context, source, date).catch((error) => {
-      context.logger.logError('refresh', error);
-      return null;
-    });
-  const dates = baselineDays.filter((day) => needsRead(day, today)).map((day) => day.date);
-  const history = (await Promise.all(dates.map(readMetricOrNull))).filter(Boolean);
-  return { history, metric: await readMetricOrNull(today) };
+export async function readSource(context, plan, source, includesHistory) {
+  if (!includesHistory) return readRange(context, plan, source, false);
+  try {
+    return await readRange(context, plan, source, true);
+  } catch (error) {
+    // A history that is too large for the timeout or the quota must not stop today from earning.
+    context.logger.logError('refresh', error);
+    return readRange(context, plan, source, false);
+  }
 }
 
-/** A past day is read again once a day while it is empty or a watch may still sync data for it. */
-function needsRead({ date, value, fetchedAt }, today) {
-  if (fetchedAt === null) return true;
-  const fetchedDate = getLocalDate(fetchedAt);
-  return fetchedDate !== today && (value === null || fetchedDate <= shiftDate(date, 1));
+async function readRange(context, plan, source, includesHistory) {
+  const readAt = context.clock.getNowMs();
+  const canEarn = plan.isTodayOpen && getToday(context.clock) === plan.today;
+  const dateRanges = includesHistory ? plan.dateRanges : plan.dateRanges.slice(-1);
+  const days = isAppTimeSource(source)
+    ? await readUsageDays(
+        context,
+        source,
+        dateRanges.map((range) => narrowRange(range, plan.clockSkewMs)),
+      )
+    : await readHealthDays(context, source, dateRanges);
+  const history = includesHistory ? days.slice(0, -1).filter((day) => day.value !== null) : null;
+  return { ...days.at(-1), source, history, readAt, canEarn };
 }
 
-async function readMetric(context, source, date) {
-  const readValue = isAppTimeSource(source) ? readUsageMinutes : readHealthValue;
-  const value = await pTimeout(readValue(context, source, date), { milliseconds: READ_TIMEOUT_MS });
-  return { source, date, value, fetchedAt: context.clock.getNowMs() };
+/**
+ * Android moves its usage events with a clock change, which would carry paid minutes into another
+ * date. The result holds only the times that belong to the date on both clocks.
+ */
+function narrowRange({ date, startMs, endMs }, clockSkewMs) {
+  return {
+    date,
+    startMs: startMs + Math.max(0, clockSkewMs),
+    endMs: endMs + Math.min(0, clockSkewMs),
+  };
 }
 
-async function readUsageMinutes({ screenTime }, source, date) {
-  const minutes = await screenTime.usage(source.appSelectionToken, date);
-  if (minutes === null || source.usageOffsetDate !== date) return minutes;
-  return Math.max(0, minutes + source.usageOffsetMin);
-}
-
-async function readHealthValue({ healthSource }, source, date) {
-  const reading = await healthSource.readDaily(source.kind, date);
-  if (!reading.verified) throw new Error(`No verified ${source.kind} reading for ${date}`);
-  return reading.value;
+async function readHealthDays({ healthSource }, { kind }, dateRanges) {
+  const days = await pTimeout(healthSource.readDays(kind, dateRanges), {
+    milliseconds: READ_TIMEOUT_MS,
+  });
+  if (days === 'denied') throw new Error(`healthSource.readDays returned "denied" for ${kind}`);
+  return days;
 }

@@ -1,122 +1,101 @@
-import pTimeout from 'p-timeout';
-
-import { findAccessError, isHealthSource } from '../../domain/sources';
-import { saveMetrics } from '../../models/dailyMetricModel';
-import { invalidateBaselines, listSources } from '../../models/earnSourceModel';
-import { coalesceCalls, settleAll } from '../../utils/async';
-import { READ_TIMEOUT_MS, readHealthAccess, readScreenTimeAccess } from '../system/accessService';
-import { loadBaselineDays } from './baselineTransactions';
-import { getToday } from '../system/clock';
+import { listEarningSources } from '../../domain/reading';
+import { findAccessError, isAppTimeSource, isHealthSource } from '../../domain/sources';
+import { settleAll } from '../../utils/async';
 import { commitWithEarnings } from './earningService';
-import { readSourceMetrics } from './metricReadService';
+import { readSource } from './metricReadService';
+import { prepareHealthReads, prepareUsageReads } from './readingAccessService';
+import { createReadingBatch } from './readingBatchService';
+import { loadReadingPlan } from './readingTransactions';
 
-const APP_TIME_GROUP = { includesSource: hasSelectedApps, prepareReads: prepareUsageReads };
-const HEALTH_GROUP = { includesSource: isHealthSource, prepareReads: readHealthAccess };
+const SOURCE_GROUPS = [
+  { includesSource: isAppTimeSource, prepareReads: prepareUsageReads },
+  { includesSource: isHealthSource, prepareReads: prepareHealthReads },
+];
 
 /**
- * Reads every health and app-time source and pays what it earned. A failed or slow read keeps the
- * stored metric, marks its source in `failedSourceIds`, and delays no other source. Resolves to the
- * Credits earned.
+ * Checks the permissions, reads the sources that can earn, and pays what they earned. Before
+ * onboarding ends it reads no source. `isAway` marks a run while Fairtime is not on screen.
+ * Resolves to the Credits earned.
  */
-export function refreshEarnings(context) {
-  return refreshGroups(context, [APP_TIME_GROUP, HEALTH_GROUP]);
+export function refreshEarnings(context, { isAway = false } = {}) {
+  const selectSources = (plan) => (plan.profile.onboardingDone ? listEarningSources(plan) : []);
+  return runRefresh(context, { selectSources, isAway, isRequested: false });
 }
 
-export function refreshAppTime(context) {
-  return refreshGroups(context, [APP_TIME_GROUP]);
+/** Reads one source with its history, also one that cannot earn. Resolves to the Credits earned. */
+export function refreshSource(context, sourceId) {
+  return refreshSources(context, [sourceId]);
 }
 
-async function refreshGroups(context, groups) {
-  const today = getToday(context.clock);
-  const { sources, daysBySourceId } = await context.database.read(async (connection) => {
-    const storedSources = await listSources(connection, today);
-    return {
-      sources: storedSources,
-      daysBySourceId: await loadBaselineDays(connection, storedSources, today),
-    };
-  });
-  const batch = createCommitBatch(context);
+/** Like `refreshSource`, with one permission check for all of `sourceIds`. */
+export function refreshSources(context, sourceIds) {
+  const selectSources = (plan) => plan.sources.filter(({ id }) => sourceIds.includes(id));
+  return runRefresh(context, { selectSources, isAway: false, isRequested: true });
+}
 
-  async function refreshSource(source) {
-    const reading = await readSourceMetrics(context, source, daysBySourceId[source.id], today);
-    setSourceFailed(context, source, reading.metric === null);
+/** A failed or slow read keeps the stored metric, marks its source, and delays no other source. */
+async function runRefresh(context, { selectSources, isAway, isRequested }) {
+  // This commit applies a new date or a lapse, which decide what is read.
+  const dueCredits = await commitWithEarnings(context, undefined, { isAway });
+  const plan = await context.database.readCached((connection) =>
+    loadReadingPlan(connection, context),
+  );
+  const batch = createReadingBatch(context, { isAway });
+
+  async function readAndAdd(source) {
+    let reading;
+    try {
+      reading = await readSource(context, plan, source, needsHistory(plan, source, isRequested));
+    } catch (error) {
+      reportFailure(context, [source], error);
+      return;
+    }
+    // In the background, a missing permission looks like a day without data.
+    if (isAway && reading.value === null && !reading.history?.length) return;
+    clearFailure(context, source);
     await batch.add(reading);
   }
 
-  async function refreshGroup(group) {
-    const readableSources = await prepareGroup(context, group, sources);
-    await settleAll(readableSources.map(refreshSource));
+  async function refreshGroup({ includesSource, prepareReads }) {
+    const sources = selectSources(plan).filter(includesSource);
+    if (isRequested && sources.length === 0) return;
+    try {
+      await prepareReads(context);
+    } catch (error) {
+      reportFailure(context, sources, error);
+      return;
+    }
+    await settleAll(sources.filter((source) => isReadable(context, source)).map(readAndAdd));
   }
 
-  // The first flush applies a new date or a lapse, even when there is nothing to read.
-  await settleAll([batch.flush(), ...groups.map(refreshGroup)]);
-  return batch.getEarnedCredits();
+  await settleAll(SOURCE_GROUPS.map(refreshGroup));
+  return dueCredits + (await batch.finish());
 }
 
-/** Resolves to the group's sources that can be read now. */
-async function prepareGroup(context, { includesSource, prepareReads }, sources) {
-  const groupSources = sources.filter(includesSource);
-  try {
-    await prepareReads(context);
-  } catch (error) {
-    context.logger.logError('refresh', error);
-    for (const source of groupSources) setSourceFailed(context, source, true);
-    return [];
-  }
-  return groupSources.filter((source) => !findAccessError(source, context.status.getState()));
+/** The history is read once a day, for data that synced late, and for as long as there is none. */
+function needsHistory(plan, source, isRequested) {
+  // Usage events that a clock change has moved would be stored under the wrong dates.
+  if (isAppTimeSource(source) && plan.clockSkewMs !== 0) return false;
+  const hasHistory = plan.sourceIdsWithHistory.includes(source.id);
+  return isRequested || source.historyReadDate !== plan.today || !hasHistory;
 }
 
-/** Readings that arrive during a commit share the next transaction, which keeps the queue short. */
-function createCommitBatch(context) {
-  const readings = [];
-  let earnedCredits = 0;
-  const flush = coalesceCalls(async () => {
-    earnedCredits += await commitWithEarnings(context, (connection) =>
-      storeReadings(connection, readings.splice(0)),
-    );
-  });
-  return {
-    flush,
-    add(reading) {
-      readings.push(reading);
-      return flush();
-    },
-    getEarnedCredits: () => earnedCredits,
-  };
+function isReadable({ status }, source) {
+  const deviceStatus = status.getState();
+  return (
+    !source.needsApps &&
+    !findAccessError(source, deviceStatus) &&
+    !deviceStatus.voidedSourceIds.includes(source.id)
+  );
 }
 
-async function storeReadings(connection, readings) {
-  const history = readings.flatMap((reading) => reading.history);
-  const metrics = [...history, ...readings.flatMap((reading) => reading.metric ?? [])];
-  if (metrics.length > 0) await saveMetrics(connection, metrics);
-  if (history.length > 0) await invalidateBaselines(connection);
+function reportFailure({ status, logger }, sources, error) {
+  logger.logError('refresh', error);
+  const sourceIds = [...status.getState().failedSourceIds, ...sources.map(({ id }) => id)];
+  status.update({ failedSourceIds: [...new Set(sourceIds)] });
 }
 
-function hasSelectedApps(source) {
-  return source.appSelectionToken !== null;
-}
-
-async function prepareUsageReads(context) {
-  const { isGranted } = await readScreenTimeAccess(context);
-  if (isGranted) await trackSelectedApps(context);
-}
-
-/** Makes the system measure exactly the stored app selections. */
-function trackSelectedApps(context) {
-  const { database, screenTime, clock } = context;
-  // Reading inside the queue guarantees that no monitor starts after "Delete all data".
-  return context.enqueueSystemTask(async () => {
-    const sources = await database.read((connection) => listSources(connection, getToday(clock)));
-    const selections = sources
-      .filter(hasSelectedApps)
-      .map((source) => ({ sourceId: source.id, token: source.appSelectionToken }));
-    await pTimeout(screenTime.trackUsage(selections), { milliseconds: READ_TIMEOUT_MS });
-  });
-}
-
-function setSourceFailed({ status }, { id }, hasFailed) {
+function clearFailure({ status }, source) {
   const { failedSourceIds } = status.getState();
-  if (failedSourceIds.includes(id) === hasFailed) return;
-  const otherIds = failedSourceIds.filter((failedId) => failedId !== id);
-  status.update({ failedSourceIds: hasFailed ? [...otherIds, id] : otherIds });
+  status.update({ failedSourceIds: failedSourceIds.filter((id) => id !== source.id) });
 }

@@ -1,64 +1,73 @@
-import pTimeout from 'p-timeout';
-
 import { countSelectedItems } from '../../domain/selectionSummary';
-import { listSources, updateSource } from '../../models/earnSourceModel';
-import { READ_TIMEOUT_MS } from '../system/accessService';
-import { getToday } from '../system/clock';
-import { commitWithEarnings } from './earningService';
-import { refreshAppTime } from './refreshService';
+import { assertSelectionChangeAllowed, commitSettingsChange } from '../unlock/settingsService';
 import { loadSource } from './earningTransactions';
-import { assertNoBlockSetOverlap, assertNoSourceOverlap } from './overlapService';
+import {
+  assertNoBlockSetOverlap,
+  assertNoSourceOverlap,
+  listOverlappingSources,
+} from './overlapService';
+import { isSelectionValid } from './readingAccessService';
+import { refreshSource } from './refreshService';
+import { loadAppsChangeInputs, writeSourceApps } from './sourceAppsTransactions';
 import { assertSourceEntitled } from './sourceService';
+import { measureUsageOffset } from './usageOffsetService';
 
 /**
  * Sets the apps of an app-time source. An empty selection removes them and disables the source.
- * Resolves to the Credits earned.
+ * Only adding an app needs Pro. Resolves to the Credits earned.
  */
-export async function setSourceApps(context, sourceId, token) {
-  const { database, screenTime, clock } = context;
-  const today = getToday(clock);
-  const source = await database.read((connection) =>
-    loadSource(connection, context, sourceId, today),
-  );
-  const isEmpty = countSelectedItems(await screenTime.getSelectionSummary(token)) === 0;
-  const newToken = isEmpty ? null : token;
-  if (newToken === source.appSelectionToken) return 0;
-  if (newToken) {
+export async function setSourceApps(context, sourceId, pickedToken) {
+  const { database, clock } = context;
+  const source = await database.read((connection) => loadSource(connection, context, sourceId));
+  const previousToken = source.appSelectionToken;
+  const token = (await isEmptySelection(context, pickedToken)) ? null : pickedToken;
+  if (token === previousToken) return refreshSource(context, sourceId);
+
+  if (await hasOtherApps(context, token, previousToken)) {
     assertSourceEntitled(source);
-    await assertNoBlockSetOverlap(context, newToken);
-    await assertNoSourceOverlap(context, newToken, sourceId);
+    await assertNoBlockSetOverlap(context, token);
+    await assertNoSourceOverlap(context, token, sourceId);
   }
+  await assertSelectionChangeAllowed(context, { sourceId, previousToken, token });
 
   // Time in the previous apps is paid before the system stops measuring them.
-  let credits = source.needsApps ? 0 : await refreshAppTime(context);
-  const earlierMinutes = newToken
-    ? await pTimeout(screenTime.usage(newToken, today), { milliseconds: READ_TIMEOUT_MS })
-    : null;
-  credits += await commitWithEarnings(context, async (connection) => {
-    const sources = await listSources(connection, today);
-    await updateSource(connection, sourceId, {
-      appSelectionToken: newToken,
-      appsSelectedAt: newToken && clock.getNowMs(),
-      ...(isEmpty && { enabled: false, enabledBeforeLapse: clearSuspendedFlag(source) }),
-      ...chooseUsageOffset({ sources, sourceId, earlierMinutes, today }),
-    });
-  });
-  return credits + (await refreshAppTime(context));
+  let credits = await refreshSource(context, sourceId);
+  const inputs = await database.read((connection) =>
+    loadAppsChangeInputs(connection, context, sourceId),
+  );
+  const change = {
+    source: inputs.source,
+    token,
+    offset: await measureUsageOffset(context, inputs, token),
+    removesApps: await removesApps(context, previousToken, token),
+  };
+  credits += await commitSettingsChange(context, (connection) =>
+    writeSourceApps(connection, clock, change),
+  );
+  return credits + (await refreshSource(context, sourceId));
 }
 
-function clearSuspendedFlag(source) {
-  return source.enabledBeforeLapse === null ? null : false;
-}
-
-/**
- * Once any selection was replaced today, earlier use of the new apps may already have been paid.
- * The offset then keeps the source's value and counts only use from now on.
- */
-function chooseUsageOffset({ sources, sourceId, earlierMinutes, today }) {
-  const source = sources.find(({ id }) => id === sourceId);
-  const isReplacement = source.appSelectionToken !== null;
-  if (!isReplacement && sources.every(({ usageOffsetDate }) => usageOffsetDate !== today)) {
-    return {};
+/** Removes the apps of `token` from every source, with or without Pro. */
+export async function removeAppsFromSources(context, token) {
+  for (const { id, appSelectionToken } of await listOverlappingSources(context, token)) {
+    const otherAppsToken = await context.screenTime.subtractSelection(appSelectionToken, token);
+    await setSourceApps(context, id, otherAppsToken);
   }
-  return { usageOffsetDate: today, usageOffsetMin: (source.value ?? 0) - (earlierMinutes ?? 0) };
+}
+
+/** Choosing the apps of a voided selection again is not a removal, so its history stays. */
+async function removesApps(context, previousToken, token) {
+  if (previousToken === null || !(await isSelectionValid(context, previousToken))) return false;
+  return hasOtherApps(context, previousToken, token);
+}
+
+/** Whether `firstToken` covers an app that `secondToken` does not. Either can be `null`. */
+async function hasOtherApps(context, firstToken, secondToken) {
+  if (firstToken === null) return false;
+  const otherAppsToken = await context.screenTime.subtractSelection(firstToken, secondToken);
+  return !(await isEmptySelection(context, otherAppsToken));
+}
+
+async function isEmptySelection({ screenTime }, token) {
+  return countSelectedItems(await screenTime.getSelectionSummary(token)) === 0;
 }

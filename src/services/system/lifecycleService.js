@@ -1,32 +1,69 @@
+import pTimeout from 'p-timeout';
+
+import { saveLastBackgroundRunTime } from '../../models/backgroundRunModel';
 import { getProfile } from '../../models/profileModel';
-import { settleAll } from '../../utils/async';
-import { grantDailyCredits } from '../earning/dailyGrantService';
+import { coalesceCalls, settleAll } from '../../utils/async';
 import { refreshEntitlement } from '../billing/entitlementService';
+import { grantDailyCredits } from '../earning/dailyGrantService';
 import { refreshEarnings } from '../earning/refreshService';
-import { openServiceContext } from './serviceContext';
 import { maintainLock } from '../unlock/shieldService';
+import { openServiceContext } from './serviceContext';
 import { syncSystemState } from './systemSyncService';
+
+export const STORE_WAIT_MS = 3000;
+
+const backgroundRunnersByContext = new WeakMap();
 
 /**
  * Handles a launch, a return to the foreground, midnight, or a pull to refresh. No step's failure
  * stops another. Resolves to the Credits that sources and rules earned.
  */
 export async function handleAppOpen(context) {
-  const [, , credits] = await settleAll([
+  const [, , readCredits, renewalCredits] = await settleAll([
     grantDailyCredits(context),
     maintainLock(context),
     refreshEarnings(context),
+    checkStore(context),
   ]).finally(() => context.queryCache.reportChanges(['appOpen']));
-  return credits;
+  return readCredits + renewalCredits;
 }
 
-/** Pays source and rule earnings without an open: it grants no daily credits and no preload. */
-export async function runBackgroundRefresh(adapters) {
+/**
+ * Restores a missed lock and pays sources and rules, for every background trigger. It grants no
+ * daily credits and no preload. Triggers that arrive during a run share the next one.
+ * `isOnScreen()` tells whether the user sees the result, which Home otherwise reports later.
+ */
+export async function runBackgroundRefresh(adapters, isOnScreen = () => false) {
   const context = await openServiceContext(adapters);
-  const { onboardingDone } = await context.database.read(getProfile);
+  if (!backgroundRunnersByContext.has(context)) {
+    const requestRun = coalesceCalls(() => runBackgroundSteps(context, { isAway: !isOnScreen() }));
+    backgroundRunnersByContext.set(context, requestRun);
+  }
+  await backgroundRunnersByContext.get(context)();
+}
+
+async function runBackgroundSteps(context, { isAway }) {
+  const { database, clock, logger } = context;
+  const { onboardingDone } = await database.readCached(getProfile);
   if (!onboardingDone) return;
-  // Without the store's response, a subscription renewed in the background would count as lapsed.
-  await refreshEntitlement(context);
-  await refreshEarnings(context);
-  await syncSystemState(context);
+  try {
+    await settleAll([
+      maintainLock(context),
+      refreshEarnings(context, { isAway }),
+      checkStore(context),
+      database.write((connection) => saveLastBackgroundRunTime(connection, clock.getNowMs())),
+    ]).finally(() => syncSystemState(context));
+  } catch (error) {
+    logger.logError('backgroundRefresh', error);
+    throw error;
+  }
+}
+
+/** Waits briefly for the store. A later response is still applied. Resolves to the Credits earned. */
+function checkStore(context) {
+  const check = refreshEntitlement(context).catch((error) => {
+    context.logger.logError('billing', error);
+    throw error;
+  });
+  return pTimeout(check, { milliseconds: STORE_WAIT_MS, fallback: () => 0 });
 }

@@ -1,0 +1,65 @@
+import { applyUsageOffset, createUnnamedRow, createUsageOffset } from '../../domain/appUsage';
+import { AppError } from '../../domain/errors';
+import { readScreenTimeAccess } from '../system/accessService';
+import { measureSelection } from './usageReadService';
+
+/**
+ * Resolves to the `{ date, rows, countsFromMs }` offset for replacing a source's apps with `token`.
+ * `inputs` is the result of `loadAppsChangeInputs`. Only a first selection counts today's earlier
+ * use, and never that of an app which was locked or belonged to another source.
+ */
+export async function measureUsageOffset(context, inputs, token) {
+  const { source, range } = inputs;
+  const hasOffset = source.usageOffsetDate === range.date;
+  const isFirstSelection = source.appSelectionToken === null && !hasOffset;
+  const previousRows = await measurePreviousRows(context, inputs);
+  const measuredRows = token === null ? [] : await measureNewRows(context, token, range);
+  const exclusionsByPackageName = await listExclusions(context, inputs, { token, measuredRows });
+
+  const { offsetRows, excludesEarlierUse } = createUsageOffset({
+    previousRows,
+    measuredRows,
+    findExclusion: (packageName) =>
+      exclusionsByPackageName.get(packageName) ?? (isFirstSelection ? null : 'beforeSelection'),
+  });
+  // iOS starts to measure only now.
+  const startsNow = excludesEarlierUse || !context.screenTime.capabilities.reportsAppUsage;
+  const previousCountsFromMs = hasOffset ? source.usageCountsFromMs : null;
+  const countsFromMs = startsNow ? context.clock.getNowMs() : previousCountsFromMs;
+  return { date: range.date, rows: offsetRows, countsFromMs: token && countsFromMs };
+}
+
+/** Without data from the system, the stored value stands for the previous apps. */
+async function measurePreviousRows(context, { source, range }) {
+  const [rows] = source.needsApps
+    ? [[]]
+    : await measureSelection(context, source.appSelectionToken, [range]);
+  return rows ? applyUsageOffset(source, range.date, rows) : [createUnnamedRow(source.value ?? 0)];
+}
+
+async function measureNewRows(context, token, range) {
+  const [rows] = await measureSelection(context, token, [range]);
+  if (rows) return rows;
+  // Use that cannot be measured now would count once access is granted.
+  const { isGranted } = await readScreenTimeAccess(context);
+  if (isGranted || !context.screenTime.capabilities.reportsAppUsage) return [];
+  throw new AppError('SCREEN_TIME_DENIED', 'The use of token cannot be measured without access');
+}
+
+/** Maps each used app of `token` that was locked or in another source today to its exclusion. */
+async function listExclusions(context, { range, releasedSelections }, { token, measuredRows }) {
+  const { screenTime } = context;
+  const exclusionsByPackageName = new Map();
+  if (measuredRows.length === 0) return exclusionsByPackageName;
+  for (const selection of releasedSelections) {
+    if (!(await screenTime.hasOverlap(token, selection.token))) continue;
+    const otherAppsToken = await screenTime.subtractSelection(token, selection.token);
+    const [otherRows] = await measureSelection(context, otherAppsToken, [range]);
+    for (const { packageName } of measuredRows) {
+      if (otherRows?.some((row) => row.packageName === packageName)) continue;
+      const exclusion = selection.sourceId === null ? 'usedWhileLocked' : 'otherSource';
+      exclusionsByPackageName.set(packageName, exclusion);
+    }
+  }
+  return exclusionsByPackageName;
+}
