@@ -5,7 +5,7 @@ import { createHealthConnectSource } from './android/healthConnectSource';
 
 export const SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
 
-export function createPlatformAdapters({ openUrl }) {
+export function createPlatformAdapters({ logger, openUrl }) {
   const healthSource = createHealthConnectSource(healthConnect, { openUrl });
-  return { ...createAndroidAdapters(), healthSource };
+  return { ...createAndroidAdapters({ logger }), healthSource };
 }

@@ -8,6 +8,8 @@ export const KOTLIN_DIRECTORY = path.resolve(
 const FUNCTION_PATTERN = /\b(Async)?Function\("(\w+)"\) \{(?:\s*(\w+: [^{}]+?) ->)?/g;
 
 const VALIDATORS_BY_KOTLIN_TYPE = {
+  Boolean: (value) => typeof value === 'boolean',
+  Double: Number.isFinite,
   Long: Number.isInteger,
   String: (value) => typeof value === 'string',
   'List<String>': (value) => Array.isArray(value) && value.every(VALIDATORS_BY_KOTLIN_TYPE.String),
@@ -30,7 +32,7 @@ export function listDeclaredFunctions() {
 }
 
 /**
- * Returns a module of Jest mocks that has only the functions declared in Kotlin, and throws for
+ * Returns a module that has only the functions declared in Kotlin, and throws for
  * arguments that do not match the declared types.
  */
 export function restrictToDeclaredFunctions(implementations) {
@@ -44,10 +46,7 @@ export function restrictToDeclaredFunctions(implementations) {
       }
       return implementations[name](...args) ?? null;
     }
-    return [
-      name,
-      jest.fn(isAsync ? async (...args) => callImplementation(...args) : callImplementation),
-    ];
+    return [name, isAsync ? async (...args) => callImplementation(...args) : callImplementation];
   });
   return Object.fromEntries(entries);
 }

@@ -1,99 +1,189 @@
 import { createClockState, createFakeClock } from '../../dev/fakes/fakeClock';
 import { getPackageName, INSTALLED_APPS } from '../../dev/fakes/installedApps';
 import { createAndroidScreenTime } from '../../src/adapters/android/androidScreenTime';
-import { EVENT_TYPES } from '../../src/adapters/android/usageMinutes';
+import { EVENT_TYPES } from '../../src/adapters/android/foregroundIntervals';
 import { isAppSelected } from '../../src/domain/appSelection';
-import { MINUTE_MS } from '../../src/domain/dates';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/dates';
 import { restrictToDeclaredFunctions } from './kotlinDeclarations';
+import { createSimulatedBlocking } from './simulatedBlocking';
+import { createSimulatedRefresh } from './simulatedRefresh';
 
-/** The Android adapter on a model of the Kotlin module, with both permissions granted. */
-export function createSimulatedPhone(nowMs) {
-  const clock = createFakeClock(createClockState(nowMs));
+// Android promises only "a few days" of events; a week is typical.
+const EVENT_RETENTION_MS = 7 * DAY_MS;
+
+/** The state that `clearAll` resets. */
+function createStoredState() {
+  return {
+    texts: {},
+    shieldedSelection: null,
+    schedule: null,
+    lastEndedAtMs: null,
+    lastLiftedEndAtMs: null,
+    interruptedAtMs: null,
+    coverFailure: null,
+    isRefreshEnabled: false,
+    isServiceStarted: false,
+    notifications: [],
+  };
+}
+
+/**
+ * The Android adapter on a model of the Kotlin module and the system. Both permissions are granted,
+ * the screen is on and Fairtime is open. Await the methods that pass time: they run headless tasks.
+ */
+export function createSimulatedPhone(
+  nowMs,
+  { clock = createFakeClock(createClockState(nowMs)) } = {},
+) {
   const system = {
+    ...createStoredState(),
     permissions: { usageAccess: true, overlay: true },
     apps: [...INSTALLED_APPS],
     packageSequenceNumber: 0,
     events: [],
-    texts: {},
-    shieldedSelection: null,
-    schedule: null,
-    interruptedAtMs: null,
+    isScreenOn: true,
+    isFairtimeOpen: true,
+    isBatteryOptimized: true,
+    openedSettingsPages: [],
+    refreshCount: 0,
+    loggedErrors: [],
   };
-
-  function applyDueSchedule() {
-    if (system.schedule && clock.getNowMs() >= system.schedule.endAtMs) {
-      Object.assign(system, { shieldedSelection: system.schedule.selection, schedule: null });
-    }
-  }
-
-  function assertChannelExists() {
-    if (!system.texts.channelName) throw new Error('The service started before setLabels');
-  }
+  const blocking = createSimulatedBlocking({ system, clock });
+  const refresh = createSimulatedRefresh({ system, clock, isServiceRunning: blocking.isRunning });
 
   const nativeModule = restrictToDeclaredFunctions({
+    ...blocking.nativeFunctions,
     getUptimeMs: clock.getUptimeMs,
+    getBootId: clock.getBootId,
+    getUtcOffsetMs: clock.getUtcOffsetMs,
     getPermissions: () => ({ ...system.permissions }),
-    openUsageAccessSettings() {},
-    openOverlaySettings() {},
     getPackageSequenceNumber: () => system.packageSequenceNumber,
     listApps: () => [...system.apps],
-    queryEvents: (startMs, endMs) =>
-      system.events.filter(({ timestampMs }) => timestampMs >= startMs && timestampMs < endMs),
-    setLabels(labels) {
-      Object.assign(system.texts, labels);
+    openSettings(page) {
+      system.openedSettingsPages.push(page);
+      if (system.coverFailure === page) system.coverFailure = null;
     },
-    setShieldMessage(message) {
-      system.texts.shieldMessage = message;
+    queryEvents(startMs, endMs) {
+      if (!system.permissions.usageAccess) return [];
+      const firstMs = Math.max(startMs, clock.getNowMs() - EVENT_RETENTION_MS);
+      return system.events.filter(
+        ({ timestampMs }) => timestampMs >= firstMs && timestampMs < endMs,
+      );
     },
-    shield(packageNames, categories) {
-      assertChannelExists();
-      Object.assign(system, { shieldedSelection: { packageNames, categories }, schedule: null });
+    setTexts(textsByKey) {
+      Object.assign(system.texts, textsByKey);
     },
-    scheduleEnd(endAtMs, packageNames, categories) {
-      assertChannelExists();
-      applyDueSchedule();
-      system.schedule = { endAtMs, selection: { packageNames, categories } };
-    },
-    unshield() {
-      applyDueSchedule();
-      if (system.schedule) system.shieldedSelection = null;
-    },
-    consumeInterruption() {
-      const { interruptedAtMs } = system;
-      system.interruptedAtMs = null;
-      return interruptedAtMs;
+    setBackgroundRefresh(isEnabled) {
+      system.isRefreshEnabled = isEnabled;
+      refresh.updateAlarm();
     },
     clearAll() {
-      Object.assign(system, { shieldedSelection: null, schedule: null, texts: {} });
+      Object.assign(system, createStoredState());
+      refresh.updateAlarm();
     },
   });
 
-  function addEvent(type, appLabel) {
-    const packageName = getPackageName(appLabel);
+  function addEvent(type, packageName) {
     system.events.push({ type, timestampMs: clock.getNowMs(), packageName, className: 'Main' });
+  }
+
+  async function advanceTo(targetMs) {
+    for (;;) {
+      const timers = [...blocking.listTimers(), ...refresh.listTimers()];
+      const [timer] = timers.sort((first, second) => first.delayMs - second.delayMs);
+      if (!timer || clock.getNowMs() + timer.delayMs > targetMs) break;
+      clock.advance(Math.max(0, timer.delayMs));
+      await timer.run();
+    }
+    clock.advance(Math.max(0, targetMs - clock.getNowMs()));
+  }
+
+  const advanceMinutes = (minutes) => advanceTo(clock.getNowMs() + Math.round(minutes * MINUTE_MS));
+
+  function handleTimeChange() {
+    blocking.anchorDeadline();
+    if (blocking.isRunning()) refresh.updateAlarm();
   }
 
   return {
     clock,
     system,
     nativeModule,
-    screenTime: createAndroidScreenTime({ nativeModule, clock }),
+    advanceTo,
+    advanceMinutes,
+    screenTime: createAndroidScreenTime({
+      nativeModule,
+      clock,
+      appRegistry: refresh.appRegistry,
+      logger: { logError: (scope, error) => system.loggedErrors.push({ scope, error }) },
+    }),
 
     isShielded(appLabel) {
-      applyDueSchedule();
+      blocking.applyDueSchedule();
       const app = system.apps.find(({ label }) => label === appLabel);
-      return system.shieldedSelection !== null && isAppSelected(system.shieldedSelection, app);
+      const isCovering = blocking.isRunning() && system.coverFailure !== 'overlay';
+      const selection = system.shieldedSelection;
+      return isCovering && selection !== null && isAppSelected(selection, app);
     },
-    advanceMinutes: (minutes) => clock.advance(minutes * MINUTE_MS),
-    runApp(appLabel, minutes) {
-      addEvent(EVENT_TYPES.resumed, appLabel);
-      clock.advance(minutes * MINUTE_MS);
-      addEvent(EVENT_TYPES.paused, appLabel);
+
+    /** Turns the screen on and leaves it on. */
+    async runApp(appLabel, minutes) {
+      Object.assign(system, { isScreenOn: true, isFairtimeOpen: false });
+      addEvent(EVENT_TYPES.resumed, getPackageName(appLabel));
+      await advanceMinutes(minutes);
+      addEvent(EVENT_TYPES.paused, getPackageName(appLabel));
     },
+
+    async turnScreenOff() {
+      Object.assign(system, { isScreenOn: false, isFairtimeOpen: false });
+      addEvent(EVENT_TYPES.screenOff, 'android');
+      await refresh.handleScreenOff();
+    },
+
+    openFairtime() {
+      Object.assign(system, { isScreenOn: true, isFairtimeOpen: true });
+      blocking.requestStart();
+    },
+
+    /** "Stop" in Active apps: the job and the alarm stay scheduled. */
+    stopService() {
+      system.isFairtimeOpen = false;
+      blocking.stopService();
+    },
+
+    /** Android shifts the stored usage events with the clock. */
+    setWallTime(wallMs) {
+      const shiftMs = wallMs - clock.getNowMs();
+      clock.setWallTime(wallMs);
+      for (const event of system.events) event.timestampMs += shiftMs;
+      handleTimeChange();
+    },
+
+    setUtcOffset(utcOffsetMs) {
+      clock.setUtcOffset(utcOffsetMs);
+      handleTimeChange();
+    },
+
+    reboot() {
+      blocking.anchorDeadline();
+      addEvent(EVENT_TYPES.shutdown, 'android');
+      clock.reboot();
+      addEvent(EVENT_TYPES.startup, 'android');
+      Object.assign(system, { isServiceStarted: false, isFairtimeOpen: false, notifications: [] });
+      blocking.requestStart({ isExempt: true });
+      refresh.handleReboot();
+    },
+
     installApp(app) {
       system.apps.push(app);
       system.packageSequenceNumber += 1;
     },
+
+    uninstallApp(appLabel) {
+      system.apps = system.apps.filter(({ label }) => label !== appLabel);
+      system.packageSequenceNumber += 1;
+    },
+
     revokeAccess() {
       system.permissions.usageAccess = false;
     },

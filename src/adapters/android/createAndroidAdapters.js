@@ -1,10 +1,17 @@
 import { requireNativeModule } from 'expo';
+import { AppRegistry } from 'react-native';
 
+import { createAndroidClock } from './androidClock';
 import { createAndroidScreenTime } from './androidScreenTime';
 
-export function createAndroidAdapters() {
+export function createAndroidAdapters({ logger }) {
   const nativeModule = requireNativeModule('FairtimeAndroid');
-  const clock = { getNowMs: () => Date.now(), getUptimeMs: () => nativeModule.getUptimeMs() };
-  const screenTime = createAndroidScreenTime({ nativeModule, clock });
+  const clock = createAndroidClock(nativeModule);
+  const screenTime = createAndroidScreenTime({
+    nativeModule,
+    clock,
+    logger,
+    appRegistry: AppRegistry,
+  });
   return { screenTime, clock };
 }
