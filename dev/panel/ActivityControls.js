@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { getToday } from '../../src/services/system/clock';
+import { runBackgroundRefresh } from '../../src/services/system/lifecycleService';
 import { Checkbox, NumberInput, Select } from './inputs';
 
 export function AppControls({ device: { state, adapters } }) {
@@ -57,6 +58,22 @@ export function HealthControls({ device: { adapters } }) {
         Add sample
       </button>
       <Checkbox label="Entered by hand" isChecked={isManual} onChange={setIsManual} />
+    </fieldset>
+  );
+}
+
+export function BackgroundControls({ device: { state, adapters }, applyChange }) {
+  return (
+    <fieldset>
+      <legend>Background</legend>
+      <button onClick={() => runBackgroundRefresh(adapters)}>Run background refresh</button>
+      <Select
+        label="Background health access"
+        value={state.health.backgroundStatus}
+        options={['available', 'permissionOff', 'refreshDisabled', 'unsupported']}
+        onChange={(status) => applyChange(() => (state.health.backgroundStatus = status))}
+      />
+      <output>Reads added usage and samples as if Fairtime were closed.</output>
     </fieldset>
   );
 }

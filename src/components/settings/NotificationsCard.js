@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '../../context/SnapshotContext';
 import { useAction } from '../../context/useAction';
 import { useServiceQuery } from '../../context/useServiceQuery';
+import { formatMinuteOfDay } from '../../locales/format';
+import { REMINDER_HOUR, setReminderOn } from '../../services/earning/reminderService';
 import { setNotificationsOn } from '../../services/system/notificationService';
 import { Banner, ErrorBanner } from '../Banner';
 import { ListCard } from '../Card';
@@ -12,7 +14,7 @@ import { Toggle } from '../Toggle';
 const loadPermission = ({ notifier }) => notifier.hasPermission();
 const openSettings = ({ notifier }) => notifier.openSettings();
 
-/** A card of `children` rows that ends with the notifications toggle, and that toggle's errors. */
+/** A card of `children` rows that ends with the notification switches, and their errors. */
 export function NotificationsCard({ children }) {
   const { t } = useTranslation();
   const { profile } = useSnapshot();
@@ -22,6 +24,9 @@ export function NotificationsCard({ children }) {
     topics: ['appOpen', 'profile'],
   });
   const wasDenied = error?.code === 'NOTIFICATIONS_DENIED';
+  const reminderHintKey = profile.notificationsOn
+    ? 'reading.reminder.switchHint'
+    : 'reading.reminder.switchNeedsNotifications';
 
   return (
     <>
@@ -36,6 +41,18 @@ export function NotificationsCard({ children }) {
               label={t('settings.notifications')}
               isOn={profile.notificationsOn}
               onChange={(isOn) => runAction((context) => setNotificationsOn(context, isOn))}
+            />
+          }
+        />
+        <Row
+          icon="moon"
+          title={t('reading.reminder.switch')}
+          subtitle={t(reminderHintKey, { time: formatMinuteOfDay(REMINDER_HOUR * 60) })}
+          trailing={
+            <Toggle
+              label={t('reading.reminder.switch')}
+              isOn={Boolean(profile.reminderOn)}
+              onChange={(isOn) => runAction((context) => setReminderOn(context, isOn))}
             />
           }
         />
