@@ -12,6 +12,7 @@ const SECTION_ICONS = {
   storage: 'phone-portrait',
   health: 'heart',
   screenTime: 'hourglass',
+  diagnostics: 'pulse',
   purchases: 'card',
   control: 'trash',
 };
