@@ -1,8 +1,9 @@
 const { AndroidConfig, withPlugins } = require('expo/config-plugins');
 
+const withBackgroundLaunch = require('./withBackgroundLaunch');
+
 const HEALTH_KIT_OPTIONS = {
-  // The app registers no observer query, so it needs no background-delivery entitlement.
-  background: false,
+  background: true,
   NSHealthShareUsageDescription:
     'Fairtime turns your steps, active calories, workouts, sleep and stand hours into Credits. Your health data never leaves this phone.',
   NSHealthUpdateUsageDescription:
@@ -25,6 +26,7 @@ const HEALTH_CONNECT_PERMISSIONS = [
 module.exports = function withHealth(config) {
   return withPlugins(config, [
     ['@kingstinct/react-native-healthkit', HEALTH_KIT_OPTIONS],
+    withBackgroundLaunch,
     'react-native-health-connect',
     [AndroidConfig.Permissions.withPermissions, HEALTH_CONNECT_PERMISSIONS],
   ]);

@@ -33,8 +33,11 @@ describe('the config plugin', () => {
     manifest = modResults.android.manifest.manifest;
   });
 
-  test('adds the HealthKit entitlement and no other', () => {
-    expect(ios.entitlements).toEqual({ 'com.apple.developer.healthkit': true });
+  test('adds the HealthKit and background-delivery entitlements and no other', () => {
+    expect(ios.entitlements).toEqual({
+      'com.apple.developer.healthkit': true,
+      'com.apple.developer.healthkit.background-delivery': true,
+    });
   });
 
   test.each([
