@@ -8,6 +8,8 @@ import { announceMessage } from './announcements';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
+export const TOAST_ACTION_DURATION_MS = LONG_DURATION_MS;
+
 /** `action` is an optional `{ label, onPress }`. */
 export function showToast(message, { icon = 'checkmark-circle', action, isLong } = {}) {
   announceMessage(message);

@@ -1,6 +1,13 @@
-import { ALL_WEEKDAYS, WEEKEND_WEEKDAYS, WORKING_WEEKDAYS } from '../domain/rules';
+import { shiftDate } from '../domain/dates';
+import {
+  ALL_WEEKDAYS,
+  findNextActiveDate,
+  WEEKEND_WEEKDAYS,
+  WORKING_WEEKDAYS,
+} from '../domain/rules';
 import {
   formatCredits,
+  formatDate,
   formatList,
   formatQuantity,
   formatWeekday,
@@ -25,6 +32,16 @@ export function describeRule(rule) {
     goal: describeRuleGoal(rule),
     schedule: describeSchedule(rule.weekdays),
     reward: formatCredits(rule.rewardCredits),
+  });
+}
+
+/** Returns the text of `key` for the first day of a deferred rule: "tomorrow" or a weekday. */
+export function describeFirstDay(key, rule, today) {
+  const date = findNextActiveDate(rule, today);
+  if (date === shiftDate(today, 1)) return i18n.t(`${key}.tomorrow`);
+  const isNextWeek = date === shiftDate(today, 7);
+  return i18n.t(`${key}.${isNextWeek ? 'nextWeek' : 'weekday'}`, {
+    weekday: formatDate(date, 'weekday'),
   });
 }
 

@@ -9,8 +9,8 @@ export async function listRules(connection) {
 }
 
 export function insertRule(connection, rule) {
-  const { id, createdAt } = rule;
-  const row = { id, createdAt, ...serializeRule(rule) };
+  const { id, createdAt, minStartDate } = rule;
+  const row = { id, createdAt, minStartDate, ...serializeRule(rule) };
   return insertRow(connection, 'earnRule', row, 'ON CONFLICT (id) DO NOTHING');
 }
 

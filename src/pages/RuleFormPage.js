@@ -1,14 +1,15 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, ErrorBanner } from '../components/Banner';
+import { ErrorBanner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { FormGuard } from '../components/LeaveGuard';
 import { NumberField } from '../components/NumberField';
 import { Page } from '../components/Page';
 import { PageTitle } from '../components/PageTitle';
+import { RuleFormNotice } from '../components/rules/RuleFormNotice';
 import { SourcePicker } from '../components/rules/SourcePicker';
 import { useDeleteRule } from '../components/rules/useDeleteRule';
 import { useRuleForm } from '../components/rules/useRuleForm';
@@ -19,9 +20,9 @@ import { Toolbar } from '../components/Toolbar';
 import { useOpenPaywall } from '../context/ProGateContext';
 import { useSnapshot } from '../context/SnapshotContext';
 import { useAction } from '../context/useAction';
-import { ALL_WEEKDAYS, findProRequirement, isThresholdMet } from '../domain/rules';
+import { ALL_WEEKDAYS, findProRequirement } from '../domain/rules';
 import { BREATHWORK_SOURCE_ID } from '../domain/sources';
-import { describeRule } from '../locales/describeRule';
+import { describeFirstDay, describeRule } from '../locales/describeRule';
 import { saveRule } from '../services/earning/ruleService';
 import { createId } from '../utils/createId';
 
@@ -43,35 +44,36 @@ export function RuleFormPage({ route }) {
   const openPaywall = useOpenPaywall();
   const deleteWithUndo = useDeleteRule();
   const [isFinished, setIsFinished] = useState(false);
+  const scrollRef = useRef(null);
   const { draft, source } = form;
   const proRequirement = findProRequirement({ id: initialRule.id, source }, snapshot);
 
   function storeDraft() {
     runAction(
       (context) => saveRule(context, draft),
-      ({ startsTomorrow }) => {
-        showToast(t(startsTomorrow ? 'rules.savedForTomorrow' : 'rules.saved'));
+      (rule) => {
+        showToast(
+          rule.state === 'deferred'
+            ? describeFirstDay('rules.savedDeferred', rule, snapshot.today)
+            : t('rules.saved'),
+        );
         setIsFinished(true);
       },
     );
   }
 
+  function revealErrors() {
+    form.revealErrors();
+    // The fields are last, and a small screen hides them. The errors are laid out in the next frame.
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  }
+
   function submitForm() {
-    if (!draft) form.revealErrors();
+    if (!draft) revealErrors();
     else if (proRequirement) openPaywall(proRequirement, storeDraft);
     else storeDraft();
   }
 
-  function describeNotice() {
-    if (proRequirement) return t(`rules.form.needsPro.${proRequirement}`);
-    if (source.accessError || source.needsApps) {
-      return t(`rules.form.willPause.${source.accessError ? 'access' : 'needsApps'}`);
-    }
-    const isAlreadyMet = draft && isThresholdMet(draft, source) && storedRule?.state !== 'paid';
-    return isAlreadyMet ? t('rules.form.startsTomorrow') : null;
-  }
-
-  const notice = describeNotice();
   const toolbar = (
     <Toolbar isModal>
       {storedRule && (
@@ -91,12 +93,17 @@ export function RuleFormPage({ route }) {
   );
 
   return (
-    <Page toolbar={toolbar} footer={footer}>
+    <Page toolbar={toolbar} footer={footer} scrollRef={scrollRef}>
       <PageTitle
         title={t(storedRule ? 'rules.form.editTitle' : 'rules.form.newTitle')}
         description={draft ? describeRule(draft) : t('rules.form.incomplete')}
       />
-      {notice && <Banner tone="info" message={notice} />}
+      <RuleFormNotice
+        ruleId={initialRule.id}
+        draft={draft}
+        source={source}
+        proRequirement={proRequirement}
+      />
       <SourcePicker
         sources={snapshot.sources}
         selectedId={source.id}

@@ -14,7 +14,7 @@ import { layout } from '../styles/theme';
 
 export function RulesPage({ navigation }) {
   const { t } = useTranslation();
-  const { rules, isPro } = useSnapshot();
+  const { rules, isPro, today } = useSnapshot();
   const deleteWithUndo = useDeleteRule();
   const openForm = (params) => navigation.navigate('RuleForm', params);
 
@@ -56,6 +56,7 @@ export function RulesPage({ navigation }) {
         renderItem={({ item: rule }) => (
           <RuleCard
             rule={rule}
+            today={today}
             onEdit={() => openForm({ ruleId: rule.id })}
             onDelete={() => deleteWithUndo(rule)}
           />

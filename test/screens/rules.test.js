@@ -33,9 +33,13 @@ function deleteWithScreenReader() {
 }
 
 describe('the list', () => {
-  test('starts empty, with starter rules that fill the form', async () => {
+  test('starts empty', async () => {
     await openRules(seedFreeUser);
     expect(getHeading('No rules yet')).toBeVisible();
+  });
+
+  test('offers starter rules that fill the form', async () => {
+    await openRules(seedFreeUser);
     await pressControl(/^Breathe 10 min/);
     await pressControl('Save rule');
     expect(readGroup('Active today')).toContain('0 / 10 min');
@@ -44,6 +48,8 @@ describe('the list', () => {
   test.each([
     { state: 'Paid today', seeds: [addRule(), finishBreathwork(10)] },
     { state: 'Starts tomorrow', seeds: [finishBreathwork(10), addRule()] },
+    { state: 'Starts on Friday', seeds: [finishBreathwork(10), addRule({ weekdays: [0, 5] })] },
+    { state: 'Starts next Sunday', seeds: [finishBreathwork(10), addRule({ weekdays: [0] })] },
     { state: 'Not active today', seeds: [addRule({ weekdays: [1] })] },
     { state: 'Paused: choose its apps in Earn', seeds: [addRule({ sourceId: 'reading' })] },
     {
@@ -53,6 +59,12 @@ describe('the list', () => {
   ])('shows "$state"', async ({ state, seeds }) => {
     await openRules(seedProUser, ...seeds);
     expect(screen.getByText(state)).toBeVisible();
+  });
+
+  test('shows no progress for a paid rule that was moved to another source', async () => {
+    const moveRule = addRule({ sourceId: 'workout', threshold: 30 });
+    await openRules(seedProUser, addRule(), finishBreathwork(10), moveRule);
+    expect(readGroup('Paid today')).toEqual(['Paid today']);
   });
 
   test('turns a rule off', async () => {
@@ -81,6 +93,26 @@ describe('the form', () => {
     expect(screen.getByText('Walk 7,000 steps any day, earn 10 Credits')).toBeVisible();
   });
 
+  test('names no first day for a rule that is off', async () => {
+    await openRules(seedFreeUser, finishBreathwork(10), addRule());
+    await pressControl(`Use rule: ${STORED_RULE}`, 'switch');
+    await pressControl(STORED_RULE);
+    expect(screen.queryByText(/so the rule starts/)).toBeNull();
+  });
+
+  test('says after a lapse how to get a working rule', async () => {
+    await openRules(seedProUser, addRule({ sourceId: 'steps', threshold: 2000 }), skipDays(32));
+    await pressControl(/^Walk 2,000 steps/);
+    expect(screen.getByText(/Change the rule to Breathwork, or renew Pro/)).toBeVisible();
+  });
+
+  test('names the cause of an ambiguous amount', async () => {
+    await openStoredRule();
+    await typeText('Amount to reach', '10,00');
+    await pressControl('Save rule');
+    expect(screen.getByText(/^The separator is out of place/)).toBeVisible();
+  });
+
   test('refuses a reward above 240', async () => {
     await openStoredRule();
     await typeText('Reward', '241');
@@ -104,7 +136,7 @@ describe('the form', () => {
     expect(screen.getByLabelText('Reward')).toHaveDisplayValue('15');
   });
 
-  test('closes without a question when nothing changed', async () => {
+  test('closes without a confirmation when nothing changed', async () => {
     await openStoredRule();
     await pressControl('Close');
     expect(getHeading('Rules')).toBeVisible();
@@ -143,6 +175,14 @@ describe('deleting', () => {
     await deleteWithScreenReader();
     await pressControl('Undo');
     expect(screen.getByRole('switch', { name: `Use rule: ${STORED_RULE}` })).toBeChecked();
+  });
+
+  test('of two rules in a row is reversed by one Undo', async () => {
+    await openRules(seedProUser, addRule(), addRule({ id: 'secondRule', threshold: 20 }));
+    await deleteWithScreenReader();
+    await sendEvent(screen.UNSAFE_getByType(Swipeable), 'swipeableOpen');
+    await pressControl('Undo');
+    expect(screen.getAllByRole('switch')).toHaveLength(2);
   });
 
   test('keeps the ledger entry of the rule readable', async () => {

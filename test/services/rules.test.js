@@ -60,12 +60,12 @@ describe('a rule for 2,000 steps', () => {
     await setRuleEnabled(context, 'testRule', false);
     await refreshWithSteps(2000);
     await setRuleEnabled(context, 'testRule', true);
-    expect((await loadRule()).state).toBe('startsTomorrow');
+    expect((await loadRule()).state).toBe('deferred');
   });
 
   test("starts tomorrow when its threshold is lowered to today's value", async () => {
     await refreshWithSteps(1000);
-    expect(await saveTestRule(context, { threshold: 1000 })).toEqual({ startsTomorrow: true });
+    expect(await saveTestRule(context, { threshold: 1000 })).toMatchObject({ state: 'deferred' });
     expect(await refreshEarnings(context)).toBe(0);
   });
 
@@ -91,6 +91,39 @@ describe('a rule for 2,000 steps', () => {
     ]);
   });
 
+  describe('after it has paid and was deleted', () => {
+    let deletedRule;
+
+    beforeEach(async () => {
+      await refreshWithSteps(2000);
+      deletedRule = await loadRule();
+      await deleteRule(context, 'testRule');
+      await saveTestRule(context, { id: 'newRule', threshold: 2100 });
+    });
+
+    test('a new rule pays nothing that day', async () => {
+      expect(await refreshWithSteps(100)).toBe(0);
+    });
+
+    test('a new rule pays on the next day', async () => {
+      await openAfterDays(context, 1);
+      expect(await refreshWithSteps(2100)).toBe(15);
+    });
+
+    test('an undo and an edit do not start the new rule earlier', async () => {
+      await restoreRule(context, deletedRule);
+      await saveTestRule(context, { id: 'newRule', threshold: 2200 });
+      expect(await refreshWithSteps(200)).toBe(0);
+    });
+  });
+
+  test('is judged on unread steps when it is turned on', async () => {
+    await setRuleEnabled(context, 'testRule', false);
+    addSteps(context, 2000);
+    await setRuleEnabled(context, 'testRule', true);
+    expect(await refreshEarnings(context)).toBe(0);
+  });
+
   test('is paused without health access', async () => {
     state.health.status = 'denied';
     await refreshEarnings(context);
@@ -101,10 +134,21 @@ describe('a rule for 2,000 steps', () => {
 describe('saving', () => {
   test('a rule that is already met pays from tomorrow', async () => {
     await refreshWithSteps(2000);
-    expect(await saveTestRule(context)).toEqual({ startsTomorrow: true });
+    expect(await saveTestRule(context)).toMatchObject({ state: 'deferred' });
     expect(await refreshWithSteps(100)).toBe(0);
     await openAfterDays(context, 1);
     expect(await refreshWithSteps(2000)).toBe(15);
+  });
+
+  test('a rule that unread steps already meet pays nothing today', async () => {
+    addSteps(context, 2000);
+    await saveTestRule(context);
+    expect(await refreshEarnings(context)).toBe(0);
+  });
+
+  test('a rule whose source cannot be read is deferred', async () => {
+    state.health.failsReads = true;
+    expect(await saveTestRule(context)).toMatchObject({ state: 'deferred' });
   });
 
   test('a rule under a clock a year ahead does not suspend it', async () => {

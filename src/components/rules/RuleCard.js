@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useAction } from '../../context/useAction';
-import { describeRule } from '../../locales/describeRule';
+import { isThresholdMet, PRO_PAUSE_REASONS } from '../../domain/rules';
+import { describeFirstDay, describeRule } from '../../locales/describeRule';
 import { describeProgress } from '../../locales/describeSource';
 import { setRuleEnabled } from '../../services/earning/ruleService';
 import { layout } from '../../styles/theme';
@@ -20,7 +21,7 @@ import { Touchable } from '../Touchable';
 const DELETE_PANEL_WIDTH = 120;
 const COLOR_BY_STATE = { paid: 'accentText', paused: 'warning' };
 
-export function RuleCard({ rule, onEdit, onDelete }) {
+export function RuleCard({ rule, today, onEdit, onDelete }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { runAction } = useAction();
@@ -30,6 +31,14 @@ export function RuleCard({ rule, onEdit, onDelete }) {
   const { id, source, state, threshold, unit, pauseReason } = rule;
   const sentence = describeRule(rule);
   const isEffective = state === 'active' || state === 'paid';
+  const needsPro = state === 'paused' && PRO_PAUSE_REASONS.includes(pauseReason);
+  // An edit after the payment leaves a goal that today's value has nothing to do with.
+  const hasProgress = state !== 'paid' || isThresholdMet(rule, source);
+
+  function describeState() {
+    if (state === 'deferred') return describeFirstDay('rules.state.deferred', rule, today);
+    return t(state === 'paused' ? `rules.paused.${pauseReason}` : `rules.state.${state}`);
+  }
 
   async function handleSwipe() {
     if (!(await onDelete())) swipeableRef.current?.close();
@@ -77,19 +86,26 @@ export function RuleCard({ rule, onEdit, onDelete }) {
             }
           />
         </View>
-        {isEffective && <ProgressBar progress={(source.value ?? 0) / threshold} />}
+        {isEffective && hasProgress && <ProgressBar progress={(source.value ?? 0) / threshold} />}
         <View accessible style={styles.status}>
           <Text
             variant="captionLabel"
             color={COLOR_BY_STATE[state] ?? 'textMuted'}
             style={styles.statusText}
           >
-            {state === 'paused' ? t(`rules.paused.${pauseReason}`) : t(`rules.state.${state}`)}
+            {describeState()}
           </Text>
-          <Text variant="caption" color="textMuted" isTabular>
-            {describeProgress({ value: source.value, goal: threshold, unit })}
-          </Text>
+          {hasProgress && !needsPro && (
+            <Text variant="caption" color="textMuted" isTabular>
+              {describeProgress({ value: source.value, goal: threshold, unit })}
+            </Text>
+          )}
         </View>
+        {needsPro && (
+          <Text variant="caption" color="textMuted">
+            {t(`rules.pausedHint.${pauseReason}`)}
+          </Text>
+        )}
       </View>
     </Swipeable>
   );

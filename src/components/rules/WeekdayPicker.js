@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatWeekday, listWeekdaysInLocaleOrder } from '../../locales/format';
+import { splitRow } from '../../styles/theme';
 import { Chip } from '../Chip';
 import { ChipGroup } from '../ChipGroup';
 import { FieldError } from '../NumberField';
@@ -17,7 +18,10 @@ export function WeekdayPicker({ weekdays, onChange }) {
 
   return (
     <View style={styles.field}>
-      <Text variant="secondaryLabel">{t('rules.form.weekdays')}</Text>
+      <View style={splitRow}>
+        <Text variant="secondaryLabel">{t('rules.form.weekdays')}</Text>
+        {weekdays.length === 0 && <FieldError message={t('rules.form.noWeekday')} />}
+      </View>
       <ChipGroup role="group" label={t('rules.form.weekdays')} style={styles.group}>
         {listWeekdaysInLocaleOrder().map((weekday) => (
           <Chip
@@ -31,7 +35,6 @@ export function WeekdayPicker({ weekdays, onChange }) {
           />
         ))}
       </ChipGroup>
-      {weekdays.length === 0 && <FieldError message={t('rules.form.noWeekday')} />}
     </View>
   );
 }
