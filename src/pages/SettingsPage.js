@@ -54,6 +54,12 @@ export function SettingsPage({ navigation }) {
           subtitle={t('privacy.summary')}
           onPress={() => navigation.navigate('Privacy')}
         />
+        <Row
+          icon="pulse"
+          title={t('diagnostics.title')}
+          subtitle={t('diagnostics.summary')}
+          onPress={() => navigation.navigate('Diagnostics')}
+        />
         <DeleteDataRow />
       </ListCard>
       <Footnote>{t('settings.version', { version: Constants.expoConfig.version })}</Footnote>
