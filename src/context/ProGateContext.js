@@ -10,15 +10,15 @@ export function ProGateProvider({ children }) {
 }
 
 /**
- * Returns `openPaywall(reason, onPurchased)`. `onPurchased` completes the interrupted action, and
- * runs once the Paywall has closed with Pro active.
+ * Returns `openPaywall(reason, onPurchased, { sourceId })`. `onPurchased` completes the interrupted
+ * action, and runs once the Paywall has closed with Pro active.
  */
 export function useOpenPaywall() {
   const onPurchasedRef = useContext(ProGateContext);
   const navigation = useNavigation();
-  return function openPaywall(reason, onPurchased) {
+  return function openPaywall(reason, onPurchased, { sourceId } = {}) {
     onPurchasedRef.current = onPurchased;
-    navigation.navigate('Paywall', { reason });
+    navigation.navigate('Paywall', { reason, sourceId });
   };
 }
 

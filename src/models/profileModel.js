@@ -2,7 +2,7 @@ import { insertRow, parseBooleans, updateRow } from '../database/rows';
 
 export async function getProfile(connection) {
   const row = await connection.getFirstAsync('SELECT * FROM profile');
-  return parseBooleans(row, ['onboardingDone', 'notificationsOn']);
+  return parseBooleans(row, ['onboardingDone', 'notificationsOn', 'reminderOn']);
 }
 
 export function insertProfile(connection, { createdAt, firstEarningDate }) {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,11 +9,14 @@ import { Footnote } from '../components/Footnote';
 import { LoadingView } from '../components/LoadingView';
 import { Page } from '../components/Page';
 import { FeatureCard } from '../components/paywall/FeatureCard';
+import { LegalLinks } from '../components/paywall/LegalLinks';
 import { PlanOption } from '../components/paywall/PlanOption';
+import { SourcePotential } from '../components/paywall/SourcePotential';
+import { useInterruptedAction } from '../components/paywall/useInterruptedAction';
+import { useReconnection } from '../components/paywall/useReconnection';
 import { TextButton } from '../components/TextButton';
 import { showToast } from '../context/toasts';
 import { Toolbar } from '../components/Toolbar';
-import { useInterruptedActionRef } from '../context/ProGateContext';
 import { useSnapshot } from '../context/SnapshotContext';
 import { useAction } from '../context/useAction';
 import { useServiceQuery } from '../context/useServiceQuery';
@@ -30,7 +33,9 @@ export function PaywallPage({ navigation, route }) {
   const plan = plans[selectedIndex];
   const { isPro } = useSnapshot();
   const isFocused = useIsFocused();
-  useResumeOnClose(isPro);
+  const trackRequest = useInterruptedAction(isPro);
+  const plansError = useReconnection(plansQuery.error, plansQuery.refetch);
+  const requestError = useReconnection(error);
 
   useEffect(() => {
     if (!isPro || !isFocused) return;
@@ -40,18 +45,18 @@ export function PaywallPage({ navigation, route }) {
 
   function sendRequest(request, action) {
     setLastRequest(request);
-    runAction(action);
+    runAction((context) => trackRequest(action(context)));
   }
 
   function renderOutcome() {
     if (error?.code === 'PURCHASE_CANCELLED') {
       return <Banner role="alert" tone="info" message={t('paywall.cancelled')} />;
     }
-    if (plansQuery.error) {
+    if (plansError) {
       const actions = [{ label: t('common.retry'), onPress: plansQuery.refetch }];
-      return <ErrorBanner error={plansQuery.error} actions={actions} />;
+      return <ErrorBanner error={plansError} actions={actions} />;
     }
-    if (error) return <ErrorBanner error={error} />;
+    if (error) return <ErrorBanner error={requestError} />;
     if (!lastRequest || isPending || isPro) return null;
     return <Banner role="alert" tone="info" message={t(`paywall.noEntitlement.${lastRequest}`)} />;
   }
@@ -87,7 +92,8 @@ export function PaywallPage({ navigation, route }) {
   return (
     <Page toolbar={toolbar} footer={footer}>
       <FeatureCard reason={route.params.reason} />
-      {!plansQuery.data && !plansQuery.error && <LoadingView />}
+      {route.params.sourceId && <SourcePotential sourceId={route.params.sourceId} />}
+      {!plansQuery.data && !plansError && <LoadingView />}
       {plans.length > 0 && (
         <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.plans}>
           {plans.map((option, index) => (
@@ -101,28 +107,12 @@ export function PaywallPage({ navigation, route }) {
         </View>
       )}
       <Footnote>{t('paywall.terms')}</Footnote>
-      <TextButton
-        label={t('privacy.title')}
-        onPress={() => navigation.navigate('Privacy')}
-        style={styles.privacyButton}
-      />
+      <LegalLinks />
     </Page>
   );
-}
-
-/** Completes the interrupted action once the Paywall has left the screen with Pro active. */
-function useResumeOnClose(isPro) {
-  const interruptedActionRef = useInterruptedActionRef();
-  const resumeAction = useEffectEvent(() => {
-    const action = interruptedActionRef.current;
-    interruptedActionRef.current = null;
-    if (isPro) action?.();
-  });
-  useEffect(() => () => resumeAction(), []);
 }
 
 const styles = StyleSheet.create({
   plans: { gap: 10 },
   restoreButton: { flexShrink: 1 },
-  privacyButton: { alignSelf: 'center', marginVertical: -12 },
 });

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createDeferred } from '../support/faultInjection';
 import { openSource, pressSubscribe, toggleApps } from '../support/ui/flows';
@@ -6,7 +7,7 @@ import { pressControl } from '../support/ui/gestures';
 import { getButton, getHeading } from '../support/ui/queries';
 import { launchApp } from '../support/ui/renderApp';
 import { seedFreeUser } from '../support/ui/seeds';
-import { finishTransitions, cycleAppState } from '../support/ui/systemEvents';
+import { advanceTimers, finishTransitions, cycleAppState } from '../support/ui/systemEvents';
 
 const getSourceSwitch = (name) => screen.getByRole('switch', { name: `Earn from ${name}` });
 
@@ -14,6 +15,14 @@ async function launchSourceDetail(sourceName, ...seeds) {
   const device = await launchApp(...seeds);
   await openSource(sourceName);
   return device;
+}
+
+/** Holds each purchase until the returned deferred is resolved. */
+function delayPurchase(billing) {
+  const { purchase } = billing;
+  const storeResponse = createDeferred();
+  billing.purchase = (productId) => storeResponse.promise.then(() => purchase(productId));
+  return storeResponse;
 }
 
 describe('Paywall', () => {
@@ -39,12 +48,9 @@ describe('Paywall', () => {
     expect(state.billing.productId).toBe('pro.monthly');
   });
 
-  test('is busy until the store answers', async () => {
+  test('is busy until the store responds', async () => {
     const { adapters } = await openPaywall();
-    const { purchase } = adapters.billing;
-    const storeResponse = createDeferred();
-    adapters.billing.purchase = (productId) =>
-      storeResponse.promise.then(() => purchase(productId));
+    const storeResponse = delayPurchase(adapters.billing);
     await pressSubscribe();
     expect(getButton(/^Subscribe for/)).toBeBusy();
     expect(getButton('Restore purchases')).toBeDisabled();
@@ -74,7 +80,7 @@ describe('Paywall', () => {
     expect(getSourceSwitch('Reading')).toBeChecked();
   });
 
-  test('forgets the interrupted action when it is closed', async () => {
+  test('discards the interrupted action when it is closed', async () => {
     await openPaywall();
     await pressControl('Close');
     await pressControl('Back');
@@ -85,6 +91,36 @@ describe('Paywall', () => {
     await pressControl('Back');
     await openSource('Steps');
     expect(getSourceSwitch('Steps')).not.toBeChecked();
+  });
+
+  test('completes the action when it is closed during a slow purchase', async () => {
+    const { adapters } = await openPaywall();
+    const storeResponse = delayPurchase(adapters.billing);
+    await pressSubscribe();
+    await pressControl('Close');
+    await act(async () => storeResponse.resolve());
+    await finishTransitions();
+    expect(getSourceSwitch('Steps')).toBeChecked();
+  });
+
+  test('loads the plans by itself after reconnecting', async () => {
+    const { state } = await openPaywall((device) => (device.state.isConnected = false));
+    state.isConnected = true;
+    await advanceTimers(2000);
+    await finishTransitions();
+    expect(screen.queryByText('Store unavailable, try later')).toBeNull();
+  });
+
+  test('says when a Retry fails again', async () => {
+    await openPaywall((device) => (device.state.isConnected = false));
+    await pressControl('Retry');
+    expect(screen.getByText('That still didn’t work.')).toBeOnTheScreen();
+  });
+
+  test('links to the Terms of Use', async () => {
+    await openPaywall();
+    await pressControl('Terms of Use');
+    expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('stdeula'));
   });
 
   test('stays open after a cancelled purchase', async () => {

@@ -1,7 +1,7 @@
 import { onboardFreeUser } from '../../dev/scenarios/setUpUser';
 import { handleAppOpen } from '../../src/services/system/lifecycleService';
 import { loadSnapshot } from '../../src/services/system/snapshotService';
-import { queryAmounts, queryBalance, queryEntries } from '../support/storedData';
+import { queryAmounts, queryBalance, queryEntries, queryGrantDates } from '../support/storedData';
 import {
   addCredits,
   advanceDays,
@@ -11,10 +11,6 @@ import {
   relaunchApp,
 } from '../support/userActions';
 import { createFreeUser, createNewUser } from '../support/users';
-
-function queryGrantDates(context) {
-  return queryEntries(context, "type = 'earn' AND sourceId IS NULL").map((entry) => entry.date);
-}
 
 describe('daily credits', () => {
   test('finishing onboarding grants 10 Credits with no source and no rule', async () => {

@@ -33,7 +33,7 @@ describe('with a balance of 10', () => {
   }
 
   describe('the ledger', () => {
-    const append = (fields) =>
+    const commitEntry = (fields) =>
       context.database.write((connection) => writeEntry(connection, fields));
 
     test.each(['UPDATE ledgerEntry SET amount = 99', 'DELETE FROM ledgerEntry'])(
@@ -44,7 +44,7 @@ describe('with a balance of 10', () => {
     );
 
     test('rejects a spend that would make the balance negative', async () => {
-      await expect(append({ type: 'spend', amount: -11 })).rejects.toThrow('balance negative');
+      await expect(commitEntry({ type: 'spend', amount: -11 })).rejects.toThrow('balance negative');
     });
 
     test.each([
@@ -54,12 +54,12 @@ describe('with a balance of 10', () => {
       { type: 'spend', amount: 1 },
       { type: 'gift', amount: 1 },
     ])('rejects the entry %j', async (fields) => {
-      await expect(append(fields)).rejects.toThrow('CHECK constraint failed');
+      await expect(commitEntry(fields)).rejects.toThrow('CHECK constraint failed');
     });
 
     test('ignores a repeated idempotency key, also in the running sums', async () => {
-      await append({ amount: 5, idempotencyKey: 'repeated' });
-      await append({ amount: 5, idempotencyKey: 'repeated' });
+      await commitEntry({ amount: 5, idempotencyKey: 'repeated' });
+      await commitEntry({ amount: 5, idempotencyKey: 'repeated' });
       expect(queryBalance(context)).toBe(15);
       expectConsistentLedger(context);
     });
@@ -77,25 +77,27 @@ describe('with a balance of 10', () => {
 
   describe('migrating', () => {
     const ADD_TABLE = 'CREATE TABLE addedTable (id TEXT)';
-    const migrate = async (...addedMigrations) =>
+    const applyMigrations = async (...addedMigrations) =>
       migrateDatabase(await context.databaseFile.open(), [...MIGRATIONS, ...addedMigrations]);
 
     test('applies only the pending migrations', async () => {
       const tables = dumpTables(context);
-      await migrate(ADD_TABLE);
+      await applyMigrations(ADD_TABLE);
       expect(dumpTables(context)).toEqual({ ...tables, addedTable: [] });
       expect(queryVersion(context)).toBe(MIGRATIONS.length + 1);
     });
 
     test('rolls every pending migration back when one fails', async () => {
       const tables = dumpTables(context);
-      await expect(migrate(ADD_TABLE, 'DROP TABLE missingTable')).rejects.toThrow('missingTable');
+      await expect(applyMigrations(ADD_TABLE, 'DROP TABLE missingTable')).rejects.toThrow(
+        'missingTable',
+      );
       expect(dumpTables(context)).toEqual(tables);
       expect(queryVersion(context)).toBe(MIGRATIONS.length);
     });
 
     test('refuses a database from a newer version and leaves its bytes untouched', async () => {
-      await migrate(ADD_TABLE);
+      await applyMigrations(ADD_TABLE);
       const bytes = Buffer.from(context.databaseFile.exportBytes());
       await expect(restartProcess(context)).rejects.toMatchObject({ code: 'DATABASE_TOO_NEW' });
       expect(bytes.equals(context.databaseFile.exportBytes())).toBe(true);
@@ -128,10 +130,15 @@ describe.each([1])('the version %d fixture', (version) => {
     context.clock.reboot();
   });
 
-  test('has rows in every table and keeps all of them when opened', async () => {
-    const storedTables = dumpTables({ databaseFile: await createSqlJsDatabaseFile(readFixture()) });
-    expect(Object.values(storedTables)).not.toContainEqual([]);
-    expect(dumpTables(context)).toMatchObject(storedTables);
+  const readStoredTables = async () =>
+    dumpTables({ databaseFile: await createSqlJsDatabaseFile(readFixture()) });
+
+  test('has rows in every table', async () => {
+    expect(Object.values(await readStoredTables())).not.toContainEqual([]);
+  });
+
+  test('keeps every row when opened', async () => {
+    expect(dumpTables(context)).toMatchObject(await readStoredTables());
   });
 
   test('has the schema of a new installation once opened', async () => {
@@ -140,7 +147,7 @@ describe.each([1])('the version %d fixture', (version) => {
     expect(querySchema(context)).toEqual(querySchema((await createNewUser()).context));
   });
 
-  test('loads into Home, Stats and Activity', async () => {
+  test('loads into Home', async () => {
     expect(await loadSnapshot(context)).toMatchObject({
       balance: queryBalance(context),
       isPro: true,
@@ -148,11 +155,17 @@ describe.each([1])('the version %d fixture', (version) => {
       session: { minutes: 15 },
       rules: [{ id: 'weekdayReading' }, { id: 'dailySteps' }],
     });
+  });
+
+  test('loads into Stats', async () => {
     expect((await loadStats(context, { range: 'all' })).hasActivity).toBe(true);
+  });
+
+  test('loads into Activity', async () => {
     expect((await loadActivityPage(context)).entries).toEqual(queryEntries(context).reverse());
   });
 
-  test('goes on earning and spending', async () => {
+  test('accepts a new grant and a new purchase', async () => {
     const balance = queryBalance(context);
     context.screenTime.setAccess(true);
     await openAfterDays(context, 1);

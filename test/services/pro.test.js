@@ -74,7 +74,7 @@ describe('a free user', () => {
     expect(dumpTables(context)).toEqual(tables);
   });
 
-  test('keeps a purchase when an older check answers late', async () => {
+  test('keeps a purchase when a stale check responds late', async () => {
     const delayedResponse = createDeferred();
     jest.spyOn(context.billing, 'getEntitlement').mockReturnValueOnce(delayedResponse.promise);
     const requests = [refreshEntitlement(context), purchasePlan(context, MONTHLY_PLAN)];

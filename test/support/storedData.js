@@ -15,6 +15,10 @@ export function queryAmounts(context, condition) {
   return queryEntries(context, condition).map((entry) => entry.amount);
 }
 
+export function queryGrantDates(context) {
+  return queryEntries(context, "type = 'earn' AND sourceId IS NULL").map((entry) => entry.date);
+}
+
 export function querySessions({ databaseFile }) {
   return databaseFile.query('SELECT * FROM unlockSession ORDER BY rowid');
 }

@@ -25,7 +25,7 @@ export function HealthStep(stepProps) {
       {canRequest || status === 'granted' ? (
         <Banner tone="info" message={t('onboarding.health.note')} />
       ) : (
-        <AccessErrorBanner problem={findHealthStatusError(status)} />
+        <AccessErrorBanner accessError={findHealthStatusError(status)} />
       )}
     </PermissionStep>
   );

@@ -8,18 +8,22 @@ import { formatDate } from '../../locales/format';
 import { restorePurchases } from '../../services/billing/entitlementService';
 import { ErrorBanner } from '../Banner';
 import { ListCard } from '../Card';
+import { useReconnection } from '../paywall/useReconnection';
 import { Row } from '../Row';
 import { SectionHeader } from '../SectionHeader';
 import { showToast } from '../../context/toasts';
 
 export function SubscriptionSection() {
   const { t } = useTranslation();
-  const { isPro, hasLapsed, entitlement } = useSnapshot();
+  const { isPro, isRenewalPending, hasLapsed, entitlement } = useSnapshot();
   const openPaywall = useOpenPaywall();
   const linkAction = useAction();
   const restoreAction = useAction({ isErrorInline: true });
+  const restoreError = useReconnection(restoreAction.error);
 
   function describeSubscription() {
+    if (entitlement.isLapseUnconfirmed) return t('paywall.banner.unconfirmedTitle');
+    if (isRenewalPending) return t('settings.checking');
     if (!isPro) return t(hasLapsed ? 'paywall.banner.lapsedTitle' : 'settings.freePlan');
     if (entitlement.expiresAt === null) return t('paywall.active');
     const date = formatDate(getLocalDate(entitlement.expiresAt), 'dayMonthYear');
@@ -56,7 +60,7 @@ export function SubscriptionSection() {
           onPress={() => restoreAction.runAction(restorePurchases, showRestoreResult)}
         />
       </ListCard>
-      <ErrorBanner error={restoreAction.error} />
+      <ErrorBanner error={restoreError} />
     </>
   );
 }

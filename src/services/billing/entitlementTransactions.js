@@ -28,8 +28,10 @@ export async function loadProStatus(connection, { clock }, atMs) {
 export async function findEntitlementChanges(connection, clock, { stored, response }) {
   const { clockAnchor, currentDate } = await getCalendar(connection);
   const trustedNowMs = getTrustedNowMs(clockAnchor, readClocks(clock));
-  // The current date survives a reboot, which the trusted clock does not.
-  const nowMs = Math.max(trustedNowMs, getDayBounds(currentDate).startMs);
+  // A clock set back across a reboot is trusted, but it stays before the current date.
+  const { startMs, endMs } = getDayBounds(currentDate);
+  const earliestMs = stored.isPro ? startMs : endMs;
+  const nowMs = trustedNowMs < startMs ? earliestMs : trustedNowMs;
   if (!response) {
     return stored.isPro && hasExpired(stored, nowMs)
       ? { isPro: false, isLapseUnconfirmed: true }
@@ -44,7 +46,8 @@ export async function findEntitlementChanges(connection, clock, { stored, respon
   }
   // After a lapse the stored productId stays: it tells a former subscriber from a free user.
   const expiresAt = stored.isPro ? Math.min(stored.expiresAt ?? nowMs, nowMs) : stored.expiresAt;
-  return { isPro, expiresAt, lastCheckedAt, isLapseUnconfirmed: false };
+  const isLapseAcknowledged = stored.isLapseAcknowledged && !stored.isLapseUnconfirmed;
+  return { isPro, expiresAt, lastCheckedAt, isLapseAcknowledged, isLapseUnconfirmed: false };
 }
 
 /** Suspends the Pro sources after a lapse, or restores them. Resolves to whether it did either. */

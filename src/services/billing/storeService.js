@@ -12,12 +12,17 @@ const CHECK_RECORDING_INTERVAL_MS = HOUR_MS;
 
 /** Resolves to `request(billing)`. Any failure but a cancellation becomes `STORE_UNAVAILABLE`. */
 export async function callStore({ network, billing }, request, timeoutMs = STORE_TIMEOUT_MS) {
+  let isOffline = false;
   try {
-    if (!(await network.isConnected())) throw new Error('network.isConnected returned false');
+    isOffline = !(await network.isConnected());
+    if (isOffline) throw new Error('network.isConnected returned false');
     return await pTimeout(request(billing), { milliseconds: timeoutMs });
   } catch (cause) {
     if (cause.code === 'PURCHASE_CANCELLED') throw cause;
-    throw new AppError('STORE_UNAVAILABLE', `Store request failed: ${cause.message}`, { cause });
+    throw new AppError('STORE_UNAVAILABLE', 'Store request failed', {
+      cause,
+      details: { isOffline },
+    });
   }
 }
 

@@ -1,3 +1,4 @@
+import { areBreathworkOptionsOutdated } from '../../domain/earningPreview';
 import { evaluateProStatus } from '../../domain/entitlement';
 import { getTrustedNowMs } from '../../domain/trustedTime';
 import { isPolicyOutdated } from '../unlock/policySnapshotTransactions';
@@ -38,6 +39,7 @@ export function isSnapshotOutdated({ clock }, snapshot) {
     (snapshot.session !== null && getRemainingMs(clock, snapshot.session) === 0) ||
     proStatus.isRenewalPending !== snapshot.isRenewalPending ||
     (snapshot.earningResumesAt !== null && snapshot.earningResumesAt <= clocks.nowMs) ||
+    areBreathworkOptionsOutdated(snapshot.breathworkOptions, clocks.nowMs) ||
     isPolicyOutdated(clock, snapshot)
   );
 }

@@ -3,17 +3,42 @@ import { useTranslation } from 'react-i18next';
 import { useOpenPaywall } from '../../../context/ProGateContext';
 import { useSnapshot } from '../../../context/SnapshotContext';
 import { useAction } from '../../../context/useAction';
+import { PRO_PAUSE_REASONS } from '../../../domain/rules';
 import { getSourceName } from '../../../locales/describeSource';
 import { formatList } from '../../../locales/format';
-import { acknowledgeLapse } from '../../../services/billing/entitlementService';
+import { acknowledgeLapse, restorePurchases } from '../../../services/billing/entitlementService';
 import { Banner } from '../../Banner';
 
 export const BILLING_NOTICES = [
   {
-    isDue: ({ hasLapsed, entitlement }) => hasLapsed && !entitlement.isLapseAcknowledged,
+    isDue: (snapshot) => isLapseUnseen(snapshot) && snapshot.entitlement.isLapseUnconfirmed,
+    Notice: UnconfirmedRenewalNotice,
+  },
+  {
+    isDue: isLapseUnseen,
     Notice: LapseNotice,
   },
 ];
+
+function isLapseUnseen({ hasLapsed, entitlement }) {
+  return hasLapsed && !entitlement.isLapseAcknowledged;
+}
+
+function UnconfirmedRenewalNotice() {
+  const { t } = useTranslation();
+  const { runAction } = useAction();
+  return (
+    <Banner
+      icon="cloud-offline"
+      title={t('paywall.banner.unconfirmedTitle')}
+      message={t('paywall.banner.unconfirmedMessage')}
+      actions={[
+        { label: t('common.retry'), onPress: () => runAction(restorePurchases) },
+        { label: t('common.dismiss'), onPress: () => runAction(acknowledgeLapse) },
+      ]}
+    />
+  );
+}
 
 function LapseNotice() {
   const { t } = useTranslation();
@@ -25,7 +50,7 @@ function LapseNotice() {
     .filter((source) => source.proOnly && source.enabledBeforeLapse)
     .map((source) => getSourceName(source.id));
   const pausedRuleCount = rules.filter(({ pauseReason }) =>
-    ['freeLimit', 'needsPro'].includes(pauseReason),
+    PRO_PAUSE_REASONS.includes(pauseReason),
   ).length;
   if (pausedRuleCount > 0) pausedNames.push(t('rules.count', { count: pausedRuleCount }));
 
