@@ -1,22 +1,38 @@
 // A selection from a list of installed apps is `{ packageNames, categories }`.
 // An installed app is `{ packageName, label, category, iconUri }`; the last two can be null.
+// `dailyAverages` maps a package name to its minutes of use on an average day.
 
 function isInSelectedCategory(selection, app) {
   return selection.categories.includes(app.category);
 }
 
+/** Returns a predicate that tells in constant time whether `selection` covers an app. */
+export function createSelectionPredicate(selection) {
+  const packageNames = new Set(selection.packageNames);
+  return (app) => packageNames.has(app.packageName) || isInSelectedCategory(selection, app);
+}
+
 export function isAppSelected(selection, app) {
-  return selection.packageNames.includes(app.packageName) || isInSelectedCategory(selection, app);
+  return createSelectionPredicate(selection)(app);
 }
 
 export function summarizeSelection(selection, apps) {
-  const selectedApps = apps.filter((app) => isAppSelected(selection, app));
+  const selectedApps = apps.filter(createSelectionPredicate(selection));
   return {
     appCount: selectedApps.filter((app) => !isInSelectedCategory(selection, app)).length,
     categoryCount: selection.categories.length,
     webDomainCount: 0,
     appLabels: selectedApps.map((app) => app.label),
   };
+}
+
+export function getDailyMinutes(app, dailyAverages) {
+  return Math.round(dailyAverages[app.packageName] ?? 0);
+}
+
+/** Sums the rounded minutes of each app, so that the total equals the sum of the displayed rows. */
+export function sumDailyMinutes(apps, dailyAverages) {
+  return apps.reduce((total, app) => total + getDailyMinutes(app, dailyAverages), 0);
 }
 
 /** Deselecting one app of a selected category keeps the category's other apps selected. */
@@ -36,10 +52,10 @@ export function toggleApp(selection, app, apps) {
 }
 
 export function toggleCategory(selection, category, apps) {
-  const memberNames = listPackageNames(apps, category);
+  const memberNames = new Set(listPackageNames(apps, category));
   const otherCategories = selection.categories.filter((candidate) => candidate !== category);
   return {
-    packageNames: selection.packageNames.filter((name) => !memberNames.includes(name)),
+    packageNames: selection.packageNames.filter((name) => !memberNames.has(name)),
     categories: selection.categories.includes(category)
       ? otherCategories
       : [...otherCategories, category],

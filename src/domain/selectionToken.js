@@ -1,6 +1,6 @@
 // The token format of a picker that lists the installed apps, as Android's does.
 
-import { isAppSelected } from './appSelection';
+import { createSelectionPredicate } from './appSelection';
 
 const EMPTY_SELECTION = { packageNames: [], categories: [] };
 
@@ -16,6 +16,5 @@ export function serializeSelection({ packageNames, categories = [] }) {
 }
 
 export function filterSelectedApps(apps, token) {
-  const selection = parseSelection(token);
-  return apps.filter((app) => isAppSelected(selection, app));
+  return apps.filter(createSelectionPredicate(parseSelection(token)));
 }
