@@ -1,89 +1,85 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
-  isAppSelected,
+  createSelectionPredicate,
+  sumDailyMinutes,
   summarizeSelection,
-  toggleApp,
-  toggleCategory,
 } from '../../domain/appSelection';
 import { describeSelectionCounts } from '../../locales/describeSelection';
+import { formatDuration } from '../../locales/format';
 import { layout } from '../../styles/theme';
 import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
 import { ErrorView } from '../ErrorView';
 import { IconButton } from '../IconButton';
 import { LoadingView } from '../LoadingView';
 import { Page } from '../Page';
-import { SectionHeader } from '../SectionHeader';
 import { Text } from '../Text';
-import { TextButton } from '../TextButton';
-import { AppListRow } from './AppListRow';
-import { groupApps, indexApps } from './groupApps';
-import { SearchField } from './SearchField';
+import { indexApps } from './appListItems';
+import { SearchableAppList } from './SearchableAppList';
 
-/** The searchable list of installed apps. `appsQuery` is the query result that loads them. */
-export function AppListPicker({ appsQuery, initialSelection, purpose, onDone, onCancel }) {
+/**
+ * The searchable list of installed apps. `appsQuery` is the query result that loads them. The list
+ * also waits for `dailyAverages`, so that "Most used" never moves a row that is about to be tapped.
+ */
+export function AppListPicker({
+  appsQuery,
+  dailyAverages,
+  initialSelection,
+  purpose,
+  onDone,
+  onCancel,
+}) {
   const { t } = useTranslation();
   const [selection, setSelection] = useState(initialSelection);
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const apps = useMemo(() => indexApps(appsQuery.data ?? []), [appsQuery.data]);
-  const sections = useMemo(() => groupApps(apps, deferredQuery), [apps, deferredQuery]);
-  const handleToggle = useCallback(
-    (app) => setSelection((current) => toggleApp(current, app, apps)),
-    [apps],
+  const { data: installedApps, error, refetch } = appsQuery;
+  const apps = useMemo(
+    () => (installedApps && dailyAverages ? indexApps(installedApps, dailyAverages) : null),
+    [installedApps, dailyAverages],
   );
 
-  function renderSectionHeader({ section }) {
-    const category = t(`picker.category.${section.key}`);
-    const canSelectAll = purpose === 'lock' && section.isSystemCategory && deferredQuery === '';
-    const action = selection.categories.includes(section.key) ? 'clearCategory' : 'selectCategory';
-    return (
-      <View style={styles.sectionHeader}>
-        <SectionHeader title={category}>
-          {canSelectAll && (
-            <TextButton
-              label={t(`picker.${action}`)}
-              aria-label={`${t(`picker.${action}`)}: ${category}`}
-              onPress={() => setSelection(toggleCategory(selection, section.key, apps))}
-            />
-          )}
-        </SectionHeader>
-      </View>
-    );
+  function describeSelection() {
+    const items = describeSelectionCounts(summarizeSelection(selection, apps));
+    const selectedApps = apps.filter(createSelectionPredicate(selection));
+    const minutes = sumDailyMinutes(selectedApps, dailyAverages);
+    if (minutes === 0) return t('picker.selected', { items });
+    return t('picker.selectedWithUsage', { items, duration: formatDuration(minutes) });
   }
 
-  function renderEmptyList() {
-    const { data, error, refetch } = appsQuery;
-    if (error) return <ErrorView title={t('picker.listFailed')} error={error} onRetry={refetch} />;
-    if (!data) return <LoadingView />;
+  function renderBody() {
+    if (apps) {
+      return (
+        <SearchableAppList
+          apps={apps}
+          selection={selection}
+          purpose={purpose}
+          onChange={setSelection}
+        />
+      );
+    }
     return (
-      <EmptyState
-        illustration="apps"
-        title={t('picker.noMatchTitle')}
-        message={t('picker.noMatchMessage')}
-      />
+      <View style={styles.status}>
+        {error ? (
+          <ErrorView title={t('picker.listFailed')} error={error} onRetry={refetch} />
+        ) : (
+          <LoadingView />
+        )}
+      </View>
     );
   }
 
   const toolbar = (
     <View style={styles.toolbar}>
-      <View style={styles.titleRow}>
-        <IconButton icon="close" label={t('common.cancel')} onPress={onCancel} />
-        <View style={styles.titles}>
-          <Text variant="subheading" role="heading">
-            {t(`picker.listTitle.${purpose}`)}
-          </Text>
-          <Text variant="secondary" color="textMuted" aria-live="polite">
-            {t('picker.selected', {
-              items: describeSelectionCounts(summarizeSelection(selection, apps)),
-            })}
-          </Text>
-        </View>
+      <IconButton icon="close" label={t('common.cancel')} onPress={onCancel} />
+      <View style={styles.titles}>
+        <Text variant="subheading" role="heading">
+          {t(`picker.listTitle.${purpose}`)}
+        </Text>
+        <Text variant="secondary" color="textMuted" aria-live="polite">
+          {apps ? describeSelection() : ' '}
+        </Text>
       </View>
-      <SearchField label={t('picker.search')} value={query} onChangeText={setQuery} />
     </View>
   );
 
@@ -93,35 +89,19 @@ export function AppListPicker({ appsQuery, initialSelection, purpose, onDone, on
       toolbar={toolbar}
       footer={<Button label={t('common.done')} onPress={() => onDone(selection)} />}
     >
-      <SectionList
-        sections={sections}
-        extraData={selection}
-        keyExtractor={(app) => app.packageName}
-        keyboardShouldPersistTaps="handled"
-        stickySectionHeadersEnabled={false}
-        initialNumToRender={14}
-        windowSize={5}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={renderEmptyList()}
-        renderSectionHeader={renderSectionHeader}
-        renderItem={({ item, index, section }) => (
-          <AppListRow
-            app={item}
-            isSelected={isAppSelected(selection, item)}
-            isFirst={index === 0}
-            isLast={index === section.data.length - 1}
-            onToggle={handleToggle}
-          />
-        )}
-      />
+      {renderBody()}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: 12, paddingHorizontal: layout.pageMargin, paddingTop: 12, paddingBottom: 6 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: layout.pageMargin,
+    paddingVertical: 12,
+  },
   titles: { flex: 1 },
-  list: { flexGrow: 1, paddingHorizontal: layout.pageMargin, paddingBottom: 8 },
-  sectionHeader: { paddingTop: 6, paddingBottom: 12 },
+  status: { flex: 1, paddingHorizontal: layout.pageMargin },
 });

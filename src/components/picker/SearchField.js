@@ -42,7 +42,5 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
     fontFamily: fonts.medium,
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -4,6 +4,7 @@ import {
   parseSelection,
   serializeSelection,
 } from '../../domain/selectionToken';
+import { loadDailyAverages } from '../../services/history/appUsageService';
 import { AppIconRow } from './AppIconRow';
 import { AppListPicker } from './AppListPicker';
 
@@ -17,9 +18,11 @@ function useInstalledApps() {
 }
 
 function PickerView({ token, purpose, onDone, onCancel }) {
+  const { data: dailyAverages } = useServiceQuery(['dailyAverages'], loadDailyAverages);
   return (
     <AppListPicker
       appsQuery={useInstalledApps()}
+      dailyAverages={dailyAverages}
       initialSelection={parseSelection(token)}
       purpose={purpose}
       onDone={(selection) => onDone(serializeSelection(selection))}
