@@ -26,17 +26,20 @@ const INSERT_LEDGER = `
   ORDER BY dayIndex, slotIndex`;
 
 const INSERT_OTHER_TABLES = `
-  INSERT INTO calendarDay SELECT date, 1 FROM historyDay;
+  INSERT INTO calendarDay (date, isClosed) SELECT date, 1 FROM historyDay;
 
-  INSERT OR REPLACE INTO dailyMetric
+  INSERT OR REPLACE INTO dailyMetric (date, sourceId, sourceKind, value, verified, fetchedAt)
   SELECT date, id, kind, round(goal * (0.6 + dayIndex % 7 / 10.0)), 1, startMs + 3 * 86400000
   FROM historyDay CROSS JOIN earnSource;
 
-  INSERT INTO unlockSession
+  INSERT INTO unlockSession (
+    id, startAt, endAt, anchorUptimeMs, endUptimeMs, minutes, cost, pendingMinutes, pendingCost, state
+  )
   SELECT id, at, at + minutes * 60000, 0, minutes * 60000, minutes, -amount, 0, 0, 'ended'
   FROM ledgerEntry WHERE type = 'spend' AND date IN (SELECT date FROM historyDay);
 
-  INSERT INTO breathworkSession SELECT 'history:' || date, startMs, date, 5, 1 FROM historyDay;
+  INSERT INTO breathworkSession (id, startAt, date, lengthMin, completed)
+  SELECT 'history:' || date, startMs, date, 5, 1 FROM historyDay;
 
   UPDATE profile SET firstEarningDate = (SELECT min(date) FROM historyDay);
   UPDATE earnSource SET baselineDate = NULL;
