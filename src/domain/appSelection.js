@@ -16,11 +16,14 @@ export function isAppSelected(selection, app) {
   return createSelectionPredicate(selection)(app);
 }
 
+/** Counts only what is installed, so a category without an app is left out. */
 export function summarizeSelection(selection, apps) {
   const selectedApps = apps.filter(createSelectionPredicate(selection));
   return {
     appCount: selectedApps.filter((app) => !isInSelectedCategory(selection, app)).length,
-    categoryCount: selection.categories.length,
+    categoryCount: selection.categories.filter((category) =>
+      selectedApps.some((app) => app.category === category),
+    ).length,
     webDomainCount: 0,
     appLabels: selectedApps.map((app) => app.label),
   };

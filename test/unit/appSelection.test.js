@@ -1,6 +1,7 @@
 import { createInstalledApp } from '../../dev/fakes/installedApps';
 import {
   normalizeSearchText,
+  sumDailyMinutes,
   summarizeSelection,
   toggleApp,
   toggleCategory,
@@ -55,4 +56,13 @@ test('the summary leaves out an uninstalled app', () => {
 
 test('search ignores case, accents and surrounding spaces', () => {
   expect(normalizeSearchText('  CAFÉ Señor ')).toBe('cafe senor');
+});
+
+test('the summary leaves out a category without an installed app', () => {
+  expect(summarizeSelection(createSelection([], ['social']), [BOOKS]).categoryCount).toBe(0);
+});
+
+test('the daily total is the sum of the rounded minutes of each app', () => {
+  const dailyAverages = { [FEED.packageName]: 10.4, [FORUM.packageName]: 5.4 };
+  expect(sumDailyMinutes(APPS, dailyAverages)).toBe(15);
 });
