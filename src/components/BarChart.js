@@ -1,25 +1,31 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { BarChart as KitBarChart } from 'react-native-chart-kit/v2';
-import { G, Line, Rect } from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 
+import { listAxisTicks } from '../domain/chartAxis';
+import { formatNumber } from '../locales/format';
 import { fonts } from '../styles/theme';
 import { useColors } from '../styles/useTheme';
+import { ChartBar } from './ChartBar';
+import { Text } from './Text';
 
-// The library pads its plot by these amounts; the margins cancel them to align it with the card.
-const PLOT_PADDING = { left: 10, right: 14 };
-const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_WIDTH = 16;
-const MUTED_OPACITY = 0.45;
+// The library pads its plot by these amounts. Offsetting it by them aligns it with the grid.
+const PLOT_PADDING = { top: 18, right: 14, bottom: 34, left: 10 };
+const AXIS_LABEL_HEIGHT = 24;
 
 /**
- * `points` are `{ label, values }`, with one value per entry of `seriesColors`; `null` is a day
- * without data. Bars other than `highlightedIndex` are muted, and `goal` draws a dashed line.
+ * `points` are `{ label, values, color }`, with one value per entry of `seriesColors`; `null` is a
+ * day without data, and `color` replaces the series' colour. With `isMirrored` the second series
+ * points down from the first. With `isZeroGood` a 0 is drawn as a check mark. Bars other than
+ * `highlightedIndex` are muted, and `goal` draws a dashed line. `height` is that of the plot, and
  * `summary` replaces the chart for a screen reader.
  */
 export function BarChart({
   points,
   seriesColors,
+  isMirrored,
+  isZeroGood,
   goal,
   highlightedIndex,
   height,
@@ -28,103 +34,131 @@ export function BarChart({
 }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const maxValue = Math.max(goal ?? 1, ...points.flatMap((point) => point.values));
-  // Every bar gets a positive value, so that the library lays out the empty ones too.
-  const minValue = maxValue / height;
+  const getSign = (seriesIndex) => (isMirrored && seriesIndex === 1 ? -1 : 1);
+  const signedValues = points.flatMap(({ values }) =>
+    values.map((value, seriesIndex) => getSign(seriesIndex) * value),
+  );
+  const ticks = listAxisTicks(
+    Math.min(0, ...signedValues),
+    Math.max(goal ?? 0, ...signedValues),
+    isMirrored ? 2 : 3,
+  );
+  const [maxTick, minTick] = [ticks[0], ticks.at(-1)];
+  const getY = (value) => (height * (maxTick - value)) / (maxTick - minTick);
   const series = seriesColors.map((color, index) => ({ yKey: `series${index}`, color }));
+  // A missing value is passed as 0, so that the library lays out its bar too.
   const data = points.map(({ values }, index) => ({
     index,
     ...Object.fromEntries(
-      series.map(({ yKey }, seriesIndex) => [yKey, Math.max(values[seriesIndex], minValue)]),
+      series.map(({ yKey }, seriesIndex) => [yKey, getSign(seriesIndex) * values[seriesIndex]]),
     ),
   }));
 
   function renderBar({ bar }) {
-    const isEmpty = !(points[bar.dataIndex].values[bar.seriesIndex] > 0);
-    const isMissing = points[bar.dataIndex].values[bar.seriesIndex] === null;
-    const isMuted = highlightedIndex !== null && bar.dataIndex !== highlightedIndex;
-    const barHeight = isEmpty ? MIN_BAR_HEIGHT : Math.max(bar.height, MIN_BAR_HEIGHT);
-    const barWidth = Math.min(bar.width, MAX_BAR_WIDTH);
-    const isLastBar = bar.dataIndex === points.length - 1 && bar.seriesIndex === series.length - 1;
-    const goalY = bar.baselineY - (bar.height / bar.value) * goal;
+    const { values, color } = points[bar.dataIndex];
     return (
-      <G>
-        <Rect
-          x={bar.x + (bar.width - barWidth) / 2}
-          y={bar.baselineY - barHeight}
-          width={barWidth}
-          height={barHeight}
-          rx={Math.min(barWidth, barHeight) / 2}
-          fill={isMissing ? colors.border : bar.color}
-          opacity={(isMuted || isEmpty) && !isMissing ? MUTED_OPACITY : 1}
-        />
-        {goal !== undefined && isLastBar && (
-          <Line
-            x1={PLOT_PADDING.left}
-            x2={PLOT_PADDING.left + width}
-            y1={goalY}
-            y2={goalY}
-            stroke={colors.textMuted}
-            strokeDasharray="4 4"
-          />
-        )}
-      </G>
+      <ChartBar
+        bar={bar}
+        value={values[bar.seriesIndex]}
+        color={color ?? bar.color}
+        pointsDown={getSign(bar.seriesIndex) < 0}
+        isZeroGood={isZeroGood}
+        isMuted={highlightedIndex !== null && bar.dataIndex !== highlightedIndex}
+      />
     );
   }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={summary}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={{ height }}
-    >
-      {width > 0 && (
-        <View aria-hidden style={styles.plot}>
-          <KitBarChart
-            data={data}
-            xKey="index"
-            series={series}
-            width={width + PLOT_PADDING.left + PLOT_PADDING.right}
-            height={height + 20}
-            yDomain={[0, maxValue]}
-            barWidthRatio={0.8}
-            legend={false}
-            showHorizontalGridLines={false}
-            showYAxisLabels={false}
-            labelStrategy="show"
-            formatXLabel={(index) => points[index].label}
-            formatYLabel={() => ''}
-            renderBar={renderBar}
-            theme={{
-              background: 'transparent',
-              plotBackground: 'transparent',
-              mutedText: colors.textMuted,
-              typography: { fontFamily: fonts.medium, axisLabelSize: 12 },
-            }}
+    <View accessible role="img" aria-label={summary} style={styles.chart}>
+      <View
+        aria-hidden
+        testID="chart-plot"
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={[styles.plot, { height }]}
+      >
+        {ticks.map((tick) => (
+          <View
+            key={tick}
+            style={[styles.gridLine, { top: getY(tick), backgroundColor: colors.border }]}
           />
-        </View>
-      )}
-      {onSelect && (
-        <View aria-hidden style={styles.columns}>
-          {data.map(({ index }) => (
-            <Pressable
-              key={index}
-              testID={`chart-column-${index}`}
-              tabIndex={-1}
-              onPress={() => onSelect(index)}
-              style={styles.column}
+        ))}
+        {width > 0 && (
+          <View style={styles.bars}>
+            <KitBarChart
+              data={data}
+              xKey="index"
+              series={series}
+              mode={isMirrored ? 'stacked' : 'grouped'}
+              width={PLOT_PADDING.left + width + PLOT_PADDING.right}
+              height={PLOT_PADDING.top + height + PLOT_PADDING.bottom}
+              yDomain={[minTick, maxTick]}
+              barWidthRatio={0.84}
+              barGapRatio={0.08}
+              legend={false}
+              showHorizontalGridLines={false}
+              showYAxisLabels={false}
+              labelStrategy="show"
+              formatXLabel={(index) => points[index].label}
+              formatYLabel={() => ''}
+              renderBar={renderBar}
+              theme={{
+                background: 'transparent',
+                plotBackground: 'transparent',
+                mutedText: colors.textMuted,
+                typography: { fontFamily: fonts.medium, axisLabelSize: 12 },
+              }}
             />
-          ))}
+          </View>
+        )}
+        {goal !== undefined && (
+          <Svg width={width} height={2} style={[styles.goalLine, { top: getY(goal) - 0.5 }]}>
+            <Line x2={width} y1={1} y2={1} stroke={colors.textMuted} strokeDasharray="4 4" />
+          </Svg>
+        )}
+        {points.map((point, index) => (
+          <Pressable
+            key={index}
+            testID={`chart-column-${index}`}
+            onPress={() => onSelect(index)}
+            style={styles.column}
+          />
+        ))}
+      </View>
+      <ValueAxis ticks={ticks} />
+    </View>
+  );
+}
+
+function ValueAxis({ ticks }) {
+  return (
+    <View aria-hidden testID="chart-axis" style={styles.axis}>
+      {ticks.map((tick) => (
+        <View key={tick} style={styles.axisLabel}>
+          <Text variant="caption" color="textMuted" isTabular maxFontSizeMultiplier={1.3}>
+            {formatNumber(Math.abs(tick))}
+          </Text>
         </View>
-      )}
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plot: { position: 'absolute', top: -12, left: -PLOT_PADDING.left, pointerEvents: 'none' },
-  columns: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  chart: { flexDirection: 'row', gap: 8, paddingTop: 8, paddingBottom: AXIS_LABEL_HEIGHT },
+  plot: { flex: 1, flexDirection: 'row' },
+  gridLine: { position: 'absolute', left: 0, right: 0, height: 1 },
+  bars: {
+    position: 'absolute',
+    top: -PLOT_PADDING.top,
+    left: -PLOT_PADDING.left,
+    pointerEvents: 'none',
+  },
+  goalLine: { position: 'absolute', left: 0 },
   column: { flex: 1 },
+  axis: {
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    marginVertical: -AXIS_LABEL_HEIGHT / 2,
+  },
+  axisLabel: { height: AXIS_LABEL_HEIGHT, justifyContent: 'center' },
 });

@@ -6,9 +6,10 @@ import { ORIGIN_ICONS } from './originIcons';
 import { Row } from './Row';
 import { Text } from './Text';
 
-function getOrigin({ type, ruleId, sourceId }) {
-  if (type !== 'earn') return type;
-  return ruleId ? 'rules' : (sourceId ?? 'dailyCredits');
+/** Returns the key of the entry's title and icon: its origin, or the kind of a special spend. */
+function getEntryKind({ origin, isEmergency, isExtension }) {
+  if (isEmergency) return 'emergencyUnlock';
+  return isExtension ? 'extension' : origin;
 }
 
 /** A version 1 entry has no threshold, and holds its goal as English text in `note`. */
@@ -19,19 +20,23 @@ function describeRewardedGoal({ sourceId, ruleThreshold, ruleUnit, note }) {
 
 export function LedgerRow({ entry, showsDate }) {
   const { t } = useTranslation();
-  const origin = getOrigin(entry);
+  const kind = getEntryKind(entry);
   const isSpend = entry.amount < 0;
   const time = formatTime(entry.at);
   return (
     <Row
       accessible
-      icon={ORIGIN_ICONS[origin]}
+      icon={ORIGIN_ICONS[kind]}
       tone={isSpend ? 'neutral' : 'accent'}
-      title={t([`activity.entry.${origin}`, `sources.${origin}.name`], {
+      title={t([`activity.entry.${kind}`, `sources.${kind}.name`], {
         duration: formatDuration(Math.abs(entry.minutes)),
-        goal: origin === 'rules' && describeRewardedGoal(entry),
+        goal: kind === 'rules' && describeRewardedGoal(entry),
       })}
-      subtitle={showsDate ? `${formatDate(entry.date, 'dayMonth')}, ${time}` : time}
+      subtitle={
+        showsDate
+          ? t('activity.dateAndTime', { date: formatDate(entry.date, 'dayMonth'), time })
+          : time
+      }
       trailing={
         <Text variant="label" color={isSpend ? 'text' : 'accentText'} isTabular>
           {formatSignedNumber(entry.amount)}

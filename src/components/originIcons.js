@@ -1,4 +1,4 @@
-/** The Ionicon of each source, and of each other origin of a ledger entry. */
+/** The Ionicon of each source, and of each other kind of ledger entry. */
 export const ORIGIN_ICONS = {
   breathwork: 'leaf',
   reading: 'book',
@@ -14,5 +14,7 @@ export const ORIGIN_ICONS = {
   rules: 'options',
   preload: 'trending-up',
   spend: 'lock-open',
+  extension: 'add-circle',
+  emergencyUnlock: 'alert-circle',
   refundExpired: 'arrow-undo',
 };

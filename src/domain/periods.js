@@ -31,13 +31,23 @@ export function listPeriods({ fromDate, toDate, unit, firstWeekday }) {
   return periods;
 }
 
+export function getMonthStart(date) {
+  return `${date.slice(0, 7)}-01`;
+}
+
+/** Returns how many days of `period` are on or after `startDate`. */
+export function countDaysFrom(startDate, { fromDate, toDate, dayCount }) {
+  if (startDate <= fromDate) return dayCount;
+  return Math.max(0, countDaysBetween(startDate, toDate) + 1);
+}
+
 function getPeriodKey(date, unit, firstWeekday) {
-  if (unit === 'month') return `${date.slice(0, 7)}-01`;
+  if (unit === 'month') return getMonthStart(date);
   if (unit === 'week') return shiftDate(date, -((getWeekday(date) - firstWeekday + 7) % 7));
   return date;
 }
 
 function getNextPeriodKey(key, unit) {
-  if (unit === 'month') return getPeriodKey(shiftDate(key, 31), 'month');
+  if (unit === 'month') return getMonthStart(shiftDate(key, 31));
   return shiftDate(key, unit === 'week' ? 7 : 1);
 }

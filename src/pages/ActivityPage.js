@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '../components/Banner';
+import { ListCard } from '../components/Card';
 import { CardListItem } from '../components/CardListItem';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorView } from '../components/ErrorView';
@@ -12,12 +13,14 @@ import { LedgerRow } from '../components/LedgerRow';
 import { LoadingView } from '../components/LoadingView';
 import { Page } from '../components/Page';
 import { PageTitle } from '../components/PageTitle';
+import { Row } from '../components/Row';
 import { Text } from '../components/Text';
 import { Toolbar } from '../components/Toolbar';
 import { useOpenPaywall } from '../context/ProGateContext';
 import { useServiceContext } from '../context/ServiceContext';
 import { useSnapshot } from '../context/SnapshotContext';
-import { formatRelativeDate } from '../locales/format';
+import { showRetryFailure } from '../context/toasts';
+import { formatRelativeDate, formatSignedNumber } from '../locales/format';
 import { loadActivityPage } from '../services/history/historyService';
 import { layout } from '../styles/theme';
 
@@ -25,7 +28,6 @@ export function ActivityPage() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { today, isPro } = useSnapshot();
-  const openPaywall = useOpenPaywall();
   const context = useServiceContext();
   const query = useInfiniteQuery({
     queryKey: ['activity', today, isPro],
@@ -40,15 +42,13 @@ export function ActivityPage() {
   const entries = pages.flatMap((page) => page.entries);
   const lastPage = pages.at(-1);
   const loadNextPage = () => !isFetching && fetchNextPage();
-  const retryLoad = () => (isFetchNextPageError ? fetchNextPage() : refetch());
+  const retryLoad = () =>
+    (isFetchNextPageError ? fetchNextPage() : refetch()).then(showRetryFailure);
 
   function renderFooter() {
     if (error) return <ErrorView title={t('activity.failed')} error={error} onRetry={retryLoad} />;
     if (!lastPage || lastPage.hasNextPage) return <LoadingView />;
-    if (lastPage.hasProOnlyEntries) {
-      const actions = [{ label: t('activity.seeOlder'), onPress: () => openPaywall('history') }];
-      return <Banner tone="info" icon="time" message={t('activity.freeLimit')} actions={actions} />;
-    }
+    if (lastPage.carriedBalance !== null) return <EarlierDays balance={lastPage.carriedBalance} />;
     if (entries.length > 0) return null;
     return (
       <EmptyState
@@ -83,6 +83,30 @@ export function ActivityPage() {
   );
 }
 
+/** Ends a free user's list, so that its amounts add up to the balance. */
+function EarlierDays({ balance }) {
+  const { t } = useTranslation();
+  const openPaywall = useOpenPaywall();
+  const actions = [{ label: t('activity.seeOlder'), onPress: () => openPaywall('history') }];
+  return (
+    <>
+      <ListCard>
+        <Row
+          accessible
+          icon="wallet"
+          title={t('activity.carriedBalance')}
+          trailing={
+            <Text variant="label" color="accentText" isTabular>
+              {formatSignedNumber(balance)}
+            </Text>
+          }
+        />
+      </ListCard>
+      <Banner tone="info" icon="time" message={t('activity.freeLimit')} actions={actions} />
+    </>
+  );
+}
+
 const ActivityItem = memo(function ActivityItem({ entry, today, isFirst, isLast }) {
   return (
     <View>
@@ -101,5 +125,5 @@ const ActivityItem = memo(function ActivityItem({ entry, today, isFirst, isLast 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: layout.pageMargin },
   dayHeading: { paddingTop: 18, paddingBottom: 10 },
-  footer: { paddingVertical: layout.pageMargin },
+  footer: { gap: 12, paddingVertical: layout.pageMargin },
 });

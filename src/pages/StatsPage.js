@@ -9,10 +9,11 @@ import { ErrorView } from '../components/ErrorView';
 import { LoadingView } from '../components/LoadingView';
 import { Page } from '../components/Page';
 import { PageTitle } from '../components/PageTitle';
+import { AverageCard } from '../components/stats/AverageCard';
 import { OriginShares } from '../components/stats/OriginShares';
-import { PeriodCharts } from '../components/stats/PeriodCharts';
+import { PeriodCards } from '../components/stats/PeriodCards';
 import { RangePicker } from '../components/stats/RangePicker';
-import { TotalTiles } from '../components/stats/TotalTiles';
+import { UsageBeforePrompt } from '../components/stats/UsageBeforePrompt';
 import { useOpenPaywall } from '../context/ProGateContext';
 import { useSnapshot } from '../context/SnapshotContext';
 import { useServiceQuery } from '../context/useServiceQuery';
@@ -32,7 +33,7 @@ export function StatsPage({ navigation }) {
     error,
     refetch,
   } = useServiceQuery(['stats', range, today], loadRange, {
-    topics: ['ledgerEntry'],
+    topics: ['ledgerEntry', 'unusedUnlockTime'],
     staleTime: Infinity,
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,
@@ -59,8 +60,9 @@ export function StatsPage({ navigation }) {
     }
     return (
       <>
-        <TotalTiles totals={stats.totals} />
-        <PeriodCharts key={stats.range} stats={stats} />
+        <AverageCard stats={stats} />
+        <UsageBeforePrompt />
+        <PeriodCards key={stats.range} stats={stats} />
         <OriginShares origins={stats.origins} />
       </>
     );

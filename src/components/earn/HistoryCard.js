@@ -1,17 +1,19 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSnapshot } from '../../context/SnapshotContext';
 import { useServiceQuery } from '../../context/useServiceQuery';
-import { formatDate, formatQuantity, formatValue } from '../../locales/format';
+import { formatDate, formatQuantity, formatRelativeDate, formatValue } from '../../locales/format';
 import { loadSourceHistory } from '../../services/earning/sourceHistoryService';
 import { useColors } from '../../styles/useTheme';
 import { ErrorBanner } from '../Banner';
 import { BarChart } from '../BarChart';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
+import { PeriodStepper } from '../PeriodStepper';
 import { Text } from '../Text';
 
-const CHART_HEIGHT = 156;
+const CHART_HEIGHT = 132;
 const DATED_INDEXES = [1, 7];
 
 export function HistoryCard({ source }) {
@@ -26,11 +28,19 @@ export function HistoryCard({ source }) {
   );
   const days = data?.days ?? [];
   const todayIndex = days.length - 1;
+  const [chosenIndex, setChosenIndex] = useState(null);
+  const selectedIndex = chosenIndex ?? todayIndex;
   const values = days.flatMap((day) => day.value ?? []);
 
   function getLabel({ date }, index) {
     if (index === todayIndex) return t('common.today');
     return DATED_INDEXES.includes(index) ? formatDate(date, 'dayMonth') : '';
+  }
+
+  function describeDay({ value }) {
+    if (value === null) return t('stats.sourceDay.noData');
+    const quantity = formatQuantity(value, unit);
+    return value >= goal ? t('stats.sourceDay.goalReached', { quantity }) : quantity;
   }
 
   return (
@@ -48,7 +58,8 @@ export function HistoryCard({ source }) {
         points={days.map((day, index) => ({ label: getLabel(day, index), values: [day.value] }))}
         seriesColors={[colors.accentFill]}
         goal={goal}
-        highlightedIndex={todayIndex}
+        highlightedIndex={selectedIndex}
+        onSelect={setChosenIndex}
         summary={t('source.history.summary', {
           count: values.length,
           goalDayCount: values.filter((dayValue) => dayValue >= goal).length,
@@ -56,10 +67,25 @@ export function HistoryCard({ source }) {
         })}
       />
       {data && (
-        <Text variant="caption" color="textMuted">
-          {t(`source.baseline.${data.basis}`, { baseline: formatQuantity(baseline, unit) })}
-          {values.length < days.length && ` ${t('source.history.missingDays')}`}
-        </Text>
+        <>
+          <PeriodStepper
+            title={formatRelativeDate(days[selectedIndex].date, today)}
+            detail={describeDay(days[selectedIndex])}
+            unit="day"
+            index={selectedIndex}
+            lastIndex={todayIndex}
+            isAnnounced={chosenIndex !== null}
+            onChange={setChosenIndex}
+          />
+          <Text variant="caption" color="textMuted">
+            {t(`source.baseline.${data.basis}`, { baseline: formatQuantity(baseline, unit) })}
+          </Text>
+          {values.length < days.length && (
+            <Text variant="caption" color="textMuted">
+              {t('source.history.missingDays')}
+            </Text>
+          )}
+        </>
       )}
     </Card>
   );

@@ -23,8 +23,10 @@ export function OriginShares({ origins }) {
             title={t([`stats.origin.${origin}`, `sources.${origin}.name`])}
             trailing={
               <Text variant="secondary" color="textMuted" isTabular>
-                {t('common.shortCredits', { amount: formatNumber(amount) })} ·{' '}
-                <Text variant="secondaryLabel">{formatPercent(share)}</Text>
+                {t('stats.originShare', {
+                  amount: formatNumber(amount),
+                  share: formatPercent(share),
+                })}
               </Text>
             }
           >

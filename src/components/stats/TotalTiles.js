@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { formatCompactDuration, formatNumber } from '../../locales/format';
+import { formatNumber } from '../../locales/format';
 import { Card } from '../Card';
 import { Text } from '../Text';
 
@@ -14,7 +14,7 @@ export function TotalTiles({ totals }) {
   const tiles = [
     { label: t('stats.earned'), value: formatNumber(totals.earned) },
     { label: t('stats.spent'), value: formatNumber(totals.spent) },
-    { label: t('stats.unlocked'), value: formatCompactDuration(totals.minutes) },
+    { label: t('stats.unlocks'), value: formatNumber(totals.unlockCount) },
   ];
   const { width } = useWindowDimensions();
   const characterCount = tiles.reduce((count, { value }) => count + value.length, 0);

@@ -1,16 +1,11 @@
 import { shiftDate } from '../../domain/dates';
 import { AppError } from '../../domain/errors';
 import { FREE_HISTORY_DAY_COUNT } from '../../domain/inputLimits';
-import { choosePeriodUnit, listPeriods } from '../../domain/periods';
 import { listEntries } from '../../models/ledgerEntryModel';
-import {
-  findFirstDate,
-  hasActivityBeyondDailyCredits,
-  listEarningsByOrigin,
-  listTotals,
-} from '../../models/ledgerTotalModel';
+import { findFirstDate, getBalanceBefore } from '../../models/ledgerTotalModel';
 import { loadProStatus } from '../billing/entitlementTransactions';
 import { getToday } from '../system/clock';
+import { readStats } from './statsTransactions';
 
 const ACTIVITY_PAGE_SIZE = 60;
 const DAY_COUNT_BY_RANGE = { week: FREE_HISTORY_DAY_COUNT, month: 30 };
@@ -18,7 +13,10 @@ const DAY_COUNT_BY_RANGE = { week: FREE_HISTORY_DAY_COUNT, month: 30 };
 export const STATS_RANGES = ['week', 'month', 'all'];
 export const FREE_STATS_RANGE = 'week';
 
-/** Loads the ledger entries after the entry `cursor`, newest first. Free users get seven days. */
+/**
+ * Loads the ledger entries after the entry `cursor`, newest first. Free users get seven days, and
+ * `carriedBalance` stands for the earlier entries. It is `null` if no entry is hidden.
+ */
 export function loadActivityPage(context, cursor) {
   const { database, clock } = context;
   return database.read(async (connection) => {
@@ -27,15 +25,16 @@ export function loadActivityPage(context, cursor) {
       ? firstDate
       : getRangeStart(FREE_STATS_RANGE, getToday(clock));
     const entries = await listEntries(connection, { fromDate, cursor, limit: ACTIVITY_PAGE_SIZE });
+    const hasProOnlyEntries = firstDate !== '' && firstDate < fromDate;
     return {
       entries,
       hasNextPage: entries.length === ACTIVITY_PAGE_SIZE,
-      hasProOnlyEntries: firstDate !== '' && firstDate < fromDate,
+      carriedBalance: hasProOnlyEntries ? await getBalanceBefore(connection, fromDate) : null,
     };
   });
 }
 
-/** Loads the totals of `range`, one of `STATS_RANGES`, by period and by origin. */
+/** Loads the figures of `range`, one of `STATS_RANGES`. `readStats` documents them. */
 export function loadStats(context, { range, firstWeekday }) {
   const { database, clock } = context;
   return database.read(async (connection) => {
@@ -43,25 +42,10 @@ export function loadStats(context, { range, firstWeekday }) {
       throw new AppError('PRO_REQUIRED', `Stats range "${range}" requires Pro`);
     }
     const toDate = getToday(clock);
-    const fromDate = await findStatsStart(connection, range, toDate);
-    const unit = choosePeriodUnit(fromDate, toDate);
-    const periods = listPeriods({ fromDate, toDate, unit, firstWeekday });
-    const periodTotals = await listTotals(connection, periods);
-    const sumField = (field) => periodTotals.reduce((sum, totals) => sum + totals[field], 0);
-    const earned = sumField('earned');
-    const origins = await listEarningsByOrigin(connection, { fromDate, toDate });
-    return {
-      range,
-      unit,
-      hasActivity: await hasActivityBeyondDailyCredits(connection),
-      totals: { earned, spent: sumField('spent'), minutes: sumField('minutes') },
-      periods: periods.map((period, index) => ({
-        ...period,
-        ...periodTotals[index],
-        minutesPerDay: Math.round(periodTotals[index].minutes / period.dayCount),
-      })),
-      origins: origins.map((origin) => ({ ...origin, share: origin.amount / earned })),
-    };
+    const firstLedgerDate = (await findFirstDate(connection)) ?? toDate;
+    const fromDate = getStatsStart(range, firstLedgerDate, toDate);
+    const stats = await readStats(connection, { fromDate, toDate, firstLedgerDate, firstWeekday });
+    return { range, ...stats };
   });
 }
 
@@ -70,9 +54,8 @@ function getRangeStart(range, today) {
 }
 
 /** All history spans at least a week, so that its chart never has a single bar. */
-async function findStatsStart(connection, range, today) {
+function getStatsStart(range, firstLedgerDate, today) {
   if (range !== 'all') return getRangeStart(range, today);
   const weekStart = getRangeStart('week', today);
-  const firstDate = await findFirstDate(connection);
-  return firstDate !== null && firstDate < weekStart ? firstDate : weekStart;
+  return firstLedgerDate < weekStart ? firstLedgerDate : weekStart;
 }
