@@ -61,6 +61,7 @@ describe('the average day', () => {
     await openStats(seedFreeUser, finishBreathwork(5), startUnlock(30));
     await pressControl('Home');
     await pressControl('Lock now');
+    await pressControl('Lock apps');
     await pressControl('Stats');
     expect(readAverage()).toMatch(/^You unlocked [01] min/);
   });

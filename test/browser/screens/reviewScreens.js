@@ -18,21 +18,6 @@ module.exports = [
       await pressControl(page, 'Save rule');
     },
   },
-  { name: 'stats-empty', scenario: 'free', tab: 'Stats' },
-  { name: 'stats-free', scenario: 'lapsed', tab: 'Stats' },
-  { name: 'stats-week', scenario: 'pro', tab: 'Stats' },
-  {
-    name: 'stats-month',
-    scenario: 'pro',
-    tab: 'Stats',
-    taps: ['30 days'],
-    async open(page) {
-      await waitForText(page, 'Dec 14');
-      await pressControl(page, 'Previous day');
-    },
-  },
-  { name: 'stats-all', scenario: 'pro', tab: 'Stats', taps: ['All'] },
-  { name: 'stats-ten-years', scenario: 'ten-years', tab: 'Stats', taps: ['All', 'A year earlier'] },
   { name: 'settings-free', scenario: 'free', taps: ['Settings'] },
   { name: 'settings-pro', scenario: 'pro', taps: ['Settings'] },
   {

@@ -1,0 +1,81 @@
+const {
+  changeDevice,
+  fillField,
+  openTab,
+  pressControl,
+  waitForText,
+} = require('../support/actions');
+
+const DAY_MS = 86_400_000;
+const APP_LIST_TAPS = ['2 apps locked', 'Change selection'];
+
+function advanceDays(page, dayCount) {
+  return changeDevice(page, ({ adapters }, ms) => adapters.clock.advance(ms), dayCount * DAY_MS);
+}
+
+function scrollToText(page, text) {
+  return page.getByText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+module.exports = [
+  { name: 'stats-empty', scenario: 'free', tab: 'Stats' },
+  {
+    name: 'stats-first-days',
+    scenario: 'free',
+    async open(page) {
+      await changeDevice(page, async ({ adapters }) => {
+        const connection = await adapters.databaseFile.open();
+        await connection.execAsync(
+          'UPDATE profile SET usageBeforeMin = NULL; DELETE FROM noticeDismissal',
+        );
+      });
+      await advanceDays(page, 2);
+      await page.reload();
+      await openTab(page, 'Stats');
+      await waitForText(page, 'Use before Fairtime');
+    },
+  },
+  { name: 'stats-free', scenario: 'lapsed', tab: 'Stats' },
+  { name: 'stats-week', scenario: 'pro', tab: 'Stats' },
+  {
+    name: 'stats-month',
+    scenario: 'pro',
+    tab: 'Stats',
+    taps: ['30 days'],
+    open: (page) => waitForText(page, 'Dec 14'),
+  },
+  {
+    name: 'stats-month-credits',
+    scenario: 'pro',
+    tab: 'Stats',
+    taps: ['30 days'],
+    async open(page) {
+      await waitForText(page, 'Dec 14');
+      await pressControl(page, 'Previous day');
+      await scrollToText(page, 'Credits per day');
+    },
+  },
+  { name: 'stats-all', scenario: 'pro', tab: 'Stats', taps: ['All'] },
+  { name: 'stats-ten-years', scenario: 'ten-years', tab: 'Stats', taps: ['All', 'A year earlier'] },
+  {
+    name: 'stats-source-history',
+    scenario: 'pro',
+    taps: ['Steps', 'Previous day'],
+    open: (page) => scrollToText(page, 'Last 14 days'),
+  },
+  {
+    name: 'activity-carried-balance',
+    scenario: 'lapsed',
+    async open(page) {
+      await advanceDays(page, 6);
+      await pressControl(page, 'See all');
+      await waitForText(page, 'Carried from earlier days');
+    },
+  },
+  {
+    name: 'picker-list-search',
+    scenario: 'free',
+    taps: APP_LIST_TAPS,
+    open: (page) => fillField(page, 'Search apps', 'l'),
+  },
+];
