@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { showErrorToast } from './toasts';
@@ -6,10 +7,12 @@ import { useServiceContext } from './ServiceContext';
 /**
  * Runs a user's action once at a time. `runAction(action, onSuccess)` calls `action(context)`, waits
  * until the snapshot shows the change, then calls `onSuccess(result)`. A failure appears as a toast,
- * or only as `error` with `isErrorInline`.
+ * or only as `error` with `isErrorInline`. A change that strict mode refuses is not a failure: it
+ * opens the Commitment sheet.
  */
 export function useAction({ isErrorInline = false } = {}) {
   const context = useServiceContext();
+  const navigation = useNavigation();
   const [state, setState] = useState({ isPending: false, error: null });
   // State updates after the next render, which is too late for the second tap of a double tap.
   const isRunningRef = useRef(false);
@@ -25,8 +28,10 @@ export function useAction({ isErrorInline = false } = {}) {
       onSuccess?.(result);
     } catch (error) {
       context.logger.logError('action', error);
-      setState({ isPending: false, error });
-      if (!isErrorInline) showErrorToast(error);
+      const isHeld = error.code === 'STRICT_MODE';
+      setState({ isPending: false, error: isHeld ? null : error });
+      if (isHeld) navigation.navigate('HeldChange', error.details);
+      else if (!isErrorInline) showErrorToast(error);
     } finally {
       isRunningRef.current = false;
     }

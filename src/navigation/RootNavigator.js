@@ -11,9 +11,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSnapshot } from '../context/SnapshotContext';
 import { ActivityPage } from '../pages/ActivityPage';
 import { AppPickerPage } from '../pages/AppPickerPage';
+import { BlockedPeriodFormPage } from '../pages/BlockedPeriodFormPage';
 import { BreathworkPage } from '../pages/BreathworkPage';
 import { ConversionRateSheet } from '../pages/ConversionRateSheet';
+import { DailyLimitSheet } from '../pages/DailyLimitSheet';
 import { GoalsSheet } from '../pages/GoalsSheet';
+import { HeldChangeSheet } from '../pages/HeldChangeSheet';
+import { LimitsPage } from '../pages/LimitsPage';
 import { OnboardingPage } from '../pages/OnboardingPage';
 import { PaywallPage } from '../pages/PaywallPage';
 import { PrivacyPage } from '../pages/PrivacyPage';
@@ -22,6 +26,7 @@ import { SelectionPickerPage } from '../pages/SelectionPickerPage';
 import { SettingsPage } from '../pages/SettingsPage';
 import { SourceDetailPage } from '../pages/SourceDetailPage';
 import { SourceGoalSheet } from '../pages/SourceGoalSheet';
+import { StrictModeSheet } from '../pages/StrictModeSheet';
 import { UnlockSheet } from '../pages/UnlockSheet';
 import { useColors, useIsDark } from '../styles/useTheme';
 import { createSheetOptions, MODAL_OPTIONS, PAGE_OPTIONS } from './screenOptions';
@@ -60,9 +65,11 @@ const RootStack = memo(function RootStack({ isOnboarded }) {
           <>
             <Stack.Screen name="Activity" component={ActivityPage} />
             <Stack.Screen name="AppPicker" component={AppPickerPage} />
+            <Stack.Screen name="Limits" component={LimitsPage} />
             <Stack.Screen name="Settings" component={SettingsPage} />
             <Stack.Screen name="SourceDetail" component={SourceDetailPage} />
             <Stack.Group screenOptions={MODAL_OPTIONS}>
+              <Stack.Screen name="BlockedPeriodForm" component={BlockedPeriodFormPage} />
               <Stack.Screen name="Breathwork" component={BreathworkPage} />
               <Stack.Screen name="Paywall" component={PaywallPage} />
               <Stack.Screen name="RuleForm" component={RuleFormPage} />
@@ -72,6 +79,9 @@ const RootStack = memo(function RootStack({ isOnboarded }) {
               <Stack.Screen name="SourceGoal" component={SourceGoalSheet} />
               <Stack.Screen name="Goals" component={GoalsSheet} />
               <Stack.Screen name="ConversionRate" component={ConversionRateSheet} />
+              <Stack.Screen name="DailyLimit" component={DailyLimitSheet} />
+              <Stack.Screen name="StrictMode" component={StrictModeSheet} />
+              <Stack.Screen name="HeldChange" component={HeldChangeSheet} />
             </Stack.Group>
           </>
         )}

@@ -1,30 +1,32 @@
 import { AppError } from '../../domain/errors';
 import { evaluateUnlockPolicy } from '../../domain/unlockPolicy';
 import { getActiveSession } from '../../models/unlockSessionModel';
-import { getToday } from '../system/clock';
+import { readClocks } from '../system/clock';
 import { loadLock } from './lockTransactions';
 import { loadUnlockInputs } from './policyTransactions';
 
 /**
  * Resolves to `{ cost, token, session, countedDate }` for the `request` of `purchaseUnlock`, or
- * rejects with the code of the policy's refusal.
+ * rejects with the code of the policy's refusal. For an emergency unlock, `emergency` is the result
+ * of `readClocks` at the start of the wait.
  */
-export async function quotePurchase(connection, context, request) {
-  const { minutes } = request;
+export async function quotePurchase(connection, context, { minutes, emergency }) {
   if (!Number.isInteger(minutes)) {
     throw new AppError('INVALID_INPUT', `minutes is not an integer: ${minutes}`);
   }
   const lock = await loadLock(connection, context);
   const inputs = await loadUnlockInputs(connection, context, lock);
-  const { cost, refusal } = evaluateUnlockPolicy(inputs, minutes);
-  if (refusal) {
-    const message = `The unlock policy refused minutes=${minutes}`;
-    throw new AppError(refusal.code, message, { details: refusal });
-  }
+  const wait = emergency && { waitedMs: measureWaitMs(emergency, readClocks(context.clock)) };
+  const { cost, date, refusal } = evaluateUnlockPolicy(inputs, minutes, wait);
+  if (refusal) throw new AppError(refusal.code, `The unlock policy refused minutes=${minutes}`);
   return {
     cost,
     token: lock.blockSet.selectionToken,
     session: await getActiveSession(connection),
-    countedDate: getToday(context.clock),
+    countedDate: date,
   };
+}
+
+function measureWaitMs(startClocks, clocks) {
+  return startClocks.bootId === clocks.bootId ? clocks.uptimeMs - startClocks.uptimeMs : 0;
 }
