@@ -1,6 +1,8 @@
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.fairtime.mobile';
+// Both stores require a higher number for every upload.
+const BUILD_NUMBER = 2;
 const NAVY = '#14243b';
 
 // Android's native shield screen draws with these.
@@ -19,12 +21,14 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     privacyManifests: { NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',

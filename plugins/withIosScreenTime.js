@@ -1,9 +1,13 @@
-const fs = require('node:fs/promises');
+const fs = require('node:fs');
 const path = require('node:path');
 
-const { withDangerousMod, withPlugins } = require('expo/config-plugins');
+const { withEntitlementsPlist, withPlugins } = require('expo/config-plugins');
 
 const EXTENSION_NAMES = ['ActivityMonitorExtension', 'ShieldAction', 'ShieldConfiguration'];
+const LIBRARY_DIRECTORY = path.dirname(
+  require.resolve('react-native-device-activity/package.json'),
+);
+const OWN_TARGETS_DIRECTORY = path.resolve(__dirname, '../modules/fairtime-ios/targets');
 
 // Reason 1C8F.1 is data shared within an app group.
 const USER_DEFAULTS_API = {
@@ -16,36 +20,40 @@ const BOOT_TIME_API = {
   NSPrivacyAccessedAPITypeReasons: ['35F9.1'],
 };
 
-const EXTENSION_PRIVACY_MANIFEST = `<?xml version="1.0" encoding="UTF-8"?>
-<plist version="1.0">
-  <dict>
-    <key>NSPrivacyAccessedAPITypes</key>
-    <array>
-      <dict>
-        <key>NSPrivacyAccessedAPIType</key>
-        <string>${USER_DEFAULTS_API.NSPrivacyAccessedAPIType}</string>
-        <key>NSPrivacyAccessedAPITypeReasons</key>
-        <array>
-          <string>${USER_DEFAULTS_API.NSPrivacyAccessedAPITypeReasons[0]}</string>
-        </array>
-      </dict>
-    </array>
-  </dict>
-</plist>
-`;
-
 /** Adds the Screen Time extensions, their app group and the privacy manifests. */
 module.exports = function withIosScreenTime(config) {
+  // The library's plugin reads targets/ while the config is evaluated, before any mod runs.
+  EXTENSION_NAMES.forEach((name) => writeExtensionTarget(config._internal.projectRoot, name));
   return withPlugins(config, [
     withDeviceActivity,
     withAppPrivacyManifest,
-    withExtensionPrivacyManifests,
+    withTimeSensitiveEntitlement,
   ]);
 };
 
+/** Writes targets/`name`: the library's template, with Fairtime's files added or in their place. */
+function writeExtensionTarget(projectRoot, name) {
+  const templateDirectory = path.join(LIBRARY_DIRECTORY, 'targets', name);
+  const sourcePaths = [
+    path.join(LIBRARY_DIRECTORY, 'ios/Shared.swift'),
+    ...listFilePaths(templateDirectory),
+    path.join(OWN_TARGETS_DIRECTORY, 'PrivacyInfo.xcprivacy'),
+    ...listFilePaths(path.join(OWN_TARGETS_DIRECTORY, name)),
+  ];
+  // An Xcode build evaluates the config too, so a replaced file is never written, even briefly.
+  const sourcePathByName = new Map(sourcePaths.map((item) => [path.basename(item), item]));
+  for (const [fileName, sourcePath] of sourcePathByName) {
+    fs.cpSync(sourcePath, path.join(projectRoot, 'targets', name, fileName));
+  }
+}
+
+function listFilePaths(directory) {
+  return fs.readdirSync(directory).map((fileName) => path.join(directory, fileName));
+}
+
 function withDeviceActivity(config) {
   const appGroup = `group.${config.ios.bundleIdentifier}`;
-  const plugin = ['react-native-device-activity', { appGroup }];
+  const plugin = ['react-native-device-activity', { appGroup, copyToTargetFolder: false }];
   // The extensions' configs read `appGroup` from this entry of `config.plugins`.
   return withPlugins({ ...config, plugins: [...config.plugins, plugin] }, [plugin]);
 }
@@ -60,19 +68,9 @@ function withAppPrivacyManifest(config) {
   return { ...config, ios: { ...config.ios, privacyManifests } };
 }
 
-// Each extension is a bundle of its own that reads UserDefaults, so each needs a manifest.
-function withExtensionPrivacyManifests(config) {
-  return withDangerousMod(config, [
-    'ios',
-    async (modConfig) => {
-      for (const extensionName of EXTENSION_NAMES) {
-        const directory = path.join(modConfig.modRequest.projectRoot, 'targets', extensionName);
-        await fs.writeFile(
-          path.join(directory, 'PrivacyInfo.xcprivacy'),
-          EXTENSION_PRIVACY_MANIFEST,
-        );
-      }
-      return modConfig;
-    },
-  ]);
+function withTimeSensitiveEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    modConfig.modResults['com.apple.developer.usernotifications.time-sensitive'] = true;
+    return modConfig;
+  });
 }

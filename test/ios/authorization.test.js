@@ -75,11 +75,23 @@ describe('a status that is still notDetermined after the poll', () => {
 });
 
 test.each([
-  [true, 'granted'],
-  [false, 'denied'],
-])('requestAccess with grantsRequests %s resolves to %s', async (grantsRequests, expected) => {
-  system.grantsRequests = grantsRequests;
+  ['success', 'granted'],
+  ['authorizationCanceled', 'denied'],
+])('requestAccess resolves %s to %s', async (authorizationResult, expected) => {
+  system.authorizationResult = authorizationResult;
   expect(await screenTime.requestAccess()).toBe(expected);
+});
+
+test.each([
+  ['authenticationMethodUnavailable', 'PASSCODE_REQUIRED'],
+  ['networkError', 'NETWORK_REQUIRED'],
+  ['invalidAccountType', 'ICLOUD_REQUIRED'],
+  ['restricted', 'SCREEN_TIME_RESTRICTED'],
+  ['authorizationConflict', 'SCREEN_TIME_RESTRICTED'],
+  ['unavailable', 'SCREEN_TIME_UNAVAILABLE'],
+])('requestAccess rejects %s as %s', async (authorizationResult, code) => {
+  system.authorizationResult = authorizationResult;
+  await expect(screenTime.requestAccess()).rejects.toMatchObject({ code });
 });
 
 test.each(['scheduleEnd', 'unshield'])('%s rejects without access', async (methodName) => {

@@ -9,6 +9,7 @@ jest.mock('expo-sqlite', () => ({ defaultDatabaseDirectory: '/Documents/SQLite' 
 jest.mock('../../modules/fairtime-ios', () => ({
   excludeFromBackup: jest.fn(),
   getUptimeMs: () => 4200,
+  getBootSessionId: () => 'boot1',
 }));
 
 const logger = { logError: jest.fn() };

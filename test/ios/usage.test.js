@@ -89,7 +89,10 @@ test('has no data for a selection that is no longer tracked', async () => {
 });
 
 describe("today's minutes are kept after", () => {
-  beforeEach(() => iphone.runApp('Books', 10));
+  beforeEach(async () => {
+    await iphone.screenTime.shield(createToken('Clips'));
+    iphone.runApp('Books', 10);
+  });
 
   test('a monitor that iOS dropped', async () => {
     iphone.system.center.removeAll();
@@ -115,7 +118,7 @@ describe('a burst of thresholds', () => {
     expect(await readToday()).toBe(0);
   });
 
-  test('counts one step at the first pickup of the morning', async () => {
+  test('counts one step hours after the interval started', async () => {
     advanceToNextMorning();
     iphone.system.center.fireAllThresholds();
     expect(await readToday()).toBe(5);
@@ -158,7 +161,7 @@ describe('on the next day', () => {
     expect(await readToday()).toBe(0);
   });
 
-  test('only the overwritten thresholds count', async () => {
+  test('only the new thresholds count', async () => {
     iphone.runApp('Books', 10);
     expect(await readToday()).toBe(10);
   });

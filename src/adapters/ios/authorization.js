@@ -1,10 +1,19 @@
 import { AppError } from '../../domain/errors';
 
+// The keys are cases of FamilyControlsError.
+const ERROR_CODE_BY_RESULT = {
+  authenticationMethodUnavailable: 'PASSCODE_REQUIRED',
+  networkError: 'NETWORK_REQUIRED',
+  invalidAccountType: 'ICLOUD_REQUIRED',
+  restricted: 'SCREEN_TIME_RESTRICTED',
+  authorizationConflict: 'SCREEN_TIME_RESTRICTED',
+};
+
 /**
  * Reads and requests the Family Controls authorization. `isEnforcing()` tells whether the shield or
  * a relock monitor is in place.
  */
-export function createAuthorization({ deviceActivity, isEnforcing }) {
+export function createAuthorization({ deviceActivity, nativeModule, isEnforcing }) {
   const { approved, notDetermined } = deviceActivity.AuthorizationStatus;
   let lastStatus = null;
 
@@ -31,11 +40,11 @@ export function createAuthorization({ deviceActivity, isEnforcing }) {
   }
 
   async function requestAccess() {
-    try {
-      await deviceActivity.requestAuthorization('individual');
-    } catch {
-      // iOS reports "Don't Allow" as an error.
-      return 'denied';
+    const result = await nativeModule.requestAuthorization();
+    if (result === 'authorizationCanceled') return 'denied';
+    if (result !== 'success') {
+      const code = ERROR_CODE_BY_RESULT[result] ?? 'SCREEN_TIME_UNAVAILABLE';
+      throw new AppError(code, `requestAuthorization failed with ${result}`);
     }
     lastStatus = await deviceActivity.pollAuthorizationStatus();
     return lastStatus === approved ? 'granted' : 'denied';

@@ -2,13 +2,14 @@ import { defaultDatabaseDirectory } from 'expo-sqlite';
 import * as deviceActivity from 'react-native-device-activity';
 
 import * as nativeModule from '../../../modules/fairtime-ios';
+import { createIosClock } from './iosClock';
 import { createIosScreenTime } from './iosScreenTime';
 
 /** Creates the iOS `screenTime` and `clock`, and keeps the app's data out of backups. */
 export function createIosAdapters({ logger }) {
   excludeDataFromBackup().catch((error) => logger.logError('backupExclusion', error));
-  const clock = { getNowMs: () => Date.now(), getUptimeMs: nativeModule.getUptimeMs };
-  return { screenTime: createIosScreenTime({ deviceActivity, clock }), clock };
+  const clock = createIosClock({ deviceActivity, nativeModule, getNowMs: () => Date.now() });
+  return { screenTime: createIosScreenTime({ deviceActivity, nativeModule, clock }), clock };
 }
 
 // File operations can reset the exclusion flag, so it is set at every launch. AsyncStorage

@@ -28,5 +28,7 @@ export function createInterruptionLog({ deviceActivity, clock, isEnforcing }) {
     return timestampMs;
   }
 
-  return { recordEnforcementState, consumeInterruption };
+  const hasEnforcedBefore = () => readValue(deviceActivity, LAST_ENFORCED_KEY) !== null;
+
+  return { recordEnforcementState, consumeInterruption, hasEnforcedBefore };
 }

@@ -1,10 +1,15 @@
 import { MINUTE_MS } from '../../domain/dates';
 import { readValue, writeValue } from './appGroupStorage';
-import { isMonitorRegistered, startMonitor, stopMonitor } from './monitors';
-import { buildRelockSchedules } from './relockSchedules';
+import { listLatestCallbacks, listLoggedCallbacks } from './callbackLog';
+import { buildThreshold } from './monitors';
+import { buildRelockSchedules, FALLBACK_DURATION_MS } from './relockSchedules';
 
-const STORAGE_KEY = 'relockRegistration';
-const USAGE_EVENT_NAME = 'lockedAppUsed';
+// The value is `{ slotIndex, endAt, token, utcOffsetMs }`.
+const REGISTRATION_KEY = 'relockRegistration';
+const LAST_ENDED_KEY = 'lastEndedAt';
+const LAST_LIFTED_KEY = 'lastLiftedEndAt';
+const FIRST_USE_EVENT = 'lockedAppUsed';
+const ALL_TIME_USED_EVENT = 'unlockTimeUsed';
 // Callbacks earlier than this before the end are ignored, as iOS also sends them on registration.
 const EARLY_CALLBACK_TOLERANCE_MS = MINUTE_MS;
 
@@ -19,15 +24,15 @@ const SLOTS = ['A', 'B'].map((suffix) => ({
  * Makes the monitor extension restore the shield while the app is closed. The extension can miss a
  * callback, so a fallback monitor follows the primary one.
  */
-export function createRelockMonitors(deviceActivity, clock) {
+export function createRelockMonitors({ deviceActivity, monitors, clock }) {
+  const readRegistration = () => readValue(deviceActivity, REGISTRATION_KEY);
+
   async function scheduleRelock(endAt, token) {
     // Schedules hold local times, so a change of time zone needs a new registration.
-    const utcOffsetMinutes = new Date(endAt).getTimezoneOffset();
-    const previous = readValue(deviceActivity, STORAGE_KEY);
+    const utcOffsetMs = clock.getUtcOffsetMs(endAt);
+    const previous = readRegistration();
     const isUnchanged =
-      previous?.endAt === endAt &&
-      previous.token === token &&
-      previous.utcOffsetMinutes === utcOffsetMinutes;
+      previous?.endAt === endAt && previous.token === token && previous.utcOffsetMs === utcOffsetMs;
     if (isUnchanged && isSlotRegistered(SLOTS[previous.slotIndex])) return;
 
     const slotIndex = previous?.slotIndex === 0 ? 1 : 0;
@@ -37,75 +42,123 @@ export function createRelockMonitors(deviceActivity, clock) {
       stopSlot(SLOTS[slotIndex]);
       throw error;
     }
-    writeValue(deviceActivity, STORAGE_KEY, { slotIndex, endAt, token, utcOffsetMinutes });
+    saveLastEndedAt();
+    writeValue(deviceActivity, REGISTRATION_KEY, { slotIndex, endAt, token, utcOffsetMs });
     stopSlot(SLOTS[1 - slotIndex]);
   }
 
   function cancelRelock() {
+    saveLastEndedAt();
     SLOTS.forEach(stopSlot);
-    deviceActivity.userDefaultsRemove(STORAGE_KEY);
+    deviceActivity.userDefaultsRemove(REGISTRATION_KEY);
   }
 
   function isRelockScheduled() {
-    return SLOTS.some(({ fallbackName }) => isMonitorRegistered(deviceActivity, fallbackName));
+    return SLOTS.some(({ fallbackName }) => monitors.isMonitorRegistered(fallbackName));
+  }
+
+  /** Returns the end that the extension has yet to run, the last that it ran, and the last lifted. */
+  function getRelockStatus() {
+    const registration = readRegistration();
+    const hasEnded = registration !== null && hasRelocked(registration);
+    const isPending = registration !== null && !hasEnded && isRelockScheduled();
+    return {
+      scheduledEndAt: isPending ? registration.endAt : null,
+      lastEndedAt: hasEnded ? registration.endAt : readValue(deviceActivity, LAST_ENDED_KEY),
+      lastLiftedEndAt: readValue(deviceActivity, LAST_LIFTED_KEY),
+    };
+  }
+
+  function saveLastLiftedEndAt() {
+    writeValue(deviceActivity, LAST_LIFTED_KEY, readRegistration()?.endAt ?? null);
+  }
+
+  // Stopping a slot deletes the callbacks that show its end has run.
+  function saveLastEndedAt() {
+    const { lastEndedAt } = getRelockStatus();
+    if (lastEndedAt !== null) writeValue(deviceActivity, LAST_ENDED_KEY, lastEndedAt);
+  }
+
+  function hasRelocked({ slotIndex, endAt }) {
+    return Object.entries(getTriggersByActivity(SLOTS[slotIndex])).some(([name, triggers]) =>
+      [...listLoggedCallbacks(deviceActivity, name), ...listLatestCallbacks(deviceActivity, name)]
+        .filter(({ firedAt }) => firedAt >= endAt - EARLY_CALLBACK_TOLERANCE_MS)
+        .some(({ callbackName }) => triggers.some((item) => item.callbackName === callbackName)),
+    );
   }
 
   function isSlotRegistered({ primaryName, fallbackName }) {
-    return [primaryName, fallbackName].every((name) => isMonitorRegistered(deviceActivity, name));
+    return [primaryName, fallbackName].every(monitors.isMonitorRegistered);
   }
 
   async function startSlot(slot, endAt, token) {
+    // Stopping this slot earlier left a final callback, which must not count for the new end.
+    stopSlot(slot);
     deviceActivity.setFamilyActivitySelectionId({
       id: slot.selectionId,
       familyActivitySelection: token,
     });
     configureBlockActions(slot, endAt);
-    const schedules = buildRelockSchedules({ endAt, nowMs: clock.getNowMs() });
-    await startMonitor(deviceActivity, {
+    const nowMs = clock.getNowMs();
+    const schedules = buildRelockSchedules({ endAt, nowMs });
+    // Time in use does not depend on the zone, so it limits an unlock whose schedule has moved.
+    const remainingMs = Math.min(Math.max(endAt - nowMs, MINUTE_MS), FALLBACK_DURATION_MS);
+    const allTimeUsed = buildEvent(ALL_TIME_USED_EVENT, token, Math.ceil(remainingMs / MINUTE_MS));
+    await monitors.startMonitor({
       activityName: slot.primaryName,
       schedule: schedules.primary,
-      events: [],
+      events: [allTimeUsed],
     });
-    await startMonitor(deviceActivity, {
+    await monitors.startMonitor({
       activityName: slot.fallbackName,
       schedule: schedules.fallback,
-      events: [
-        {
-          eventName: USAGE_EVENT_NAME,
-          familyActivitySelection: token,
-          threshold: { minute: 1 },
-          includesPastActivity: false,
-        },
-      ],
+      events: [buildEvent(FIRST_USE_EVENT, token, 1), allTimeUsed],
     });
   }
 
-  function configureBlockActions({ primaryName, fallbackName, selectionId }, endAt) {
+  function configureBlockActions(slot, endAt) {
     const blockAction = {
       type: 'blockSelection',
-      familyActivitySelectionId: selectionId,
+      familyActivitySelectionId: slot.selectionId,
       neverTriggerBefore: new Date(endAt - EARLY_CALLBACK_TOLERANCE_MS),
     };
-    const triggers = [
-      { activityName: primaryName, callbackName: 'intervalWillEndWarning' },
-      { activityName: primaryName, callbackName: 'intervalDidEnd' },
-      { activityName: fallbackName, callbackName: 'intervalDidStart' },
-      { activityName: fallbackName, callbackName: 'intervalDidEnd' },
-      {
-        activityName: fallbackName,
-        callbackName: 'eventDidReachThreshold',
-        eventName: USAGE_EVENT_NAME,
-      },
-    ];
-    for (const trigger of triggers) {
-      deviceActivity.configureActions({ ...trigger, actions: [blockAction] });
+    for (const [activityName, triggers] of Object.entries(getTriggersByActivity(slot))) {
+      for (const trigger of triggers) {
+        deviceActivity.configureActions({ activityName, ...trigger, actions: [blockAction] });
+      }
     }
   }
 
   function stopSlot({ primaryName, fallbackName }) {
-    stopMonitor(deviceActivity, primaryName);
-    stopMonitor(deviceActivity, fallbackName);
+    monitors.stopMonitor(primaryName);
+    monitors.stopMonitor(fallbackName);
   }
 
-  return { scheduleRelock, cancelRelock, isRelockScheduled };
+  return { scheduleRelock, cancelRelock, isRelockScheduled, getRelockStatus, saveLastLiftedEndAt };
+}
+
+/** Returns the callbacks that restore the shield, for each monitor of a slot. */
+function getTriggersByActivity({ primaryName, fallbackName }) {
+  return {
+    [primaryName]: [
+      { callbackName: 'intervalWillEndWarning' },
+      { callbackName: 'intervalDidEnd' },
+      { callbackName: 'eventDidReachThreshold', eventName: ALL_TIME_USED_EVENT },
+    ],
+    [fallbackName]: [
+      { callbackName: 'intervalDidStart' },
+      { callbackName: 'intervalDidEnd' },
+      { callbackName: 'eventDidReachThreshold', eventName: FIRST_USE_EVENT },
+      { callbackName: 'eventDidReachThreshold', eventName: ALL_TIME_USED_EVENT },
+    ],
+  };
+}
+
+function buildEvent(eventName, token, minutes) {
+  return {
+    eventName,
+    familyActivitySelection: token,
+    threshold: buildThreshold(minutes),
+    includesPastActivity: false,
+  };
 }

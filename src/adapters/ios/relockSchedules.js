@@ -1,28 +1,35 @@
-import { getDayBounds, getLocalDate, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/dates';
+import {
+  getLocalDate,
+  getMinuteOfDay,
+  getTimestampMs,
+  getWallTimeMs,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from '../../domain/dates';
 
-// iOS rejects an interval under 15 minutes, so a short unlock needs a start in the past.
-const MIN_BACKDATE_MS = 20 * MINUTE_MS;
+// iOS reads a year, month and day in the user's calendar, which may not be Gregorian. A schedule
+// therefore holds only times of day and repeats daily; its actions ignore the earlier days.
+
 // An interval that ends before its registration completes gets no callback.
 const MIN_LEAD_TIME_MS = 10 * SECOND_MS;
+// iOS rejects an interval under 15 minutes, and skips one in which the phone was not used.
+const PRIMARY_DURATION_MS = 22 * HOUR_MS;
 const FALLBACK_DELAY_MS = MINUTE_MS;
-const FALLBACK_DURATION_MS = 12 * HOUR_MS;
+export const FALLBACK_DURATION_MS = 12 * HOUR_MS;
 
 /** Returns the `primary` and `fallback` DeviceActivity schedules for an unlock ending at `endAt`. */
 export function buildRelockSchedules({ endAt, nowMs }) {
   const relockMs = Math.ceil(Math.max(endAt, nowMs + MIN_LEAD_TIME_MS) / SECOND_MS) * SECOND_MS;
-  return {
-    primary: buildPrimarySchedule(relockMs, nowMs),
-    fallback: buildFallbackSchedule(relockMs),
-  };
+  return { primary: buildPrimarySchedule(relockMs), fallback: buildFallbackSchedule(relockMs) };
 }
 
-function buildPrimarySchedule(relockMs, nowMs) {
-  const startMs = Math.min(getDayBounds(getLocalDate(nowMs)).startMs, nowMs - MIN_BACKDATE_MS);
+function buildPrimarySchedule(relockMs) {
   const endMs = skipRepeatedHour(relockMs);
   const schedule = {
-    intervalStart: getDateTimeComponents(startMs),
-    intervalEnd: getDateTimeComponents(endMs),
-    repeats: false,
+    intervalStart: getTimeComponents(endMs, -PRIMARY_DURATION_MS),
+    intervalEnd: getTimeComponents(endMs),
+    repeats: true,
   };
   if (endMs === relockMs) return schedule;
   // The interval ends late, so `intervalWillEndWarning` marks the exact time.
@@ -33,7 +40,7 @@ function buildFallbackSchedule(relockMs) {
   const startMs = skipRepeatedHour(relockMs + FALLBACK_DELAY_MS);
   return {
     intervalStart: getTimeComponents(startMs),
-    intervalEnd: getTimeComponents(startMs + FALLBACK_DURATION_MS),
+    intervalEnd: getTimeComponents(startMs, FALLBACK_DURATION_MS),
     repeats: true,
   };
 }
@@ -43,22 +50,22 @@ function buildFallbackSchedule(relockMs) {
  * first occurrence. Moves a time in the second occurrence forward by the length of the overlap.
  */
 function skipRepeatedHour(timestampMs) {
-  const { year, month, day, hour, minute, second } = getDateTimeComponents(timestampMs);
-  const firstOccurrenceMs = new Date(year, month - 1, day, hour, minute, second).getTime();
-  return timestampMs + (timestampMs - firstOccurrenceMs);
+  const minuteStartMs = timestampMs - (timestampMs % MINUTE_MS);
+  const firstOccurrenceMs = getTimestampMs(getLocalDate(timestampMs), getMinuteOfDay(timestampMs));
+  return timestampMs + (minuteStartMs - firstOccurrenceMs);
 }
 
-function getTimeComponents(timestampMs) {
-  const time = new Date(timestampMs);
-  return { hour: time.getHours(), minute: time.getMinutes(), second: time.getSeconds() };
-}
-
-function getDateTimeComponents(timestampMs) {
-  const time = new Date(timestampMs);
+/**
+ * Returns the local time of `timestampMs`, plus `shiftMs`. The UTC offset fixes the instant during
+ * travel, and the local time is still right at home if iOS ignores the offset.
+ */
+function getTimeComponents(timestampMs, shiftMs = 0) {
+  const wallTimeMs = getWallTimeMs(timestampMs);
+  const wallTime = new Date(wallTimeMs + shiftMs);
   return {
-    year: time.getFullYear(),
-    month: time.getMonth() + 1,
-    day: time.getDate(),
-    ...getTimeComponents(timestampMs),
+    hour: wallTime.getUTCHours(),
+    minute: wallTime.getUTCMinutes(),
+    second: wallTime.getUTCSeconds(),
+    timeZoneOffsetInSeconds: (wallTimeMs - timestampMs) / SECOND_MS,
   };
 }

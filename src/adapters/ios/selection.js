@@ -23,6 +23,16 @@ export function hasOverlap(deviceActivity, firstToken, secondToken) {
   return sharedItems.applicationCount > 0;
 }
 
+/** Returns the token of the items in `firstToken` that are not in `secondToken`, which can be `null`. */
+export function subtractSelection(deviceActivity, firstToken, secondToken) {
+  const inputs = [firstToken, secondToken].map((token) => ({ activitySelectionToken: token }));
+  const shared = deviceActivity.intersection(...inputs, { stripToken: true });
+  // Encoding the same items again can give another string, which would count as a new selection.
+  if (shared.applicationCount + shared.categoryCount + shared.webdomainCount === 0)
+    return firstToken;
+  return deviceActivity.difference(...inputs).familyActivitySelection;
+}
+
 export function createEmptyToken(deviceActivity) {
   return deviceActivity.activitySelectionWithMetadata({}).familyActivitySelection;
 }

@@ -4,6 +4,9 @@ import { darkColors } from '../../styles/theme';
 const UNLOCK_URL = 'fairtime://unlock';
 // The shield extension replaces this with the name of the app or website.
 const APP_NAME_PLACEHOLDER = '{applicationOrDomainDisplayName}';
+const OWN_SHIELD_KEY = 'ownShieldConfiguration';
+// Fairtime never blocks all apps, so this action only applies the blocklist less the exceptions.
+const REAPPLY_SHIELD_ACTION = { type: 'disableBlockAllMode' };
 
 /**
  * Stores the text, colours and button actions that the shield extensions read. A shield button
@@ -12,25 +15,52 @@ const APP_NAME_PLACEHOLDER = '{applicationOrDomainDisplayName}';
 export function updateShieldAppearance(deviceActivity, { message, canNotify }) {
   deviceActivity.updateShield(
     {
-      backgroundBlurStyle: deviceActivity.UIBlurEffectStyle.systemThickMaterialDark,
-      backgroundColor: parseHexColor(darkColors.surface),
-      iconSystemName: 'lock.fill',
-      iconTint: parseHexColor(darkColors.accentFill),
+      ...buildShieldStyle(deviceActivity),
       title: i18n.t('ios.shield.title', { appName: APP_NAME_PLACEHOLDER }),
-      titleColor: parseHexColor(darkColors.text),
       subtitle: canNotify ? message : i18n.t('ios.shield.messageWithOpenHint', { message }),
-      subtitleColor: parseHexColor(darkColors.textMuted),
       primaryButtonLabel: i18n.t('ios.shield.leave'),
-      primaryButtonLabelColor: parseHexColor(darkColors.buttonLabel),
-      primaryButtonBackgroundColor: parseHexColor(darkColors.button),
       secondaryButtonLabel: canNotify ? i18n.t('ios.shield.spend') : undefined,
-      secondaryButtonLabelColor: parseHexColor(darkColors.text),
     },
-    {
-      primary: { behavior: 'close' },
-      secondary: { behavior: 'close', actions: [buildNotificationAction()] },
-    },
+    buildShieldActions(),
   );
+}
+
+/**
+ * Stores the shield that covers Fairtime itself if a selection includes it. When it is shown,
+ * FairtimeShieldExtension.swift adds Fairtime to the library's exceptions, and its button applies
+ * them.
+ */
+export function updateOwnShieldAppearance(deviceActivity) {
+  deviceActivity.userDefaultsSet(OWN_SHIELD_KEY, {
+    ...buildShieldStyle(deviceActivity),
+    title: i18n.t('ios.ownShield.title'),
+    subtitle: i18n.t('ios.ownShield.message'),
+    primaryButtonLabel: i18n.t('ios.ownShield.unlock'),
+  });
+  // Fairtime may be covered before `updateShieldAppearance` has stored the actions.
+  deviceActivity.userDefaultsSet(deviceActivity.SHIELD_ACTIONS_KEY, buildShieldActions());
+}
+
+function buildShieldStyle(deviceActivity) {
+  return {
+    backgroundBlurStyle: deviceActivity.UIBlurEffectStyle.systemThickMaterialDark,
+    backgroundColor: parseHexColor(darkColors.surface),
+    iconSystemName: 'lock.fill',
+    iconTint: parseHexColor(darkColors.accentFill),
+    titleColor: parseHexColor(darkColors.text),
+    subtitleColor: parseHexColor(darkColors.textMuted),
+    primaryButtonLabelColor: parseHexColor(darkColors.buttonLabel),
+    primaryButtonBackgroundColor: parseHexColor(darkColors.button),
+    secondaryButtonLabelColor: parseHexColor(darkColors.text),
+  };
+}
+
+// Every shield shares these, because the action extension cannot tell which app it covers.
+function buildShieldActions() {
+  return {
+    primary: { behavior: 'close', actions: [REAPPLY_SHIELD_ACTION] },
+    secondary: { behavior: 'close', actions: [buildNotificationAction()] },
+  };
 }
 
 function buildNotificationAction() {
@@ -41,6 +71,8 @@ function buildNotificationAction() {
       identifier: 'shieldUnlock',
       title: i18n.t('ios.shield.notificationTitle'),
       body: i18n.t('ios.shield.notificationBody'),
+      // A Focus would otherwise hide the only way from the shield to the Unlock sheet.
+      interruptionLevel: 'timeSensitive',
       userInfo: { url: UNLOCK_URL },
     },
   };

@@ -1,66 +1,76 @@
-import { getDayBounds, getLocalDate, MINUTE_MS } from '../../domain/dates';
+import { MINUTE_MS } from '../../domain/dates';
 
-// A tally is one selection's count for one date:
+// A counter turns one monitor's callbacks into minutes:
 //
-//   date               the local date
-//   minutes            the minutes counted so far, across registrations
-//   registeredAt       when the selection's monitor was last registered
-//   lastCountedAt      the time of the last counted event, or of the start of the count
-//   countedEventNames  the thresholds counted on this date since `registeredAt`
+//   registeredAt    when the monitor was last registered
+//   lastCountedAt   the time of the last counted threshold, or of the start of the count
+//   readingsByDate  for each local date:
+//     minutes             the minutes counted, across registrations
+//     readAt              when `minutes` was reached
+//     countedEventNames   the thresholds counted since `registeredAt`
+//     rejectedEventNames  the thresholds that fired too soon since `registeredAt`
 
 export const USAGE_STEP_MINUTES = 5;
 const MIN_EVENT_GAP_MS = 4 * MINUTE_MS;
 // Registering again discards the step in progress, which a single rejected event does not justify.
 const MIN_BURST_EVENT_COUNT = 2;
 
-/** Returns the tally of a monitor registered at `nowMs`, with the minutes already counted today. */
-export function createUsageCounter(nowMs, minutes) {
-  return {
-    date: getLocalDate(nowMs),
-    minutes,
-    registeredAt: nowMs,
-    lastCountedAt: nowMs,
-    countedEventNames: [],
-  };
+/** Returns the counter of a monitor registered at `nowMs`, which keeps the minutes counted before. */
+export function createUsageCounter(nowMs, readingsByDate = {}) {
+  const entries = Object.entries(readingsByDate).map(([date, { minutes, readAt }]) => [
+    date,
+    createReading(minutes, readAt),
+  ]);
+  return { registeredAt: nowMs, lastCountedAt: nowMs, readingsByDate: Object.fromEntries(entries) };
 }
 
 /**
- * Adds the plausible `events` (`{ eventName, firedAt }`, oldest first) to `tally`. Each threshold
- * counts once, and only if enough time has passed for a step of real use.
+ * Adds the plausible `callbacks` (oldest first) to `counter`. Each threshold counts once a date, and
+ * only if enough time has passed for a step of real use. Adding a callback again changes nothing.
  */
-export function updateUsageCounter(tally, events, nowMs) {
-  let updatedTally = advanceCounterDate(tally, getLocalDate(nowMs));
-  for (const { eventName, firedAt } of listUncountedEvents(updatedTally, events, nowMs)) {
-    if (firedAt - updatedTally.lastCountedAt < MIN_EVENT_GAP_MS) continue;
-    updatedTally = {
-      ...updatedTally,
-      minutes: updatedTally.minutes + USAGE_STEP_MINUTES,
-      lastCountedAt: firedAt,
-      countedEventNames: [...updatedTally.countedEventNames, eventName],
-    };
-  }
-  return updatedTally;
+export function countCallbacks(counter, callbacks, nowMs) {
+  return callbacks
+    .filter(({ firedAt }) => firedAt >= counter.registeredAt && firedAt <= nowMs)
+    .reduce(countCallback, counter);
 }
 
 /** Whether thresholds fired without counting. iOS does not send those again on the same date. */
-export function hasBurst(updatedTally, events, nowMs) {
-  return listUncountedEvents(updatedTally, events, nowMs).length >= MIN_BURST_EVENT_COUNT;
+export function hasBurst(counter, date) {
+  return counter.readingsByDate[date]?.rejectedEventNames.length >= MIN_BURST_EVENT_COUNT;
 }
 
-function advanceCounterDate(tally, date) {
-  if (tally.date === date) return tally;
-  const lastCountedAt = getCountStartMs(tally.registeredAt, date);
-  return { ...tally, date, minutes: 0, lastCountedAt, countedEventNames: [] };
+function countCallback(counter, callback) {
+  if (callback.callbackName === 'intervalDidStart') return startDate(counter, callback);
+  if (callback.callbackName === 'eventDidReachThreshold') return countThreshold(counter, callback);
+  return counter;
 }
 
-function listUncountedEvents({ date, registeredAt, countedEventNames }, events, nowMs) {
-  const startMs = getCountStartMs(registeredAt, date);
-  return events.filter(
-    ({ eventName, firedAt }) =>
-      firedAt >= startMs && firedAt <= nowMs && !countedEventNames.includes(eventName),
-  );
+// iOS starts an interval at the first use of the phone, so a date without thresholds is a true zero.
+function startDate(counter, { date, firedAt }) {
+  if (counter.readingsByDate[date]) return counter;
+  return setReading({ ...counter, lastCountedAt: firedAt }, date, createReading(0, firedAt));
 }
 
-function getCountStartMs(registeredAt, date) {
-  return Math.max(registeredAt, getDayBounds(date).startMs);
+function countThreshold(counter, { date, eventName, firedAt }) {
+  const reading = counter.readingsByDate[date] ?? createReading(0, firedAt);
+  if (reading.countedEventNames.includes(eventName)) return counter;
+  const otherRejectedNames = reading.rejectedEventNames.filter((name) => name !== eventName);
+  if (firedAt - counter.lastCountedAt < MIN_EVENT_GAP_MS) {
+    const rejectedEventNames = [...otherRejectedNames, eventName];
+    return setReading(counter, date, { ...reading, rejectedEventNames });
+  }
+  return setReading({ ...counter, lastCountedAt: firedAt }, date, {
+    minutes: reading.minutes + USAGE_STEP_MINUTES,
+    readAt: firedAt,
+    countedEventNames: [...reading.countedEventNames, eventName],
+    rejectedEventNames: otherRejectedNames,
+  });
+}
+
+export function createReading(minutes, readAt) {
+  return { minutes, readAt, countedEventNames: [], rejectedEventNames: [] };
+}
+
+function setReading(counter, date, reading) {
+  return { ...counter, readingsByDate: { ...counter.readingsByDate, [date]: reading } };
 }

@@ -1,16 +1,9 @@
 import { getLocalDate } from '../../domain/dates';
-import { readValue, writeValue } from './appGroupStorage';
-import { isMonitorRegistered, startMonitor, stopMonitor } from './monitors';
+import { buildThreshold } from './monitors';
 import { getSelectionSummary } from './selection';
-import {
-  createUsageCounter,
-  hasBurst,
-  updateUsageCounter,
-  USAGE_STEP_MINUTES,
-} from './usageCounter';
+import { createUsageCounter, hasBurst, USAGE_STEP_MINUTES } from './usageCounter';
+import { createUsageRecords, filterReadings, getUsageActivityName } from './usageRecords';
 
-// The value maps a sourceId to `{ token, tally }`.
-const STORAGE_KEY = 'usageRecords';
 const MAX_THRESHOLD_MINUTES = 180;
 const DAILY_SCHEDULE = {
   intervalStart: { hour: 0, minute: 0, second: 0 },
@@ -19,84 +12,108 @@ const DAILY_SCHEDULE = {
 };
 
 /** Measures app time from threshold events, because iOS gives an app no usage totals. */
-export function createUsageMonitors(deviceActivity, clock) {
-  const readRecords = () => readValue(deviceActivity, STORAGE_KEY) ?? {};
+export function createUsageMonitors({ deviceActivity, monitors, clock, isSelectionValid }) {
+  const { loadRecords, saveRecords } = createUsageRecords({ deviceActivity, clock });
+  const getToday = () => getLocalDate(clock.getNowMs());
 
   async function trackUsage(selections) {
     // An event with an empty selection would measure the use of every app.
     const measurableSelections = selections.filter(
       ({ token }) => getSelectionSummary(deviceActivity, token).appCount > 0,
     );
-    const trackedIds = measurableSelections.map(({ sourceId }) => sourceId);
-    for (const sourceId of Object.keys(readRecords())) {
-      if (!trackedIds.includes(sourceId)) removeSource(sourceId);
-    }
-    for (const { sourceId, token } of measurableSelections) {
-      if (needsRegistration(sourceId, token)) await registerSource(sourceId, token);
+    untrackOtherSelections(measurableSelections);
+    for (const selection of measurableSelections) {
+      if (isSelectionValid(selection.token) && needsRegistration(selection)) {
+        await registerSelection(selection);
+      }
     }
   }
 
-  /** Answers for today only: the library keeps just the latest time of each event. */
+  /** Answers for today only. Earlier dates are handed over by `listStoredReadings`. */
   function readUsage(token, date) {
-    if (date !== getLocalDate(clock.getNowMs())) return null;
-    const records = readRecords();
-    const sourceId = Object.keys(records).find((id) => records[id].token === token);
-    return sourceId === undefined ? null : refreshUsageCounter(sourceId).minutes;
+    if (date !== getToday()) return null;
+    const record = loadRecords().find((item) => item.isTracked && item.token === token);
+    if (!record) return null;
+    return record.counter.readingsByDate[date]?.minutes ?? (isSelectionValid(token) ? 0 : null);
   }
 
-  function needsRegistration(sourceId, token) {
-    if (readRecords()[sourceId]?.token !== token) return true;
-    if (!isMonitorRegistered(deviceActivity, getActivityName(sourceId))) return true;
-    const tally = refreshUsageCounter(sourceId);
+  function listStoredReadings() {
+    const today = getToday();
+    return loadRecords()
+      .flatMap(({ sourceId, token, counter }) =>
+        Object.entries(counter.readingsByDate).map(([date, { minutes, readAt }]) => ({
+          sourceId,
+          token,
+          date,
+          minutes,
+          readAt,
+        })),
+      )
+      .filter(({ date }) => date < today)
+      .sort((first, second) => first.readAt - second.readAt);
+  }
+
+  function removeStoredReadings(throughDate) {
+    const today = getToday();
+    const isDateKept = (date) => date > throughDate || date >= today;
+    saveRecords(loadRecords().map((record) => filterReadings(record, isDateKept)));
+  }
+
+  // The app reads today's minutes before it changes a selection, so only earlier dates stay.
+  function untrackOtherSelections(selections) {
+    const today = getToday();
+    const records = loadRecords();
+    const staleRecords = records.filter(
+      (record) => record.isTracked && !selections.some((item) => isRecordOf(record, item)),
+    );
+    if (staleRecords.length === 0) return;
+    for (const { sourceId } of staleRecords) monitors.stopMonitor(getUsageActivityName(sourceId));
+    const untrackRecord = (record) =>
+      filterReadings({ ...record, isTracked: false }, (date) => date < today);
+    saveRecords(records.map((item) => (staleRecords.includes(item) ? untrackRecord(item) : item)));
+  }
+
+  function needsRegistration(selection) {
+    const record = loadRecords().find((item) => isRecordOf(item, selection));
+    if (!record) return true;
     const nowMs = clock.getNowMs();
-    const wasClockSetBack = tally.registeredAt > nowMs;
-    return wasClockSetBack || hasBurst(tally, readEvents(sourceId), nowMs);
+    const wasClockSetBack = record.counter.lastCountedAt > nowMs;
+    // iOS measures a whole interval in the time zone in which it started.
+    const hasZoneChanged = record.utcOffsetMs !== clock.getUtcOffsetMs(nowMs);
+    return (
+      wasClockSetBack ||
+      hasZoneChanged ||
+      hasBurst(record.counter, getToday()) ||
+      !monitors.isMonitorRegistered(getUsageActivityName(selection.sourceId))
+    );
   }
 
-  async function registerSource(sourceId, token) {
-    const isSameSelection = readRecords()[sourceId]?.token === token;
-    const minutesToday = isSameSelection ? refreshUsageCounter(sourceId).minutes : 0;
-    const tally = createUsageCounter(clock.getNowMs(), minutesToday);
-    const activityName = getActivityName(sourceId);
-    stopMonitor(deviceActivity, activityName);
-    await startMonitor(deviceActivity, {
-      activityName,
-      schedule: DAILY_SCHEDULE,
-      events: buildThresholdEvents(token),
-    });
-    writeRecord(sourceId, { token, tally });
+  async function registerSelection({ sourceId, token }) {
+    const nowMs = clock.getNowMs();
+    const records = loadRecords();
+    const previous = records.find((record) => isRecordOf(record, { sourceId, token }));
+    const activityName = getUsageActivityName(sourceId);
+    monitors.stopMonitor(activityName);
+    // The record comes first, so that no callback of this monitor reaches an earlier selection.
+    saveRecords([
+      ...records.filter((record) => record !== previous),
+      {
+        sourceId,
+        token,
+        utcOffsetMs: clock.getUtcOffsetMs(nowMs),
+        isTracked: true,
+        counter: createUsageCounter(nowMs, previous?.counter.readingsByDate),
+      },
+    ]);
+    const events = buildThresholdEvents(token);
+    await monitors.startMonitor({ activityName, schedule: DAILY_SCHEDULE, events });
   }
 
-  function removeSource(sourceId) {
-    stopMonitor(deviceActivity, getActivityName(sourceId));
-    const { [sourceId]: removedRecord, ...otherRecords } = readRecords();
-    writeValue(deviceActivity, STORAGE_KEY, otherRecords);
-  }
-
-  function refreshUsageCounter(sourceId) {
-    const record = readRecords()[sourceId];
-    const tally = updateUsageCounter(record.tally, readEvents(sourceId), clock.getNowMs());
-    if (tally !== record.tally) writeRecord(sourceId, { ...record, tally });
-    return tally;
-  }
-
-  function readEvents(sourceId) {
-    return deviceActivity
-      .getEvents(getActivityName(sourceId))
-      .filter(({ callbackName }) => callbackName === 'eventDidReachThreshold')
-      .map(({ eventName, lastCalledAt }) => ({ eventName, firedAt: lastCalledAt.getTime() }));
-  }
-
-  function writeRecord(sourceId, record) {
-    writeValue(deviceActivity, STORAGE_KEY, { ...readRecords(), [sourceId]: record });
-  }
-
-  return { trackUsage, readUsage };
+  return { trackUsage, readUsage, listStoredReadings, removeStoredReadings };
 }
 
-// The closing parenthesis keeps one name from being a prefix of another.
-function getActivityName(sourceId) {
-  return `usage(${sourceId.replaceAll('_', '-')})`;
+function isRecordOf(record, { sourceId, token }) {
+  return record.isTracked && record.sourceId === sourceId && record.token === token;
 }
 
 function buildThresholdEvents(token) {
@@ -105,7 +122,7 @@ function buildThresholdEvents(token) {
     return {
       eventName: `minutes${String(minutes).padStart(3, '0')}`,
       familyActivitySelection: token,
-      threshold: { hour: Math.floor(minutes / 60), minute: minutes % 60 },
+      threshold: buildThreshold(minutes),
       includesPastActivity: false,
     };
   });

@@ -1,4 +1,5 @@
-import { MINUTE_MS, SECOND_MS } from '../../../src/domain/dates';
+import { MINUTE_MS } from '../../../src/domain/dates';
+import { findInterval, getDurationMs } from './simulatedSchedules';
 import { decodeSelection, isSelectionEmpty } from './simulatedSelections';
 
 const MAX_ACTIVITY_COUNT = 20;
@@ -6,9 +7,9 @@ const MIN_INTERVAL_MS = 15 * MINUTE_MS;
 
 /**
  * Simulates DeviceActivityCenter. `sendCallback(activityName, callbackName, eventName)` stands for
- * the system calling the monitor extension.
+ * the system calling the monitor extension, which it does only while the phone is in use.
  */
-export function createSimulatedActivityCenter({ clock, sendCallback }) {
+export function createSimulatedActivityCenter({ clock, system, sendCallback }) {
   const activities = new Map();
 
   function startMonitoring(name, schedule, events) {
@@ -16,49 +17,68 @@ export function createSimulatedActivityCenter({ clock, sendCallback }) {
     assertValidNames([...otherNames, name]);
     assertValidNames(events.map((event) => event.eventName));
     if (otherNames.length >= MAX_ACTIVITY_COUNT) throw new Error('excessiveActivities');
-    const interval = findInterval(schedule, clock.getNowMs());
+    const interval = findInterval(schedule, { clock, system });
     if (!interval) throw new Error('invalidDateComponents');
     if (interval.endMs - interval.startMs < MIN_INTERVAL_MS) throw new Error('intervalTooShort');
 
     stopMonitoring([name]);
-    const activity = { name, schedule, events, interval, isRunning: false };
+    const activity = { name, schedule, events, runningId: null, isFinished: false };
     activities.set(name, activity);
-    updateInterval(activity);
+    updateActivity(activity);
   }
 
   function stopMonitoring(names) {
     for (const name of names?.length ? names : [...activities.keys()]) {
-      const wasRunning = activities.get(name)?.isRunning;
+      const wasRunning = activities.has(name) && isRunning(activities.get(name));
       activities.delete(name);
       if (wasRunning) sendCallback(name, 'intervalDidEnd');
     }
   }
 
-  function updateInterval(activity) {
+  /** Sends the interval callbacks that are due, also after a change of the clock or the zone. */
+  function updateActivity(activity) {
     const nowMs = clock.getNowMs();
-    if (activity.isRunning) {
-      const { warningTime } = activity.schedule;
-      if (warningTime && nowMs === activity.interval.endMs - getDurationMs(warningTime)) {
-        sendCallback(activity.name, 'intervalWillEndWarning');
-      }
-      if (nowMs < activity.interval.endMs) return;
-      Object.assign(activity, {
-        isRunning: false,
-        interval: activity.schedule.repeats ? findInterval(activity.schedule, nowMs) : null,
-      });
-      sendCallback(activity.name, 'intervalDidEnd');
+    const { name, schedule } = activity;
+    let interval = activity.isFinished ? undefined : findInterval(schedule, { clock, system });
+    const isInside = interval?.startMs <= nowMs;
+    if (isRunning(activity) && !(isInside && interval.id === activity.runningId)) {
+      Object.assign(activity, { runningId: null, isFinished: !schedule.repeats });
+      if (activity.isFinished) interval = undefined;
+      sendCallback(name, 'intervalDidEnd');
     }
-    if (activity.interval && nowMs >= activity.interval.startMs) {
-      Object.assign(activity, { isRunning: true, usedMsByEvent: new Map(), firedNames: new Set() });
-      sendCallback(activity.name, 'intervalDidStart');
+    activity.interval = interval;
+    if (!interval || !isInside) return;
+    if (!isRunning(activity)) {
+      Object.assign(activity, {
+        runningId: interval.id,
+        usedMsByEvent: new Map(),
+        firedNames: new Set(),
+        hasWarned: false,
+      });
+      sendCallback(name, 'intervalDidStart');
+    }
+    if (!activity.hasWarned && nowMs >= getWarningMs(activity)) {
+      activity.hasWarned = true;
+      sendCallback(name, 'intervalWillEndWarning');
     }
   }
 
-  function addUsageSecond(activity, appLabel) {
-    for (const event of activity.events) {
-      const selection = decodeSelection(event.token);
-      if (!isSelectionEmpty(selection) && !selection.apps.includes(appLabel)) continue;
-      const usedMs = (activity.usedMsByEvent.get(event) ?? 0) + SECOND_MS;
+  /** Returns the time until the next callback of `activity`, with `appItem` in the foreground. */
+  function getNextCallbackDelayMs(activity, appItem) {
+    const { interval } = activity;
+    const timestamps = interval ? [interval.startMs, getWarningMs(activity), interval.endMs] : [];
+    const delaysMs = [
+      ...timestamps.map((timestampMs) => timestampMs - clock.getNowMs()),
+      ...listMatchingEvents(activity, appItem).map(
+        (event) => getDurationMs(event.threshold) - (activity.usedMsByEvent.get(event) ?? 0),
+      ),
+    ];
+    return Math.min(...delaysMs.filter((delayMs) => delayMs > 0));
+  }
+
+  function addUsage(activity, appItem, durationMs) {
+    for (const event of listMatchingEvents(activity, appItem)) {
+      const usedMs = (activity.usedMsByEvent.get(event) ?? 0) + durationMs;
       activity.usedMsByEvent.set(event, usedMs);
       if (usedMs >= getDurationMs(event.threshold)) fireEventOnce(activity, event);
     }
@@ -70,28 +90,53 @@ export function createSimulatedActivityCenter({ clock, sendCallback }) {
     sendCallback(activity.name, 'eventDidReachThreshold', eventName);
   }
 
+  const updateActivities = () => activities.forEach(updateActivity);
+
   return {
     startMonitoring,
     stopMonitoring,
     listNames: () => [...activities.keys()],
     removeAll: () => activities.clear(),
 
-    /** Passes one second with `appLabel` in the foreground, or `null` for no app. */
-    advanceSecond(appLabel) {
-      clock.advance(SECOND_MS);
-      for (const activity of activities.values()) {
-        if (appLabel && activity.isRunning) addUsageSecond(activity, appLabel);
-        updateInterval(activity);
+    /** Passes time with the phone in use. `getAppItem()` is the foreground app, or `null`. */
+    advance(durationMs, getAppItem) {
+      updateActivities();
+      for (let remainingMs = durationMs; remainingMs > 0;) {
+        const appItem = getAppItem();
+        const delaysMs = [...activities.values()].map((activity) =>
+          getNextCallbackDelayMs(activity, appItem),
+        );
+        const stepMs = Math.min(remainingMs, ...delaysMs);
+        clock.advance(stepMs);
+        remainingMs -= stepMs;
+        activities.forEach((activity) => addUsage(activity, appItem, stepMs));
+        updateActivities();
       }
     },
 
     /** Simulates the iOS fault that sends every remaining threshold at once. */
     fireAllThresholds() {
-      for (const activity of activities.values()) {
-        if (activity.isRunning) activity.events.forEach((event) => fireEventOnce(activity, event));
+      for (const activity of [...activities.values()].filter(isRunning)) {
+        activity.events.forEach((event) => fireEventOnce(activity, event));
       }
     },
   };
+}
+
+function isRunning(activity) {
+  return activity.runningId !== null;
+}
+
+function getWarningMs({ schedule, interval }) {
+  return schedule.warningTime ? interval.endMs - getDurationMs(schedule.warningTime) : Infinity;
+}
+
+function listMatchingEvents(activity, appItem) {
+  if (appItem === null || !isRunning(activity)) return [];
+  return activity.events.filter(({ token }) => {
+    const selection = decodeSelection(token);
+    return isSelectionEmpty(selection) || selection.apps.includes(appItem);
+  });
 }
 
 function assertValidNames(names) {
@@ -101,27 +146,4 @@ function assertValidNames(names) {
       throw new Error(`Name ${name} is a duplicate or a prefix of another name`);
     }
   });
-}
-
-/** Returns the first interval of `schedule` that ends after `nowMs`, or `undefined`. */
-function findInterval({ intervalStart, intervalEnd }, nowMs) {
-  const spansMidnight = getDurationMs(intervalEnd) <= getDurationMs(intervalStart);
-  return [-1, 0, 1]
-    .map((dayOffset) => ({
-      startMs: resolveComponents(intervalStart, nowMs, dayOffset),
-      endMs: resolveComponents(intervalEnd, nowMs, dayOffset + (spansMidnight ? 1 : 0)),
-    }))
-    .find((interval) => interval.endMs > nowMs);
-}
-
-// `Date` resolves a repeated local time to its first occurrence, as Foundation does by default.
-function resolveComponents({ year, month, day, hour, minute, second }, nowMs, dayOffset) {
-  if (year !== undefined) return new Date(year, month - 1, day, hour, minute, second).getTime();
-  const now = new Date(nowMs);
-  const dayOfMonth = now.getDate() + dayOffset;
-  return new Date(now.getFullYear(), now.getMonth(), dayOfMonth, hour, minute, second).getTime();
-}
-
-function getDurationMs({ hour = 0, minute = 0, second = 0 }) {
-  return ((hour * 60 + minute) * 60 + second) * SECOND_MS;
 }

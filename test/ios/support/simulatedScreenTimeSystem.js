@@ -5,6 +5,8 @@ import {
   getSelectionMetadata,
   intersectSelections,
   isSelectionEmpty,
+  issueItem,
+  subtractSelections,
   uniteSelections,
 } from './simulatedSelections';
 
@@ -13,23 +15,38 @@ const BLOCKLIST_KEY = 'currentBlockedSelection';
 const MAX_SHIELDED_ITEM_COUNT = 50;
 
 /**
- * Simulates iOS and the Swift half of react-native-device-activity. `nativeFunctions` replaces the
- * library's native module; the other members are the system's state and faults.
+ * Simulates iOS, the extensions and the Swift half of react-native-device-activity.
+ * `nativeFunctions` replaces the library's native module and `nativeModule` replaces
+ * modules/fairtime-ios; the other members are the system's state and faults.
  */
 export function createSimulatedScreenTimeSystem(clock) {
   const userDefaults = new Map();
-  const center = createSimulatedActivityCenter({ clock, sendCallback: runMonitorExtension });
+  let logEntryCount = 0;
   const system = {
     userDefaults,
-    center,
     authorizationStatus: AUTHORIZATION_STATUS.approved,
-    grantsRequests: true,
+    authorizationResult: 'success',
+    revocationCount: 0,
+    // Added to the Gregorian year by the user's calendar: 543 for the Buddhist one.
+    calendarYearOffset: 0,
+    // Apple does not document whether a schedule follows the time zone in its components.
+    isScheduleZoneIgnored: false,
+    // False for the extension of version 1.0.
+    hasCallbackLog: true,
+    isBootSessionIdReadable: true,
+    waitBeforeRegistration: async () => {},
     shieldedSelection: decodeSelection(null),
     isCallbackLost: () => false,
     isRegistrationRejected: () => false,
     isRegistrationIgnored: () => false,
     isShieldChangeIgnored: false,
   };
+  const center = createSimulatedActivityCenter({
+    clock,
+    system,
+    sendCallback: runMonitorExtension,
+  });
+  system.center = center;
   const isApproved = () => system.authorizationStatus === AUTHORIZATION_STATUS.approved;
   const parseInput = (input) => decodeSelection(input.activitySelectionToken);
 
@@ -45,6 +62,18 @@ export function createSimulatedScreenTimeSystem(clock) {
       if (token) addToBlocklist(decodeSelection(token));
     }
     userDefaults.set(`events_${keySuffix}`, clock.getNowMs());
+    if (system.hasCallbackLog) logCallback(activityName, callbackName, eventName);
+  }
+
+  function logCallback(activityName, callbackName, eventName) {
+    const nowMs = clock.getNowMs();
+    const date = new Date(nowMs + clock.getUtcOffsetMs(nowMs)).toISOString().slice(0, 10);
+    logEntryCount += 1;
+    const entryName = `log/${activityName}/${date}/${logEntryCount}`;
+    userDefaults.set(
+      ['events', entryName, callbackName, eventName].filter(Boolean).join('_'),
+      nowMs,
+    );
   }
 
   function addToBlocklist(selection) {
@@ -70,17 +99,26 @@ export function createSimulatedScreenTimeSystem(clock) {
 
   system.revokeAccess = () => {
     system.authorizationStatus = AUTHORIZATION_STATUS.denied;
+    system.revocationCount += 1;
     center.removeAll();
     clearShield();
   };
+  system.grantAccess = () => {
+    system.authorizationStatus = AUTHORIZATION_STATUS.approved;
+  };
+  system.getItem = (label) => issueItem(label, system.revocationCount);
   system.sendCallback = runMonitorExtension;
+  system.nativeModule = {
+    getUptimeMs: clock.getUptimeMs,
+    getUtcOffsetMs: clock.getUtcOffsetMs,
+    getBootSessionId: () => (system.isBootSessionIdReadable ? clock.getBootId() : null),
+    async requestAuthorization() {
+      if (system.authorizationResult === 'success') system.grantAccess();
+      return system.authorizationResult;
+    },
+  };
   system.nativeFunctions = {
     authorizationStatus: () => system.authorizationStatus,
-    async requestAuthorization(member) {
-      if (member !== 'individual') throw new Error('invalidAccountType');
-      if (!system.grantsRequests) throw new Error('authorizationCanceled');
-      system.authorizationStatus = AUTHORIZATION_STATUS.approved;
-    },
 
     userDefaultsGet: (key) => userDefaults.get(key) ?? null,
     userDefaultsSet: ({ key, value }) => userDefaults.set(key, convertToPropertyList(value)),
@@ -98,6 +136,13 @@ export function createSimulatedScreenTimeSystem(clock) {
     }),
     intersection: (first, second) =>
       getSelectionMetadata(intersectSelections(parseInput(first), parseInput(second))),
+    difference(first, second) {
+      const selection = subtractSelections(parseInput(first), parseInput(second));
+      return {
+        ...getSelectionMetadata(selection),
+        familyActivitySelection: encodeSelection(selection),
+      };
+    },
 
     blockSelection: (input) => addToBlocklist(parseInput(input)),
     resetBlocks() {
@@ -110,6 +155,7 @@ export function createSimulatedScreenTimeSystem(clock) {
     activities: center.listNames,
     stopMonitoring: center.stopMonitoring,
     async startMonitoring(activityName, schedule, events, tokens) {
+      await system.waitBeforeRegistration(activityName);
       if (!isApproved()) throw new Error('unauthorized');
       if (system.isRegistrationRejected(activityName)) throw new Error('Registration rejected');
       if (system.isRegistrationIgnored(activityName)) return;

@@ -15,6 +15,11 @@ export function createToken(...apps) {
   return encodeSelection({ apps });
 }
 
+/** Returns the opaque item for `label`. Each revocation voids the items issued before it. */
+export function issueItem(label, revocationCount) {
+  return revocationCount === 0 ? label : `${label}#${revocationCount}`;
+}
+
 export function listNames(prefix, count) {
   return Array.from({ length: count }, (_, index) => `${prefix}${index}`);
 }
@@ -28,6 +33,12 @@ export function uniteSelections(first, second) {
 export function intersectSelections(first, second) {
   return Object.fromEntries(
     ITEM_TYPES.map((type) => [type, first[type].filter((item) => second[type].includes(item))]),
+  );
+}
+
+export function subtractSelections(first, second) {
+  return Object.fromEntries(
+    ITEM_TYPES.map((type) => [type, first[type].filter((item) => !second[type].includes(item))]),
   );
 }
 
