@@ -7,6 +7,11 @@ import { createSimulatedPhone } from './simulatedPhone';
 
 const ADAPTER_DIRECTORY = 'src/adapters/android';
 
+const VERSION_1_JSON_KEYS = [
+  ...['endAtMs', 'durationMs', 'startUptimeMs', 'bootCount', 'selection'],
+  ...['packageNames', 'categories', 'wallMs', 'uptimeMs', 'awakeMs'],
+];
+
 const adapterSource = readdirSync(ADAPTER_DIRECTORY)
   .map((fileName) => readFileSync(`${ADAPTER_DIRECTORY}/${fileName}`, 'utf8'))
   .join('\n');
@@ -43,6 +48,37 @@ test('Kotlin fills in every placeholder of the labels', () => {
   expect(collectCaptures(kotlinSource, /replace\("\{(\w+)\}"/g)).toEqual(
     collectCaptures(labels, /\{(\w+)\}/g),
   );
+});
+
+test('Kotlin opens every settings page that the adapter can request', () => {
+  const source = readKotlinSource('SettingsPages.kt');
+  const pages = [
+    ...collectCaptures(source, /"(\w+)" ->/g),
+    ...collectCaptures(source, /_PAGE = "(\w+)"/g),
+  ];
+  expect(pages.sort()).toEqual(['backgroundStart', 'battery', 'overlay', 'usageAccess']);
+});
+
+test('the simulated status has the fields that Kotlin returns', async () => {
+  const [statusSource] = kotlinSource.match(/fun getEnforcementStatus[^]+?\n {4}\}/);
+  const status = await createSimulatedPhone(0).screenTime.getEnforcementStatus();
+  expect(new Set(Object.keys(status))).toEqual(collectCaptures(statusSource, /"(\w+)" to/g));
+});
+
+describe('preferences of version 1', () => {
+  test('are read from the same files', () => {
+    expect(collectCaptures(kotlinSource, /getSharedPreferences\("([\w-]+)"/g)).toEqual(
+      new Set(['fairtime-blocking', 'fairtime-text']),
+    );
+  });
+
+  test('hold every JSON key that Kotlin requires', () => {
+    const requiredKeys = collectCaptures(
+      readKotlinSource('StateJson.kt'),
+      /json\.get\w+\("(\w+)"\)/g,
+    );
+    expect(VERSION_1_JSON_KEYS).toEqual(expect.arrayContaining([...requiredKeys]));
+  });
 });
 
 test('Kotlin forwards every event type that the usage calculation reads', () => {

@@ -32,6 +32,11 @@ const readAppManifest = () => readManifest(`${APP_SOURCES}/main`);
 const readModuleManifest = () => readManifest(`${MODULE_SOURCES}/main`);
 
 describe('the app', () => {
+  test('provides the ReactHost that a headless task starts in a cold process', () => {
+    const source = readText(`${APP_SOURCES}/main/java/app/fairtime/mobile/MainApplication.kt`);
+    assert.match(source, /override val reactHost: ReactHost/);
+  });
+
   test('requires Android 8', () => {
     assert.match(readText('android/gradle.properties'), /^android\.minSdkVersion=26$/m);
   });
@@ -60,7 +65,7 @@ describe('the app', () => {
   });
 
   test('embeds exactly the fonts that the shield loads', () => {
-    const source = readText(`${MODULE_SOURCES}/main/java/app/fairtime/blocking/ShieldActivity.kt`);
+    const source = readText(`${MODULE_SOURCES}/main/java/app/fairtime/blocking/ShieldView.kt`);
     const expectedFiles = source.match(/Manrope_\w+/g).map((fontName) => `${fontName}.ttf`);
     const files = fs.readdirSync(path.join(projectRoot, APP_SOURCES, 'main/assets/fonts'));
     assert.deepEqual(new Set(files), new Set(expectedFiles));
@@ -132,6 +137,7 @@ describe('modules/fairtime-android', () => {
         'POST_NOTIFICATIONS',
         'RECEIVE_BOOT_COMPLETED',
         'SYSTEM_ALERT_WINDOW',
+        'WAKE_LOCK',
       ].map((name) => `android.permission.${name}`),
     );
   });
@@ -150,12 +156,28 @@ describe('modules/fairtime-android', () => {
     ]);
   });
 
+  test('lets the job scheduler bind the restart job', async () => {
+    const { service: services } = (await readModuleManifest()).application;
+    const job = services.find((service) => getName(service).endsWith('.RestartJobService'));
+    assert.equal(job.$['android:permission'], 'android.permission.BIND_JOB_SERVICE');
+  });
+
+  test('declares the components of the background refresh', async () => {
+    const { service, receiver } = (await readModuleManifest()).application;
+    const names = [...service, ...receiver].map(getName).filter((name) => name.includes('Refresh'));
+    assert.deepEqual(names, [
+      'app.fairtime.blocking.RefreshService',
+      'app.fairtime.blocking.RefreshAlarmReceiver',
+    ]);
+  });
+
   for (const tag of ['service', 'receiver', 'activity']) {
-    test(`has a Kotlin class for its ${tag}`, async () => {
-      const qualifiedName = getName((await readModuleManifest()).application[tag][0]);
-      const classPath = qualifiedName.replaceAll('.', '/');
-      const source = readText(`${MODULE_SOURCES}/main/java/${classPath}.kt`);
-      assert.ok(source.includes(`class ${path.basename(classPath)} `));
+    test(`has a Kotlin class for each ${tag}`, async () => {
+      for (const element of (await readModuleManifest()).application[tag]) {
+        const classPath = getName(element).replaceAll('.', '/');
+        const source = readText(`${MODULE_SOURCES}/main/java/${classPath}.kt`);
+        assert.ok(source.includes(`class ${path.basename(classPath)} `));
+      }
     });
   }
 });
