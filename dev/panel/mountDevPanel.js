@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 
+import { openServiceContext } from '../../src/services/system/serviceContext';
 import { DevPanel } from './DevPanel';
 import './panel.css';
 
@@ -11,5 +12,5 @@ export function mountDevPanel(device) {
   document.documentElement.append(container);
   createRoot(container).render(<DevPanel device={device} />);
   // The browser tests, the screenshots and the benchmark script the fakes through this.
-  window.fakeDevice = device;
+  window.fakeDevice = { ...device, openContext: () => openServiceContext(device.adapters) };
 }

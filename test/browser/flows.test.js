@@ -67,6 +67,20 @@ testOnPhone('a new user locks apps, buys time, and sees them lock again', 'fresh
   assert.equal(await isShielded(page, 'Clips'), true);
 });
 
+testOnPhone('"Spend Credits" in a locked app opens it until the end', 'free', async (page) => {
+  const panel = page.locator('#dev-panel');
+  await panel.getByRole('button', { name: 'Dev' }).click();
+  await panel.getByRole('button', { name: 'Spend Credits' }).click();
+  await panel.getByRole('button', { name: 'Dev' }).click();
+  await pressControl(page, 'Confirm');
+  await waitForText(page, 'Unlocked until');
+  assert.equal(await isShielded(page, 'Clips'), false);
+
+  await advanceMinutes(page, 5);
+  await waitForText(page, '2 apps locked');
+  assert.equal(await isShielded(page, 'Clips'), true);
+});
+
 testOnPhone('dragging the slider prices the unlock', 'free', async (page) => {
   await pressControl(page, 'Unlock');
   await dragAcross(page, page.getByRole('slider'), 0.03, 1);
@@ -110,7 +124,7 @@ testOnPhone('a free user breathes, earns and unlocks', 'free', async (page) => {
   assert.equal(await isShielded(page, 'Feed'), false);
 });
 
-testOnPhone('a rule is added, edited and swiped away', 'free', async (page) => {
+testOnPhone('a rule is added, edited and deleted by a swipe', 'free', async (page) => {
   await openTab(page, 'Rules');
   await pressControl(page, 'Add rule', 'Save rule', 'Breathe 10 min any day');
   await fillField(page, 'Reward', ' 25 ');
@@ -140,7 +154,7 @@ testOnPhone('a Pro user reads all history by week', 'pro', async (page) => {
   await waitForText(page, 'Jan 3 – Jan 9');
 });
 
-testOnPhone('deleting all data unlocks the apps and allows a new start', 'pro', async (page) => {
+testOnPhone('deleting all data removes the shield and restarts onboarding', 'pro', async (page) => {
   await changeDevice(page, ({ state }) => (state.health.status = 'denied'));
   await pressControl(page, 'Settings', 'Delete all data', 'Delete everything');
   await waitForText(page, 'Lock the apps that take your time');

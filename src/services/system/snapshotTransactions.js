@@ -1,7 +1,7 @@
 import { getWallTimeMs } from '../../domain/dates';
 import { getFormatSettings } from '../../locales/format';
 import { listLatestEntries } from '../../models/ledgerEntryModel';
-import { getBalance, getTotals } from '../../models/ledgerTotalModel';
+import { getBalance, getCreditTotals } from '../../models/ledgerTotalModel';
 import { getDismissalDates } from '../../models/noticeDismissalModel';
 import { loadProStatus } from '../billing/entitlementTransactions';
 import { findEarningResumeTime } from '../earning/calendarTransactions';
@@ -29,7 +29,7 @@ export async function readSnapshot(connection, context) {
     earningResumesAt: await findEarningResumeTime(connection, context.clock),
     balance: await getBalance(connection),
     // `{ earned, spent }` on today's date.
-    todayTotals: await getTotals(connection, { fromDate: today, toDate: today }),
+    todayTotals: await getCreditTotals(connection, { fromDate: today, toDate: today }),
     latestEntries: await listLatestEntries(connection, LATEST_ENTRY_COUNT),
     // The date on which each notice was last dismissed, by its id.
     dismissalDates: await getDismissalDates(connection),

@@ -26,6 +26,15 @@ async function clickOnce(page, locator) {
   await page.waitForTimeout(TAP_INTERVAL_MS);
 }
 
+/** Drags from the centre of `locator` by `offset`, in points. */
+async function dragBy(page, locator, offset) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + offset.x, y + height / 2 + offset.y, { steps: 20 });
+  await page.mouse.up();
+}
+
 function waitForText(page, text) {
   return page.locator('body').getByText(text).filter({ visible: true }).first().waitFor();
 }
@@ -80,6 +89,7 @@ async function earnWithBreathwork(page) {
 module.exports = {
   advanceMinutes,
   changeDevice,
+  dragBy,
   earnWithBreathwork,
   fillField,
   findControl,
