@@ -1,5 +1,6 @@
-import { createInterval, TODAY, YESTERDAY } from '../health/healthSamples';
+import { createDateRanges, createInterval, TODAY, YESTERDAY } from '../health/healthSamples';
 
+const EARLIER_DATE = '2027-01-07';
 const COMMON_KINDS = ['steps', 'activeCalories', 'workout', 'sleep'];
 const RECORDED_VALUES = [
   ['steps', 4210],
@@ -65,6 +66,11 @@ export function describeHealthSourceContract(name, createDevice) {
         expect(await healthSource.readDaily(kind, TODAY)).toBe('denied');
       });
 
+      test('resolves a range read to denied after the access check', async () => {
+        await healthSource.getAccessStatus();
+        expect(await healthSource.readDays('steps', createDateRanges(TODAY))).toBe('denied');
+      });
+
       test('declines to write a mindful session', async () => {
         expect(await healthSource.writeMindful(session.startMs, session.endMs)).toBe(false);
         expect(device.getMindfulSessions()).toEqual([]);
@@ -112,10 +118,51 @@ export function describeHealthSourceContract(name, createDevice) {
           expect((await healthSource.readDaily(kind, YESTERDAY)).value).toBe(value);
         });
 
+        test('reads each date of a range with a gap', async () => {
+          device.addSample({ kind, date: EARLIER_DATE, value });
+          device.addSample({ kind, date: TODAY, value: 2 });
+          const dateRanges = createDateRanges(EARLIER_DATE, YESTERDAY, TODAY);
+          expect(await healthSource.readDays(kind, dateRanges)).toMatchObject([
+            { date: EARLIER_DATE, value },
+            { date: YESTERDAY, value: null },
+            { date: TODAY, value: 2 },
+          ]);
+        });
+
+        test('lists the counted and the hand-entered amounts', async () => {
+          device.addSample({ kind, date: TODAY, value });
+          device.addSample({ kind, date: TODAY, value: 2, isManual: true });
+          const [{ breakdown }] = await healthSource.readDays(kind, createDateRanges(TODAY));
+          expect(breakdown).toMatchObject([
+            { label: null, recorderType: 'watch', value, exclusion: null },
+            { label: null, recorderType: null, value: 2, exclusion: 'manual' },
+          ]);
+        });
+
+        test('rejects when the range read fails', async () => {
+          device.failReads();
+          await expect(healthSource.readDays(kind, createDateRanges(TODAY))).rejects.toThrow();
+        });
+
         test('rejects when the read fails', async () => {
           device.failReads();
           await expect(healthSource.readDaily(kind, TODAY)).rejects.toThrow();
         });
+      });
+
+      test('gives a breakdown only for today and yesterday', async () => {
+        const dates = ['2027-01-08', YESTERDAY, TODAY];
+        for (const date of dates) device.addSample({ kind: 'steps', date, value: 100 });
+        const days = await healthSource.readDays('steps', createDateRanges(...dates));
+        expect(days.map(({ breakdown }) => breakdown.length)).toEqual([0, 1, 1]);
+      });
+
+      test('reads no dates as an empty list', async () => {
+        expect(await healthSource.readDays('steps', [])).toEqual([]);
+      });
+
+      test('reports that background reads are available', async () => {
+        expect(await healthSource.getBackgroundStatus()).toBe('available');
       });
 
       test('reports a measured zero as data', async () => {

@@ -18,7 +18,7 @@ export function createDeliverySimulator(state, clock) {
   const callbacksByType = new Map();
   let queuedTypes = [];
   let callbackRuns = [];
-  Object.assign(state, { observedTypes: [], frequencyByType: {} });
+  Object.assign(state, { observedTypes: [], frequencyByType: {}, observerErrorMessage: undefined });
 
   function emitEvent(type) {
     const callback = callbacksByType.get(type);

@@ -1,6 +1,7 @@
+import { isRecentRange } from '../../src/adapters/healthBreakdown';
+
 const HEALTH_KINDS = ['steps', 'activeCalories', 'workout', 'sleep', 'standHours'];
 const DEVICE_RECORDERS = ['watch', 'phone'];
-const BREAKDOWN_DATE_COUNT = 2;
 
 export function createHealthState() {
   return {
@@ -28,10 +29,6 @@ export function createFakeHealthSource(state) {
   async function readDays(kind, dateRanges) {
     if (!getGrantedKinds().includes(kind)) return 'denied';
     if (state.failsReads) throw new Error(`Scripted read failure for ${kind}`);
-    const breakdownDates = dateRanges
-      .map(({ date }) => date)
-      .sort()
-      .slice(-BREAKDOWN_DATE_COUNT);
     return dateRanges.map(({ date }) => {
       const rows = createBreakdown(
         state.samples.filter((sample) => sample.kind === kind && sample.date === date),
@@ -40,7 +37,7 @@ export function createFakeHealthSource(state) {
       return {
         date,
         value: countedRows.length > 0 ? countedRows.reduce((sum, row) => sum + row.value, 0) : null,
-        breakdown: breakdownDates.includes(date) ? rows : [],
+        breakdown: isRecentRange({ date }, dateRanges) ? rows : [],
       };
     });
   }
