@@ -6,10 +6,11 @@ const CHANNEL_ID = 'default';
 export function createNotifier(notifications, { openSettings }) {
   const { AndroidImportance, SchedulableTriggerInputTypes } = notifications;
 
-  async function scheduleWithTrigger({ id, title, body }, trigger) {
+  async function scheduleWithTrigger({ id, title, body, url }, trigger) {
     await notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body },
+      // `links` opens `data.url` when the notification is tapped.
+      content: { title, body, ...(url && { data: { url } }) },
       trigger: { ...trigger, channelId: CHANNEL_ID },
     });
   }

@@ -13,7 +13,7 @@ export function ScreenTimeBanner({ message }) {
   const missingStep = steps.find((step) => !step.isGranted);
   return (
     <Banner
-      title={t('earn.problem.screenTimeOff.title')}
+      title={t('earn.accessError.screenTimeOff.title')}
       message={message ?? t('lock.banner.screenTimeOff')}
       actions={[
         {

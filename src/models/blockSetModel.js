@@ -14,6 +14,15 @@ export function replaceBlockSet(connection, blockSet) {
   );
 }
 
-export function updateBlockSet(connection, changes) {
-  return updateRow(connection, 'blockSet', changes);
+/** Applies `changes`, unless another token than `selectionToken` has been saved meanwhile. */
+export function updateBlockSet(connection, changes, selectionToken) {
+  const assignments = Object.keys(changes).map((column) => `${column} = ?`);
+  return connection.runAsync(
+    `UPDATE blockSet SET ${assignments.join(', ')} WHERE selectionToken = ?`,
+    [...Object.values(changes), selectionToken],
+  );
+}
+
+export function setInterruptedAt(connection, interruptedAt) {
+  return updateRow(connection, 'blockSet', { interruptedAt });
 }

@@ -48,6 +48,11 @@ describe('getInitialURL', () => {
     expect(await links.getInitialURL()).toBe(UNLOCK_URL);
   });
 
+  test('resolves to a link that arrived before the screens mounted', async () => {
+    emitter.emit('url', { url: UNLOCK_URL });
+    expect(await links.getInitialURL()).toBe(UNLOCK_URL);
+  });
+
   test('reports a notification once', async () => {
     tapNotification({ url: UNLOCK_URL });
     await links.getInitialURL();

@@ -127,6 +127,65 @@ export function describeScreenTimeContract(name, createDevice) {
       expect(device.isShielded('Clips')).toBe(false);
     });
 
+    test('reports a raised shield', async () => {
+      await screenTime.shield(token);
+      expect(await screenTime.getEnforcementStatus()).toMatchObject({
+        isRunning: true,
+        isShieldUp: true,
+        scheduledEndAt: null,
+        coverFailure: null,
+      });
+    });
+
+    test('reports a running unlock', async () => {
+      await startUnlock(30);
+      expect(await screenTime.getEnforcementStatus()).toMatchObject({
+        isShieldUp: false,
+        scheduledEndAt: startMs + 30 * MINUTE_MS,
+        lastEndedAt: null,
+      });
+    });
+
+    test('reports the end that it has run, also after a later shield', async () => {
+      await startUnlock(30);
+      await device.advanceMinutes(31);
+      await screenTime.shield(token);
+      expect(await screenTime.getEnforcementStatus()).toMatchObject({
+        scheduledEndAt: null,
+        lastEndedAt: startMs + 30 * MINUTE_MS,
+      });
+    });
+
+    test('reports after the end that the shield was lifted until then', async () => {
+      await startUnlock(30);
+      await device.advanceMinutes(31);
+      const { lastLiftedEndAt } = await screenTime.getEnforcementStatus();
+      expect(lastLiftedEndAt).toBe(startMs + 30 * MINUTE_MS);
+    });
+
+    test('reports no lift after scheduleEnd alone', async () => {
+      await screenTime.shield(token);
+      await screenTime.scheduleEnd(startMs + 30 * MINUTE_MS, token);
+      await device.advanceMinutes(31);
+      expect((await screenTime.getEnforcementStatus()).lastLiftedEndAt).toBeNull();
+    });
+
+    test('reports no enforcement after clearAll', async () => {
+      await startUnlock(30);
+      await screenTime.clearAll();
+      expect(await screenTime.getEnforcementStatus()).toMatchObject({
+        isRunning: false,
+        isShieldUp: false,
+        scheduledEndAt: null,
+        lastLiftedEndAt: null,
+      });
+    });
+
+    test('accepts a shielded token as valid', async () => {
+      await screenTime.shield(token);
+      expect(await screenTime.isSelectionValid(token)).toBe(true);
+    });
+
     test('reports no interruption while enforcement runs', async () => {
       await screenTime.shield(token);
       expect(await screenTime.consumeInterruption()).toBeNull();

@@ -82,7 +82,7 @@ describe('a purchase with a balance of 50', () => {
     expect(queryBalance(context)).toBe(35);
   });
 
-  test('beside concurrent ones shares one session and never overspends', async () => {
+  test('concurrent with others shares one session and never overspends', async () => {
     const results = await Promise.allSettled([20, 20, 20].map((min) => buyUnlock(context, min)));
     expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected']);
     expect(querySessions(context)).toMatchObject([{ minutes: 40, cost: 40 }]);
@@ -158,7 +158,7 @@ describe('10 minutes into a 30-minute unlock', () => {
     expectLockAfter(25);
   });
 
-  test('setting the clock back does not revive an ended session', async () => {
+  test('setting the clock back does not reactivate an ended session', async () => {
     advanceMinutes(context, 20);
     shiftWallClock(context, { minutes: -25 });
     await relaunchApp(context);

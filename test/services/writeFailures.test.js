@@ -1,5 +1,4 @@
 import { createToken } from '../../dev/fakes/fakeScreenTime';
-import { purchasePlan } from '../../src/services/billing/entitlementService';
 import { handleAppOpen } from '../../src/services/system/lifecycleService';
 import { saveConversionRate, saveGoals } from '../../src/services/earning/targetService';
 import { setNotificationsOn } from '../../src/services/system/notificationService';
@@ -34,9 +33,7 @@ const SINGLE_TRANSACTION_OPERATIONS = Object.entries({
   'saving a rule': (context) => saveTestRule(context, { id: 'secondRule' }),
   'disabling a rule': (context) => setRuleEnabled(context, 'testRule', false),
   'deleting a rule': (context) => deleteRule(context, 'testRule'),
-  'saving the BlockSet': (context) => saveBlockSet(context, createToken('Forum')),
   'turning notifications on': (context) => setNotificationsOn(context, true),
-  'buying Pro': (context) => purchasePlan(context, 'pro.monthly'),
   'cancelling an unlock': cancelUnlock,
 });
 
@@ -76,6 +73,18 @@ test.each(SINGLE_TRANSACTION_OPERATIONS)(
       },
     }),
 );
+
+test('any failed write while saving the BlockSet gives WRITE_FAILED and keeps the stored one', () =>
+  verifyEachStep({
+    fault: 'failure',
+    isStep: isDatabaseStep,
+    createUser: copyTemplate,
+    operation: (context) => saveBlockSet(context, createToken('Forum')),
+    verify({ context, error }) {
+      expect(error).toMatchObject({ code: 'WRITE_FAILED' });
+      expect(dumpTables(context).blockSet).toEqual(dumpTables(template.context).blockSet);
+    },
+  }));
 
 test('any failed write during an open gives WRITE_FAILED, and the next open pays in full', () =>
   verifyEachStep({

@@ -3,6 +3,8 @@ import { openServiceContext } from '../../src/services/system/serviceContext';
 const STEP_METHODS_BY_ADAPTER = {
   screenTime: [
     'getAccessStatus',
+    'getEnforcementStatus',
+    'isSelectionValid',
     'shield',
     'scheduleEnd',
     'unshield',
@@ -11,7 +13,7 @@ const STEP_METHODS_BY_ADAPTER = {
     'updateShieldText',
     'clearAll',
   ],
-  healthSource: ['getAccessStatus', 'readDaily', 'writeMindful'],
+  healthSource: ['getAccessStatus', 'readDaily', 'readDays', 'writeMindful'],
   billing: ['purchase', 'restore', 'getEntitlement'],
   notifier: ['schedule', 'scheduleDaily', 'cancel', 'cancelAll'],
   backgroundTask: ['register', 'unregister'],
@@ -86,6 +88,32 @@ export function createDeferred() {
   let resolve;
   const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
   return { promise, resolve };
+}
+
+/** Makes every call of `adapter[methodName]` hang. Returns the spy. */
+export function hangMethod(adapter, methodName) {
+  return jest.spyOn(adapter, methodName).mockReturnValue(new Promise(() => {}));
+}
+
+/** Holds the next call of `adapter[methodName]`. It takes effect when the result is called. */
+export function deferNextCall(adapter, methodName) {
+  const method = adapter[methodName];
+  const { promise, resolve } = createDeferred();
+  jest
+    .spyOn(adapter, methodName)
+    .mockImplementationOnce((...args) => promise.then(() => method(...args)));
+  return resolve;
+}
+
+/** Advances fake timers, and resolves to `pending`, `fulfilled` or the code of the rejection. */
+export async function getOutcomeAfter(durationMs, promise) {
+  let outcome = 'pending';
+  promise.then(
+    () => (outcome = 'fulfilled'),
+    (error) => (outcome = error.code),
+  );
+  await jest.advanceTimersByTimeAsync(durationMs);
+  return outcome;
 }
 
 /** Lets every pending operation of the fakes finish. Needs real timers. */

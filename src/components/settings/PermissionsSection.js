@@ -25,7 +25,7 @@ export function PermissionsSection() {
   function describeHealthAccess() {
     if (!healthStatus) return t('settings.checking');
     if (healthStatus !== 'granted') {
-      return t(`earn.problem.${findHealthStatusError(healthStatus)}.title`);
+      return t(`earn.accessError.${findHealthStatusError(healthStatus)}.title`);
     }
     if (allowedCount === healthSources.length) return t('settings.allowed');
     return t('settings.partlyAllowed', { allowedCount, total: healthSources.length });
@@ -38,7 +38,9 @@ export function PermissionsSection() {
         <Row
           icon="hourglass"
           title={t('settings.screenTime')}
-          subtitle={t(isScreenTimeOff ? 'earn.problem.screenTimeOff.title' : 'settings.allowed')}
+          subtitle={t(
+            isScreenTimeOff ? 'earn.accessError.screenTimeOff.title' : 'settings.allowed',
+          )}
           subtitleColor={isScreenTimeOff ? 'warning' : 'textMuted'}
           onPress={() =>
             runAction(isScreenTimeOff ? requestScreenTimeAccess : openScreenTimeSettings)

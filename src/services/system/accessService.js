@@ -1,19 +1,13 @@
-import pTimeout from 'p-timeout';
-
-export const READ_TIMEOUT_MS = 10_000;
+export { DEFAULT_TIMEOUT_MS as READ_TIMEOUT_MS } from './adapterTimeouts';
 
 export async function readScreenTimeAccess({ screenTime, status }) {
-  const screenTimeAccess = await pTimeout(screenTime.getAccessStatus(), {
-    milliseconds: READ_TIMEOUT_MS,
-  });
+  const screenTimeAccess = await screenTime.getAccessStatus();
   status.update({ screenTimeAccess });
   return screenTimeAccess;
 }
 
 export async function readHealthAccess({ healthSource, status }) {
-  const healthAccess = await pTimeout(healthSource.getAccessStatus(), {
-    milliseconds: READ_TIMEOUT_MS,
-  });
+  const healthAccess = await healthSource.getAccessStatus();
   status.update({ healthAccess });
   return healthAccess;
 }

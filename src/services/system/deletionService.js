@@ -1,29 +1,50 @@
+// Deletion writes nothing, so it works on a full disk. Removing the database file is the step that
+// decides it: before that step all data is intact, and after it the next start erases the rest.
+
 import { AppError } from '../../domain/errors';
-import { runShieldOperation } from '../unlock/shieldService';
+import { clearEnforcement, runShieldOperation } from '../unlock/shieldService';
 
-const DELETION_FLAG = 'deletionPending';
-
-/**
- * Lifts the shield, records the intent and closes the database, so nothing can write afterwards.
- * The shield is cleared first, because clearing it later would need the deleted data.
- */
-export function startDeletion(context) {
-  return runShieldOperation(context, async () => {
-    await context.screenTime.clearAll().catch((cause) => {
-      throw new AppError('DELETION_FAILED', 'screenTime.clearAll failed', { cause });
+/** Lifts the shield and closes the database. After a failure, `context` continues to work. */
+export async function closeForDeletion(context) {
+  const { systemSync, database } = context;
+  systemSync.pause();
+  try {
+    await runShieldOperation(context, async () => {
+      await clearEnforcement(context).catch(throwDeletionError);
+      await database.close();
     });
-    await context.flagStore.setItem(DELETION_FLAG, 'true');
-    await context.database.close();
-  });
+  } catch (error) {
+    systemSync.resume();
+    throw error;
+  }
+  systemSync.stop();
 }
 
-/** Completes a deletion that was started, also when the process was killed part-way. */
-export async function finishPendingDeletion(adapters) {
-  const { flagStore, notifier, backgroundTask, databaseFile, logger } = adapters;
-  if (!(await flagStore.getItem(DELETION_FLAG))) return;
-  // syncSystemState cancels these again on the empty database, so a failure must not stop the app.
-  await Promise.allSettled([notifier.cancelAll(), backgroundTask.unregister()]);
-  await databaseFile.remove();
-  await logger.clearEntries();
-  await flagStore.clear();
+export function throwDeletionError(cause) {
+  throw new AppError('DELETION_FAILED', 'screenTime.clearAll failed', { cause });
+}
+
+/** Removes the closed database, then everything else that the app stored or registered. */
+export async function eraseStoredData(adapters) {
+  const { databaseFile, notifier, backgroundTask, healthSource, logger } = adapters;
+  await databaseFile.remove().catch((cause) => {
+    throw new AppError('ERASE_FAILED', 'databaseFile.remove failed', { cause });
+  });
+  // `syncSystemState` repeats the first three on the new database.
+  await settleAndLog(logger, [
+    notifier.cancelAll(),
+    backgroundTask.unregister(),
+    healthSource.setBackgroundKinds([]),
+    eraseFlagsAndLog(adapters),
+  ]);
+}
+
+/** Also runs before each new database, which completes a deletion that was killed part-way. */
+export function eraseFlagsAndLog({ flagStore, logger }) {
+  return settleAndLog(logger, [flagStore.clear(), logger.clearEntries()]);
+}
+
+function settleAndLog(logger, promises) {
+  const logFailure = (error) => logger.logError('deletion', error);
+  return Promise.all(promises.map((promise) => promise.catch(logFailure)));
 }

@@ -2,15 +2,22 @@ import pLimit from 'p-limit';
 
 import { openDatabase } from '../../database/database';
 import { configureTimeZone } from '../../domain/dates';
+import { AppError } from '../../domain/errors';
 import { getProfile, insertProfile } from '../../models/profileModel';
 import { createStore } from '../../utils/store';
-import { INITIAL_BILLING_STATUS } from '../billing/billingStatus';
 import { createEarningStatus } from '../earning/earningStatus';
 import { INITIAL_LOCK_STATUS } from '../unlock/lockStatus';
+import { createLateReplyReconciler } from '../unlock/shieldService';
+import { applyAdapterTimeouts } from './adapterTimeouts';
 import { getToday } from './clock';
-import { finishPendingDeletion, startDeletion } from './deletionService';
+import {
+  closeForDeletion,
+  eraseFlagsAndLog,
+  eraseStoredData,
+  throwDeletionError,
+} from './deletionService';
 import { createQueryCache } from './queryCache';
-import { subscribeSystemSync } from './systemSyncService';
+import { startSystemSync } from './systemSyncService';
 
 const contextPromisesByAdapters = new WeakMap();
 
@@ -30,37 +37,69 @@ export function openServiceContext(adapters) {
   return contextPromisesByAdapters.get(adapters);
 }
 
-/** Closes `context` permanently. The next `openServiceContext` erases the data. */
+/**
+ * Erases everything and closes `context` permanently. After `DELETION_FAILED` the data is intact
+ * and `context` still works. After `ERASE_FAILED` the data is intact and needs a new context.
+ */
 export async function deleteAllData(context) {
-  await context.enqueueSyncTask(async () => {
-    await startDeletion(context);
-    context.stopSystemSync();
+  await closeForDeletion(context);
+  await eraseStoredData(context).finally(() => contextPromisesByAdapters.delete(context.adapters));
+}
+
+/** `deleteAllData` for the error page, where the database may not open. */
+export async function deleteUnreadableData(adapters) {
+  const context = await findOpenContext(adapters);
+  if (context) return deleteAllData(context);
+  const timedAdapters = createTimedAdapters(adapters);
+  await timedAdapters.screenTime.clearAll().catch(throwDeletionError);
+  await eraseStoredData(timedAdapters);
+}
+
+/** Lifts the shield without the database. The next successful reconciliation restores it. */
+export async function suspendLock(adapters) {
+  await createTimedAdapters(adapters)
+    .screenTime.clearAll()
+    .catch((cause) => {
+      throw new AppError('SHIELD_FAILED', 'screenTime.clearAll failed', { cause });
+    });
+  (await findOpenContext(adapters))?.systemSync.resetAppliedCalls();
+}
+
+async function findOpenContext(adapters) {
+  // `openServiceContext` logs the failure.
+  return contextPromisesByAdapters.get(adapters)?.catch(() => undefined);
+}
+
+/** A late reply goes to the context that is open by then, which a deletion may have replaced. */
+function createTimedAdapters(adapters) {
+  const reconcileLateReply = createLateReplyReconciler();
+  return applyAdapterTimeouts(adapters, async (call) => {
+    const context = await findOpenContext(adapters);
+    if (!context) return;
+    context.systemSync.recordLateReply(call);
+    await reconcileLateReply(context, call).catch((error) =>
+      context.logger.logError('lock', error),
+    );
   });
-  contextPromisesByAdapters.delete(context.adapters);
 }
 
 async function createServiceContext(adapters) {
   configureTimeZone(adapters.clock.getUtcOffsetMs);
-  await finishPendingDeletion(adapters);
-
+  const timedAdapters = createTimedAdapters(adapters);
   const queryCache = createQueryCache(adapters.logger);
-  const status = createStore({
-    ...INITIAL_LOCK_STATUS,
-    ...INITIAL_BILLING_STATUS,
-    ...createEarningStatus(adapters),
-  });
+  const status = createStore({ ...INITIAL_LOCK_STATUS, ...createEarningStatus(adapters) });
   status.subscribe(() => queryCache.reportChanges(['status']));
-  const database = await openDatabase(adapters.databaseFile, queryCache.reportChanges);
+  const database = await openDatabase(timedAdapters.databaseFile, queryCache.reportChanges);
   try {
-    await ensureProfile(database, adapters.clock);
+    await ensureProfile(database, timedAdapters);
   } catch (error) {
     await database.close();
     throw error;
   }
 
   const context = {
-    // Every adapter of src/adapters/README.md, by its key.
-    ...adapters,
+    // Every adapter of src/adapters/README.md by its key, with the timeouts of adapterTimeouts.js.
+    ...timedAdapters,
     // The argument of `openServiceContext`, which identifies this context.
     adapters,
     // `read`, `readCached`, `write` and `close`.
@@ -71,17 +110,16 @@ async function createServiceContext(adapters) {
     queryCache,
     // Serializes changes to the shield and the monitors.
     enqueueSystemTask: pLimit(1),
-    // Serializes `syncSystemState`, apart from the shield so that it never delays a purchase.
-    enqueueSyncTask: pLimit(1),
-    // Serializes store requests.
-    enqueueStoreTask: pLimit(1),
   };
-  context.stopSystemSync = subscribeSystemSync(context);
+  // Publishes the snapshot to the system, outside that queue so that it never delays a purchase.
+  context.systemSync = startSystemSync(context);
   return context;
 }
 
-async function ensureProfile(database, clock) {
+async function ensureProfile(database, adapters) {
   if (await database.read(getProfile)) return;
+  await eraseFlagsAndLog(adapters);
+  const { clock } = adapters;
   await database.write((connection) =>
     insertProfile(connection, { createdAt: clock.getNowMs(), firstEarningDate: getToday(clock) }),
   );

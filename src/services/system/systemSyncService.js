@@ -1,40 +1,84 @@
 import { QueryObserver } from '@tanstack/query-core';
+import pTimeout from 'p-timeout';
 
+import { SECOND_MS } from '../../domain/dates';
 import { describeShieldText } from '../../locales/describeShield';
 import { coalesceCalls, settleAll } from '../../utils/async';
 import { syncBackgroundReading } from '../earning/backgroundService';
 import { syncReminder } from '../earning/reminderService';
 import { syncChangeWindowNotification } from '../unlock/changeWindowNotificationService';
 import { syncUnlockNotifications } from '../unlock/unlockNotificationService';
+import { createAppliedCalls } from './appliedCalls';
 import { createSnapshotQuery, fetchSnapshot } from './snapshotService';
 
-/** Runs `syncSystemState` after each load of the snapshot. Returns the function that stops it. */
-export function subscribeSystemSync(context) {
-  const requestSync = coalesceCalls(() =>
-    syncSystemState(context).catch((error) => context.logger.logError('systemSync', error)),
-  );
+const PERMISSION_WAIT_MS = SECOND_MS;
+
+/** Makes the shield's text, the notifications and the background task agree with the snapshot. */
+export async function syncSystemState({ systemSync }) {
+  await systemSync.runParts();
+}
+
+/** Starts syncing after each load of the snapshot. Returns the value of `context.systemSync`. */
+export function startSystemSync(context) {
+  const appliedCalls = createAppliedCalls();
+  let isPaused = false;
+  let lastAccess = null;
+
+  async function runPart(syncPart) {
+    const snapshot = await fetchSnapshot(context);
+    const { screenTimeAccess, healthAccess } = snapshot.deviceStatus;
+    // The system can drop a registration when a permission changes.
+    const access = JSON.stringify([screenTimeAccess, healthAccess]);
+    if (access !== lastAccess) appliedCalls.clear();
+    lastAccess = access;
+    await syncPart(
+      appliedCalls.wrapContext(context, () => isPaused),
+      snapshot,
+    );
+  }
+
+  // Each part has its own queue, so a hung one delays no other.
+  const partRunners = [
+    syncShieldText,
+    syncUnlockNotifications,
+    syncChangeWindowNotification,
+    syncReminder,
+    syncBackgroundReading,
+  ].map((syncPart) => coalesceCalls(() => runPart(syncPart)));
+  const runParts = () => settleAll(partRunners.map((requestRun) => requestRun()));
+
+  function requestSync() {
+    runParts().catch((error) => context.logger.logError('systemSync', error));
+  }
+
   const observer = new QueryObserver(context.queryCache.client, {
     ...createSnapshotQuery(context),
     notifyOnChangeProps: ['dataUpdatedAt', 'data'],
   });
-  return observer.subscribe(requestSync);
+  const unsubscribe = observer.subscribe(requestSync);
+
+  return {
+    runParts,
+    resetAppliedCalls: appliedCalls.clear,
+    recordLateReply(call) {
+      if (appliedCalls.recordCall(call)) requestSync();
+    },
+    pause() {
+      isPaused = true;
+    },
+    resume() {
+      isPaused = false;
+      requestSync();
+    },
+    stop: unsubscribe,
+  };
 }
 
-/** Makes the shield's text, the notifications and the background task agree with the snapshot. */
-export function syncSystemState(context) {
-  return context.enqueueSyncTask(async () => {
-    const snapshot = await fetchSnapshot(context);
-    await settleAll([
-      syncShieldText(context, snapshot),
-      syncUnlockNotifications(context, snapshot),
-      syncChangeWindowNotification(context, snapshot),
-      syncReminder(context, snapshot),
-      syncBackgroundReading(context, snapshot),
-    ]);
+async function syncShieldText({ screenTime, notifier, logger }, snapshot) {
+  const permission = pTimeout(notifier.hasPermission(), { milliseconds: PERMISSION_WAIT_MS });
+  const canNotify = await permission.catch((error) => {
+    logger.logError('systemSync', error);
+    return snapshot.profile.notificationsOn;
   });
-}
-
-async function syncShieldText({ screenTime, notifier }, snapshot) {
-  const canNotify = await notifier.hasPermission();
   await screenTime.updateShieldText({ message: describeShieldText(snapshot), canNotify });
 }

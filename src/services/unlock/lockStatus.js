@@ -4,7 +4,6 @@ export const INITIAL_LOCK_STATUS = {
   screenTimeAccess: null,
   // The result of `screenTime.getEnforcementStatus`, or `null` until it has been read.
   enforcement: null,
+  // Whether the last reconciliation failed, so that the shield may differ from the database.
   hasShieldFailed: false,
-  // When enforcement was last running before it stopped, or `null`.
-  interruptedAt: null,
 };

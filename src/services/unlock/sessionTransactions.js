@@ -6,7 +6,18 @@ import { insertSession, updateSession } from '../../models/unlockSessionModel';
 import { recordUnusedMinutes } from '../../models/unlockUsageModel';
 import { createId } from '../../utils/createId';
 
-export async function startSession(connection, { startAt, deadline, minutes, cost }) {
+/** Appends `spend`, and extends `session` or replaces it. Resolves to the active session. */
+export async function recordPurchase(connection, { session, spend, deadline }) {
+  // Closing can refund the latest spend, so it precedes the new one.
+  if (session && !spend.isExtension) await closeSession(connection, session, 'ended');
+  await appendEntry(connection, { ...spend, type: 'spend' });
+  const purchase = { deadline, minutes: spend.minutes, cost: -spend.amount };
+  return spend.isExtension
+    ? extendSession(connection, session, purchase)
+    : startSession(connection, { ...purchase, startAt: spend.at });
+}
+
+async function startSession(connection, { startAt, deadline, minutes, cost }) {
   const session = {
     id: createId(),
     startAt,
@@ -21,7 +32,7 @@ export async function startSession(connection, { startAt, deadline, minutes, cos
   return session;
 }
 
-export async function extendSession(connection, session, { deadline, minutes, cost }) {
+async function extendSession(connection, session, { deadline, minutes, cost }) {
   const changes = {
     ...deadline,
     minutes: session.minutes + minutes,
@@ -37,7 +48,7 @@ export function confirmPendingPurchase(connection, session) {
   return updateSession(connection, session.id, { pendingMinutes: 0, pendingCost: 0 });
 }
 
-/** Refunds the unconfirmed purchase and takes its minutes off the session. */
+/** Refunds the unconfirmed purchase and subtracts its minutes from the session. */
 export async function refundPendingPurchase(connection, session) {
   const { pendingMinutes, pendingCost } = session;
   // The refund takes the purchase's timestamp, so that no date shows negative spending.

@@ -14,7 +14,7 @@ export const LOCK_FAULT_NOTICES = [
   { isDue: ({ isScreenTimeOff }) => isScreenTimeOff, Notice: ScreenTimeBanner },
   { isDue: ({ blockSet }) => blockSet?.needsReselection, Notice: ReselectionNotice },
   { isDue: ({ deviceStatus }) => deviceStatus.hasShieldFailed, Notice: ShieldFailureNotice },
-  { isDue: ({ deviceStatus }) => deviceStatus.interruptedAt !== null, Notice: InterruptionNotice },
+  { isDue: ({ blockSet }) => blockSet?.interruptedAt, Notice: InterruptionNotice },
 ];
 
 export const LOCK_OFFER_NOTICES = [];
@@ -46,7 +46,7 @@ function ShieldFailureNotice() {
 function InterruptionNotice() {
   const { t } = useTranslation();
   const context = useServiceContext();
-  const { interruptedAt } = useSnapshot().deviceStatus;
+  const { interruptedAt } = useSnapshot().blockSet;
   return (
     <Banner
       title={t('lock.banner.interruptedTitle')}
