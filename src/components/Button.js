@@ -10,6 +10,7 @@ function getPalettes(colors) {
   return {
     primary: { fill: colors.button, label: colors.buttonLabel },
     secondary: { fill: colors.accentSurface, label: colors.accentText },
+    neutral: { fill: colors.background, label: colors.textMuted },
     plain: { fill: 'transparent', label: colors.textMuted },
     danger: { fill: colors.dangerSurface, label: colors.danger },
     mint: { fill: brandColors.mint, label: brandColors.onMint },

@@ -42,7 +42,7 @@ export function RuleFormPage({ route }) {
   const form = useRuleForm(initialRule);
   const { runAction, isPending, error } = useAction({ isErrorInline: true });
   const openPaywall = useOpenPaywall();
-  const deleteWithUndo = useDeleteRule();
+  const { requestDeletion, dialog } = useDeleteRule();
   const [isFinished, setIsFinished] = useState(false);
   const scrollRef = useRef(null);
   const { draft, source } = form;
@@ -80,7 +80,7 @@ export function RuleFormPage({ route }) {
         <TextButton
           label={t('rules.delete')}
           color="danger"
-          onPress={async () => setIsFinished(await deleteWithUndo(storedRule))}
+          onPress={async () => setIsFinished(await requestDeletion(storedRule))}
         />
       )}
     </Toolbar>
@@ -122,6 +122,7 @@ export function RuleFormPage({ route }) {
         />
       </Card>
       <WeekdayPicker weekdays={form.weekdays} onChange={form.setWeekdays} />
+      {dialog}
       <FormGuard isDirty={form.isDirty} isSaved={isFinished} />
     </Page>
   );

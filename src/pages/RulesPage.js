@@ -10,13 +10,16 @@ import { RuleCard } from '../components/rules/RuleCard';
 import { StarterRules } from '../components/rules/StarterRules';
 import { useDeleteRule } from '../components/rules/useDeleteRule';
 import { useSnapshot } from '../context/SnapshotContext';
+import { useStrictModeGate } from '../context/useStrictModeGate';
 import { layout } from '../styles/theme';
 
 export function RulesPage({ navigation }) {
   const { t } = useTranslation();
   const { rules, isPro, today } = useSnapshot();
-  const deleteWithUndo = useDeleteRule();
+  const { requestDeletion, dialog } = useDeleteRule();
+  const runUnlessHeld = useStrictModeGate();
   const openForm = (params) => navigation.navigate('RuleForm', params);
+  const addRule = (template) => runUnlessHeld('ruleAdded', () => openForm({ template }));
 
   const title = (
     <PageTitle isTab title={t('rules.title')}>
@@ -25,7 +28,7 @@ export function RulesPage({ navigation }) {
         label={t('rules.add')}
         fill="button"
         color="buttonLabel"
-        onPress={() => openForm({})}
+        onPress={() => addRule()}
       />
     </PageTitle>
   );
@@ -39,7 +42,7 @@ export function RulesPage({ navigation }) {
           title={t('rules.emptyTitle')}
           message={t('rules.emptyMessage')}
         />
-        <StarterRules onChoose={(template) => openForm({ template })} />
+        <StarterRules onChoose={addRule} />
       </Page>
     );
   }
@@ -58,10 +61,11 @@ export function RulesPage({ navigation }) {
             rule={rule}
             today={today}
             onEdit={() => openForm({ ruleId: rule.id })}
-            onDelete={() => deleteWithUndo(rule)}
+            onDelete={() => requestDeletion(rule)}
           />
         )}
       />
+      {dialog}
     </Page>
   );
 }

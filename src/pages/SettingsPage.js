@@ -12,12 +12,16 @@ import { PermissionsSection } from '../components/settings/PermissionsSection';
 import { SubscriptionSection } from '../components/settings/SubscriptionSection';
 import { Toolbar } from '../components/Toolbar';
 import { useSnapshot } from '../context/SnapshotContext';
+import { useStrictModeGate } from '../context/useStrictModeGate';
+import { describeLimitsSummary } from '../locales/describeLimits';
 import { describeSelectionCounts } from '../locales/describeSelection';
 import { formatCredits, formatDuration, formatQuantity } from '../locales/format';
 
 export function SettingsPage({ navigation }) {
   const { t } = useTranslation();
-  const { profile, blockSet } = useSnapshot();
+  const snapshot = useSnapshot();
+  const { profile, blockSet } = snapshot;
+  const runUnlessHeld = useStrictModeGate();
   return (
     <Page toolbar={<Toolbar />}>
       <PageTitle title={t('settings.title')} />
@@ -27,6 +31,12 @@ export function SettingsPage({ navigation }) {
           title={t('settings.lockedApps')}
           subtitle={blockSet ? describeSelectionCounts(blockSet) : t('picker.emptyTitle')}
           onPress={() => navigation.navigate('AppPicker')}
+        />
+        <Row
+          icon="hourglass"
+          title={t('limits.title')}
+          subtitle={describeLimitsSummary(snapshot)}
+          onPress={() => navigation.navigate('Limits')}
         />
         <Row
           icon="flag"
@@ -41,7 +51,9 @@ export function SettingsPage({ navigation }) {
           icon="swap-horizontal"
           title={t('settings.rate.title')}
           subtitle={t('settings.rate.value', { credits: formatCredits(profile.creditsPerMinute) })}
-          onPress={() => navigation.navigate('ConversionRate')}
+          onPress={() =>
+            runUnlessHeld('conversionRate', () => navigation.navigate('ConversionRate'))
+          }
         />
       </ListCard>
       <PermissionsSection />

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { setStrictModeOn } from '../../src/services/unlock/strictModeService';
 import { injectSqlFault } from '../support/ui/faults';
 import { sendEvent, pressControl, typeText } from '../support/ui/gestures';
-import { getButton, getHeading, readGroup } from '../support/ui/queries';
+import { getButton, getHeading, queryButton, readGroup } from '../support/ui/queries';
 import { launchApp } from '../support/ui/renderApp';
 import {
   addRule,
@@ -156,6 +157,27 @@ describe('the form', () => {
     await pressControl('Close');
     await pressControl('Discard');
     expect(getButton(STORED_RULE)).toBeVisible();
+  });
+});
+
+describe('under Commitment', () => {
+  beforeEach(() => openRules(seedProUser, addRule(), (context) => setStrictModeOn(context, true)));
+
+  test('adding a rule is held before the form opens', async () => {
+    await pressControl('Add rule');
+    expect(getButton('Request changes')).toBeVisible();
+  });
+
+  test('a deletion that is not confirmed keeps the rule', async () => {
+    await deleteWithScreenReader();
+    await pressControl('Cancel');
+    expect(getButton(STORED_RULE)).toBeVisible();
+  });
+
+  test('a confirmed deletion offers no Undo', async () => {
+    await deleteWithScreenReader();
+    await pressControl('Delete');
+    expect([getHeading('No rules yet'), queryButton('Undo')]).toEqual([expect.anything(), null]);
   });
 });
 

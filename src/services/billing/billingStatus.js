@@ -1,2 +1,0 @@
-/** The fields of `context.status` that describe the store. */
-export const INITIAL_BILLING_STATUS = {};
