@@ -5,22 +5,32 @@ import { useAction } from '../context/useAction';
 import { useNumberField, validateFields } from '../context/useNumberField';
 import { GOAL_LIMITS_BY_KIND, UNLOCK_TARGET_LIMITS } from '../domain/inputLimits';
 import { saveGoals } from '../services/earning/targetService';
+import { saveUsageBeforeFairtime } from '../services/history/usageBeforeService';
 import { NumberField } from './NumberField';
 
-/** The form of the two daily goals, shared by onboarding and Settings. */
-export function useGoalsForm() {
+/**
+ * The form of the two daily goals, shared by onboarding and Settings. `usageBefore` is the optional
+ * result of `useUsageBeforeField`, which is then validated and saved with them.
+ */
+export function useGoalsForm(usageBefore) {
   const { profile } = useSnapshot();
   const stepGoal = useNumberField(profile.dailyStepGoal, GOAL_LIMITS_BY_KIND.steps);
   const unlockTarget = useNumberField(profile.dailyUnlockTargetMin, UNLOCK_TARGET_LIMITS);
   const { runAction, isPending, error } = useAction({ isErrorInline: true });
+  const fields = [stepGoal, unlockTarget, usageBefore].filter(Boolean);
 
-  function submitForm(onSaved) {
-    if (!validateFields(stepGoal, unlockTarget)) return;
+  async function saveFields(context) {
     const goals = { dailyStepGoal: stepGoal.value, dailyUnlockTargetMin: unlockTarget.value };
-    runAction((context) => saveGoals(context, goals), onSaved);
+    const credits = await saveGoals(context, goals);
+    if (usageBefore) await saveUsageBeforeFairtime(context, usageBefore.value);
+    return credits;
   }
 
-  const isDirty = stepGoal.isDirty || unlockTarget.isDirty;
+  function submitForm(onSaved) {
+    if (validateFields(...fields)) runAction(saveFields, onSaved);
+  }
+
+  const isDirty = fields.some((field) => field.isDirty);
   return { stepGoal, unlockTarget, isDirty, isPending, error, submitForm };
 }
 

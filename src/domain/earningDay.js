@@ -1,7 +1,7 @@
 import { applyTargetCap, calculateDailyMaximum, calculateDailyTarget } from './credits';
 import { getWeekday } from './dates';
 import { evaluateRule, isThresholdMet } from './rules';
-import { BREATHWORK_SOURCE_ID, evaluateSource } from './sources';
+import { evaluateSource } from './sources';
 
 /**
  * Evaluates every source and rule for today. Each of `sources` carries today's `value` and
@@ -85,13 +85,4 @@ export function sumEarnings(earnings) {
 export function canEarnMore(source, day) {
   const hasCreditsLeft = day.payableCredits > 0 && source.paidCredits < source.maxCredits;
   return day.isTodayOpen && source.enabled && hasCreditsLeft;
-}
-
-/** Whether any source or rule earns from health or app-time data. */
-export function dependsOnDeviceData(day) {
-  const isMeasured = (source) => source.id !== BREATHWORK_SOURCE_ID;
-  return (
-    day.sources.some((source) => source.enabled && !source.needsPro && isMeasured(source)) ||
-    day.rules.some((rule) => rule.enabled && !rule.pauseReason && isMeasured(rule.source))
-  );
 }

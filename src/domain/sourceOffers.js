@@ -2,7 +2,7 @@
 
 import { countDaysBetween } from './dates';
 import { suggestSourceGoal } from './goalSuggestion';
-import { BREATHWORK_SOURCE_ID } from './sources';
+import { BREATHWORK_SOURCE_ID, isReadableSource } from './sources';
 
 export const SHARED_TARGET_NOTICE_ID = 'sharedTarget';
 
@@ -12,16 +12,43 @@ export function getSuggestionNoticeId(source) {
   return `goalSuggestion:${source.id}`;
 }
 
+export function getMissingDataNoticeId(source) {
+  return `missingData:${source.id}`;
+}
+
+/** Returns whether successful reads of `source` have found no activity in the last 14 days. */
+export function lacksRecentData(source, { readingBySourceId }) {
+  const { hasRecentData, needsReselection } = readingBySourceId[source.id];
+  return (
+    hasRecentData === false && isReadableSource(source) && !source.isStale && !needsReselection
+  );
+}
+
+/** Returns an enabled source without data that reduces the share of the others, if there is one. */
+export function findSourceToDisable(snapshot) {
+  return snapshot.sources.find(
+    (source) =>
+      source.enabled &&
+      source.shareCount > 1 &&
+      lacksRecentData(source, snapshot) &&
+      !isDismissed(getMissingDataNoticeId(source), snapshot),
+  );
+}
+
 /** Returns the result of `suggestGoal` for `source`, or `null` while it is dismissed. */
 export function findGoalSuggestion(source, snapshot) {
   if (source.needsApps || isDismissed(getSuggestionNoticeId(source), snapshot)) return null;
   return suggestSourceGoal(source, snapshot.profile);
 }
 
-/** Returns whether breathwork shares the daily target, and the user has not chosen to keep that. */
-export function isSharedTargetOfferDue({ sources, enabledCount, dismissalDates }) {
-  const { enabled } = sources.find(({ id }) => id === BREATHWORK_SOURCE_ID);
-  return enabled && enabledCount > 1 && !dismissalDates[SHARED_TARGET_NOTICE_ID];
+/** Returns whether breathwork shares the target with a source that can earn, until dismissed. */
+export function isSharedTargetOfferDue(snapshot) {
+  const { sources, dismissalDates } = snapshot;
+  const breathwork = sources.find(({ id }) => id === BREATHWORK_SOURCE_ID);
+  const hasOtherSource = sources.some(
+    (source) => source.enabled && isReadableSource(source) && !lacksRecentData(source, snapshot),
+  );
+  return breathwork.enabled && hasOtherSource && !dismissalDates[SHARED_TARGET_NOTICE_ID];
 }
 
 function isDismissed(noticeId, { dismissalDates, today }) {

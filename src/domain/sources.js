@@ -21,6 +21,11 @@ export function isHealthSource(source) {
   return source.kind !== 'appTime' && source.kind !== 'breathwork';
 }
 
+/** Whether the evaluated `source` has device data that Fairtime is allowed to read. */
+export function isReadableSource({ id, accessError, needsApps }) {
+  return id !== BREATHWORK_SOURCE_ID && !accessError && !needsApps;
+}
+
 export function findHealthStatusError(status) {
   return ERROR_BY_HEALTH_STATUS[status] ?? 'healthOff';
 }

@@ -1,4 +1,5 @@
 import { canEarnMore } from '../domain/earningDay';
+import { lacksRecentData } from '../domain/sourceOffers';
 import { BREATHWORK_SOURCE_ID, DEFAULT_BREATHWORK_LENGTH_MIN } from '../domain/sources';
 import { formatQuantity, formatTime, formatValue } from './format';
 import { i18n } from './i18n';
@@ -11,19 +12,38 @@ export function getSourceName(sourceId) {
 export function describeProgress({ value, goal, unit }) {
   return i18n.t('earn.progress', {
     value: formatValue(value ?? 0, unit),
-    goal: formatGoal(goal, unit),
+    goal: formatAmount(goal, unit),
   });
 }
 
-/** Formats a goal with its unit, except for steps, where the source's name is the unit. */
-export function formatGoal(goal, unit) {
-  return unit === 'steps' ? formatValue(goal, unit) : formatQuantity(goal, unit);
+/** Formats `value` with its unit, except for steps, where the source's name is the unit. */
+export function formatAmount(value, unit) {
+  return unit === 'steps' ? formatValue(value, unit) : formatQuantity(value, unit);
 }
 
-/** Returns why `source` has no current reading, or `null`. */
-export function describeReadError(source) {
-  if (source.accessError) return i18n.t(`earn.accessError.${source.accessError}.title`);
-  return source.isStale ? describeStaleData(source) : null;
+/** Returns what prevents `source` from earning or from having a current reading, or `null`. */
+export function describeSourceWarning(source, snapshot) {
+  const { id, enabled, accessError, isStale } = source;
+  if (accessError) return i18n.t(`earn.accessError.${accessError}.title`);
+  if (snapshot.readingBySourceId[id].needsReselection)
+    return i18n.t('earn.status.needsReselection');
+  if (isStale) return describeStaleData(source);
+  return enabled && lacksRecentData(source, snapshot) ? i18n.t('earn.status.noRecentData') : null;
+}
+
+export function describeReadTime(fetchedAt) {
+  if (fetchedAt === null) return i18n.t('earn.read.never');
+  return i18n.t('earn.read.at', { time: formatTime(fetchedAt) });
+}
+
+/** Returns when the earning sources were last read, and asks for an open if nothing else reads. */
+export function describeLastRead({ earningSources, readingBySourceId }) {
+  const readTimes = earningSources.flatMap(({ fetchedAt }) => fetchedAt ?? []);
+  if (readTimes.length === 0) return describeReadTime(null);
+  const lastReadMs = Math.max(...readTimes);
+  const needsOpen = earningSources.some(({ id }) => readingBySourceId[id].backgroundError);
+  if (!needsOpen) return describeReadTime(lastReadMs);
+  return i18n.t('earn.read.manualOnly', { time: formatTime(lastReadMs) });
 }
 
 export function describeStaleData({ fetchedAt }) {
@@ -31,7 +51,7 @@ export function describeStaleData({ fetchedAt }) {
   return i18n.t('earn.status.stale', { time: formatTime(fetchedAt) });
 }
 
-/** Returns the status line of an enabled source that can be read. */
+/** Returns the status line of an enabled source without a warning. */
 export function describeSourceStatus(source, snapshot) {
   const { id, value, goal, unit, paidCredits, valueToNextCredit } = source;
   if (!snapshot.isTodayOpen) return i18n.t('earn.status.dateClosed');

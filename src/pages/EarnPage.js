@@ -5,19 +5,31 @@ import { ListCard } from '../components/Card';
 import { AccessErrorBanner } from '../components/earn/AccessErrorBanner';
 import { BreathworkCard } from '../components/earn/BreathworkCard';
 import { SourceRow } from '../components/earn/SourceRow';
+import { useReadWhileShown } from '../components/earn/useReadWhileShown';
 import { Page } from '../components/Page';
 import { PageTitle } from '../components/PageTitle';
 import { Row } from '../components/Row';
 import { SectionHeader } from '../components/SectionHeader';
 import { useOpenPaywall } from '../context/ProGateContext';
 import { useSnapshot } from '../context/SnapshotContext';
-import { BREATHWORK_SOURCE_ID, isAppTimeSource, isHealthSource } from '../domain/sources';
+import {
+  BREATHWORK_SOURCE_ID,
+  isAppTimeSource,
+  isHealthSource,
+  isReadableSource,
+} from '../domain/sources';
 import { formatCredits } from '../locales/format';
 
 export function EarnPage() {
   const { t } = useTranslation();
-  const { sources, isPro, isAtDailyMaximum, dailyMaximum } = useSnapshot();
+  const { sources, earningSources, isPro, isAtDailyMaximum, dailyMaximum } = useSnapshot();
   const openPaywall = useOpenPaywall();
+  // Every open already reads the sources that can earn.
+  const unreadSources = sources.filter(
+    (source) => isReadableSource(source) && !earningSources.some(({ id }) => id === source.id),
+  );
+  useReadWhileShown(unreadSources.map(({ id }) => id));
+
   return (
     <Page isTab>
       <PageTitle isTab title={t('earn.title')} />

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { SettingsPreview } from '../components/earn/SettingsPreview';
 import { FormSheet } from '../components/FormSheet';
 import { GoalFields, useGoalsForm } from '../components/GoalFields';
+import { UsageBeforeField, useUsageBeforeField } from '../components/stats/UsageBeforeField';
 import { useSnapshot } from '../context/SnapshotContext';
 import { STEPS_SOURCE_ID } from '../domain/sources';
 
 export function GoalsSheet() {
   const { t } = useTranslation();
-  const { profile } = useSnapshot();
-  const form = useGoalsForm();
+  const { profile, strictMode } = useSnapshot();
+  const usageBefore = useUsageBeforeField();
+  const form = useGoalsForm(usageBefore);
   const preview = (
     <SettingsPreview
       profile={{ dailyUnlockTargetMin: form.unlockTarget.value ?? profile.dailyUnlockTargetMin }}
@@ -19,7 +21,9 @@ export function GoalsSheet() {
   return (
     <FormSheet
       title={t('settings.goals.title')}
-      subtitle={t('earn.settings.goalsHint')}
+      subtitle={t(
+        strictMode.isHoldingChanges ? 'earn.settings.heldGoals' : 'earn.settings.goalsHint',
+      )}
       preview={preview}
       error={form.error}
       isDirty={form.isDirty}
@@ -27,6 +31,7 @@ export function GoalsSheet() {
       onSubmit={form.submitForm}
     >
       <GoalFields form={form} />
+      <UsageBeforeField field={usageBefore} />
     </FormSheet>
   );
 }

@@ -1,31 +1,35 @@
 import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
 
 import { ErrorBanner } from '../components/Banner';
 import { Button } from '../components/Button';
-import { ListCard } from '../components/Card';
+import { ConfirmDialog } from '../components/ConfirmDialog';
+import { BreakdownCard } from '../components/earn/BreakdownCard';
 import { HistoryCard } from '../components/earn/HistoryCard';
 import { PaymentNotices } from '../components/earn/PaymentNotices';
 import { RateCard } from '../components/earn/RateCard';
-import { SourceAppsRow } from '../components/earn/SourceAppsRow';
+import { ReadingNotice } from '../components/earn/ReadingNotice';
 import { SourceHeadline } from '../components/earn/SourceHeadline';
-import { SourceNotices } from '../components/earn/SourceNotices';
+import { SourceSettingsCard } from '../components/earn/SourceSettingsCard';
 import { useSourceActions } from '../components/earn/useSourceActions';
+import { useSourceRefresh } from '../components/earn/useSourceRefresh';
 import { Page } from '../components/Page';
-import { Row } from '../components/Row';
 import { Text } from '../components/Text';
 import { Toggle } from '../components/Toggle';
 import { Toolbar } from '../components/Toolbar';
 import { useSnapshot } from '../context/SnapshotContext';
-import { BREATHWORK_SOURCE_ID, isAppTimeSource } from '../domain/sources';
+import { BREATHWORK_SOURCE_ID, isAppTimeSource, isReadableSource } from '../domain/sources';
 import { getSourceName } from '../locales/describeSource';
-import { formatQuantity } from '../locales/format';
+import { useColors } from '../styles/useTheme';
 
 export function SourceDetailPage({ navigation, route }) {
   const { t } = useTranslation();
-  const snapshot = useSnapshot();
-  const source = snapshot.sources.find(({ id }) => id === route.params.sourceId);
+  const colors = useColors();
+  const { sources, deviceStatus } = useSnapshot();
+  const source = sources.find(({ id }) => id === route.params.sourceId);
   const actions = useSourceActions(source);
-  const { id, enabled, goal, unit } = source;
+  const { isReading, isRequested, requestRead } = useSourceRefresh(source);
+  const { id, enabled } = source;
 
   function renderPrimaryButton() {
     if (!enabled) {
@@ -35,12 +39,6 @@ export function SourceDetailPage({ navigation, route }) {
     if (id !== BREATHWORK_SOURCE_ID) return null;
     const openBreathwork = () => navigation.navigate('Breathwork');
     return <Button label={t('earn.breathwork.start')} onPress={openBreathwork} />;
-  }
-
-  function describeMeasurement() {
-    if (!isAppTimeSource(source)) return t(`sources.${id}.counting`);
-    const { usageStepMinutes } = snapshot.deviceStatus;
-    return t('source.apps.counting', { count: usageStepMinutes });
   }
 
   const toolbar = (
@@ -59,26 +57,45 @@ export function SourceDetailPage({ navigation, route }) {
       {primaryButton}
     </>
   );
+  const refreshControl =
+    id === BREATHWORK_SOURCE_ID ? undefined : (
+      <RefreshControl
+        refreshing={isRequested}
+        onRefresh={requestRead}
+        tintColor={colors.textMuted}
+      />
+    );
 
   return (
-    <Page toolbar={toolbar} footer={footer}>
+    <Page toolbar={toolbar} footer={footer} refreshControl={refreshControl}>
       <SourceHeadline source={source} />
-      <SourceNotices source={source} />
+      <ReadingNotice source={source} onRetry={requestRead} onChooseApps={actions.chooseApps} />
       <PaymentNotices source={source} />
+      {isReadableSource(source) && (
+        <BreakdownCard source={source} isReading={isReading} onRefresh={requestRead} />
+      )}
       <HistoryCard source={source} />
-      <ListCard>
-        {isAppTimeSource(source) && <SourceAppsRow source={source} onPress={actions.chooseApps} />}
-        <Row
-          icon="flag"
-          title={t('source.dailyGoal')}
-          subtitle={formatQuantity(goal, unit)}
-          onPress={() => navigation.navigate('SourceGoal', { sourceId: id })}
-        />
-      </ListCard>
+      <SourceSettingsCard
+        source={source}
+        onChooseApps={actions.chooseApps}
+        onRemoveApps={actions.removeApps}
+      />
       <RateCard source={source} />
       <Text variant="caption" color="textMuted">
-        {describeMeasurement()}
+        {isAppTimeSource(source)
+          ? t('source.apps.counting', { count: deviceStatus.usageStepMinutes })
+          : t(`sources.${id}.counting`)}
       </Text>
+      {actions.isConfirmingEnable && (
+        <ConfirmDialog
+          title={t('source.missingData.dialog.title', { source: getSourceName(id) })}
+          message={t('source.missingData.dialog.message', { count: source.shareCount })}
+          confirmLabel={t('source.missingData.dialog.confirm')}
+          cancelLabel={t('source.missingData.dialog.cancel')}
+          onConfirm={actions.confirmEnable}
+          onCancel={actions.cancelEnable}
+        />
+      )}
     </Page>
   );
 }

@@ -13,9 +13,8 @@ import { setSourceGoal } from '../services/earning/sourceService';
 
 export function SourceGoalSheet({ route }) {
   const { t } = useTranslation();
-  const { id, kind, goal, unit } = useSnapshot().sources.find(
-    (source) => source.id === route.params.sourceId,
-  );
+  const { sources, strictMode } = useSnapshot();
+  const { id, kind, goal, unit } = sources.find((source) => source.id === route.params.sourceId);
   const limits = GOAL_LIMITS_BY_KIND[kind];
   const goalField = useNumberField(goal, limits);
   const { runAction, isPending, error } = useAction({ isErrorInline: true });
@@ -28,7 +27,9 @@ export function SourceGoalSheet({ route }) {
   return (
     <FormSheet
       title={getSourceName(id)}
-      subtitle={t('earn.settings.goalsHint')}
+      subtitle={t(
+        strictMode.isHoldingChanges ? 'earn.settings.heldGoal' : 'earn.settings.goalsHint',
+      )}
       preview={<SettingsPreview goal={{ sourceId: id, value: goalField.value ?? goal }} />}
       error={error}
       isDirty={goalField.isDirty}

@@ -58,18 +58,15 @@ describe('Source Detail of an app-time source', () => {
 
   test('previews how the target will be shared', async () => {
     await launchSourceDetail('Reading', seedProUser);
-    expect(
-      screen.getByText(/2 sources share .* 60 Credits\. A full day pays each 30 Credits/),
-    ).toBeVisible();
+    expect(screen.getByText(/2 sources share .* 60 Credits: 30 Credits a day each/)).toBeVisible();
   });
 
-  test('asks for apps before it turns on, then says that tracking started', async () => {
+  test('asks for apps before it turns on, and tracks them', async () => {
     const { state } = await launchSourceDetail('Reading', seedProUser);
     await pressControl('Choose apps and turn on');
     await toggleApps('Books');
 
     expect(getSourceSwitch('Reading')).toBeChecked();
-    expect(screen.getByText('Tracking started today at 9:00 AM.')).toBeVisible();
     expect(state.screenTime.trackedSelections).toMatchObject([{ sourceId: 'reading' }]);
   });
 

@@ -2,7 +2,6 @@ import { saveConversionRate, saveGoals } from '../../src/services/earning/target
 import { refreshEarnings } from '../../src/services/earning/refreshService';
 import { isSnapshotOutdated, loadSnapshot } from '../../src/services/system/snapshotService';
 import { setSourceEnabled, setSourceGoal } from '../../src/services/earning/sourceService';
-import { loadSourceHistory } from '../../src/services/earning/sourceHistoryService';
 import { dumpTables, loadSourceState, queryAmounts } from '../support/storedData';
 import {
   addSteps,
@@ -80,11 +79,11 @@ describe('baseline', () => {
     expect(await loadBaseline()).toBe(6000);
   });
 
-  test('the chart has 14 days that end today, with null for a day without data', async () => {
+  test('dailyValues are the 14 days before today, with null for a day without data', async () => {
     addSteps(context, 4000, -13);
     await refreshWithSteps(500);
-    const { days } = await loadSourceHistory(context, 'steps');
-    expect(days.map((day) => day.value)).toEqual([4000, ...Array(12).fill(null), 500]);
+    const { dailyValues } = await loadSourceState(context, 'steps');
+    expect(dailyValues).toEqual([null, 4000, ...Array(12).fill(null)]);
   });
 });
 

@@ -4,7 +4,7 @@ import {
   previewSettings,
 } from '../../src/domain/earningPreview';
 import { purchasePlan, refreshEntitlement } from '../../src/services/billing/entitlementService';
-import { refreshEarnings } from '../../src/services/earning/refreshService';
+import { refreshSource } from '../../src/services/earning/refreshService';
 import { loadSourcePotential } from '../../src/services/earning/sourceHistoryService';
 import { setSourceEnabled, setSourceGoal } from '../../src/services/earning/sourceService';
 import { saveConversionRate, saveGoals } from '../../src/services/earning/targetService';
@@ -21,7 +21,7 @@ import { createFreeUser, createProUser } from '../support/users';
 let context;
 
 const loadInputs = async () => (await loadSnapshot(context)).earningInputs;
-const readSteps = () => refreshEarnings(context);
+const readSteps = () => refreshSource(context, 'steps');
 
 async function enableStepsWithPurchase() {
   await purchasePlan(context, 'pro.yearly');

@@ -3,23 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { showEarnedToast } from '../../context/toasts';
 import { useAction } from '../../context/useAction';
-import { refreshEarnings } from '../../services/earning/refreshService';
 import { requestHealthAccessOrOpenSettings } from '../../services/system/permissionService';
 import { Banner } from '../Banner';
 import { ScreenTimeBanner } from '../ScreenTimeBanner';
 
 /** Explains a source's `accessError`, and offers the fix. */
-export function AccessErrorBanner({ problem, accessError = problem }) {
+export function AccessErrorBanner({ accessError }) {
   const { t } = useTranslation();
   const { runAction } = useAction();
   const [hasRequestedAccess, setHasRequestedAccess] = useState(false);
   const message = t(`earn.accessError.${accessError}.message`);
   if (accessError === 'screenTimeOff') return <ScreenTimeBanner message={message} />;
-
-  async function requestAccessAndRefresh(context) {
-    await requestHealthAccessOrOpenSettings(context);
-    return refreshEarnings(context);
-  }
 
   function handleRequested(credits) {
     showEarnedToast(credits);
@@ -31,7 +25,7 @@ export function AccessErrorBanner({ problem, accessError = problem }) {
     healthOff: [
       {
         label: t('onboarding.health.action'),
-        onPress: () => runAction(requestAccessAndRefresh, handleRequested),
+        onPress: () => runAction(requestHealthAccessOrOpenSettings, handleRequested),
       },
       { label: t('common.openSettings'), onPress: openSettings },
     ],

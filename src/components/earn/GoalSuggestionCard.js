@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { showEarnedToast, showToast } from '../../context/toasts';
 import { useAction } from '../../context/useAction';
 import { getSuggestionNoticeId } from '../../domain/sourceOffers';
-import { formatGoal } from '../../locales/describeSource';
+import { formatAmount } from '../../locales/describeSource';
 import { formatCredits, formatNumber, formatQuantity } from '../../locales/format';
 import { setSourceGoal } from '../../services/earning/sourceService';
 import { dismissNotice } from '../../services/system/noticeService';
@@ -13,8 +13,8 @@ import { OfferCard } from './OfferCard';
 export function GoalSuggestionCard({ title, source, suggestion, isBusy, onAccept, onDecline }) {
   const { t } = useTranslation();
   const { id, unit } = source;
-  const goal = formatGoal(suggestion.goal, unit);
-  const keepLabel = t('earn.suggestion.keep', { goal: formatGoal(source.goal, unit) });
+  const goal = formatAmount(suggestion.goal, unit);
+  const keepLabel = t('earn.suggestion.keep', { goal: formatAmount(source.goal, unit) });
   return (
     <OfferCard
       title={title}

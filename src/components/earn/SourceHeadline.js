@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSnapshot } from '../../context/SnapshotContext';
 import {
-  describeReadError,
+  describeSourceWarning,
   describeSourceStatus,
-  formatGoal,
+  formatAmount,
   getSourceName,
 } from '../../locales/describeSource';
 import { formatSignedNumber, formatValue } from '../../locales/format';
@@ -31,9 +31,9 @@ export function SourceHeadline({ source }) {
       </View>
       <Figure
         value={formatValue(value ?? 0, unit)}
-        caption={t('source.ofGoalToday', { goal: formatGoal(goal, unit) })}
+        caption={t('source.ofGoalToday', { goal: formatAmount(goal, unit) })}
       />
-      {enabled && !describeReadError(source) && (
+      {enabled && !describeSourceWarning(source, snapshot) && (
         <Text variant="secondaryLabel" color="accentText">
           {describeSourceStatus(source, snapshot)}
         </Text>

@@ -1,9 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { useSnapshot } from '../../context/SnapshotContext';
 import { describeRate } from '../../locales/describeRate';
-import { describeProgress, describeReadError, getSourceName } from '../../locales/describeSource';
+import {
+  describeProgress,
+  describeSourceWarning,
+  getSourceName,
+} from '../../locales/describeSource';
 import { formatNumber } from '../../locales/format';
+import { Icon } from '../Icon';
 import { ORIGIN_ICONS } from '../originIcons';
 import { Pill } from '../Pill';
 import { ProgressBar } from '../ProgressBar';
@@ -13,8 +20,9 @@ import { Text } from '../Text';
 export function SourceRow({ source }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const snapshot = useSnapshot();
   const { id, value, goal, startValue, enabled, needsApps, needsPro } = source;
-  const readError = describeReadError(source);
+  const warning = describeSourceWarning(source, snapshot);
 
   function describeToday() {
     if (!needsApps) return t('earn.progressToday', { progress: describeProgress(source) });
@@ -25,9 +33,15 @@ export function SourceRow({ source }) {
     <Row
       icon={ORIGIN_ICONS[id]}
       title={getSourceName(id)}
-      subtitle={readError ?? describeToday()}
-      subtitleColor={readError ? 'warning' : 'textMuted'}
-      trailing={<SourceBadge source={source} />}
+      subtitle={warning ?? describeToday()}
+      subtitleColor={warning ? 'warning' : 'textMuted'}
+      trailing={
+        <View style={styles.trailing}>
+          <SourceBadge source={source} />
+          <Icon name="chevron-forward" size={18} color="textMuted" />
+        </View>
+      }
+      hasChevron={false}
       onPress={() => navigation.navigate('SourceDetail', { sourceId: id })}
     >
       {enabled && <ProgressBar progress={(value ?? 0) / goal} markPosition={startValue / goal} />}
@@ -48,3 +62,7 @@ function SourceBadge({ source }) {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

@@ -1,50 +1,113 @@
 import { useState } from 'react';
 
 import { useOpenPaywall } from '../../context/ProGateContext';
+import { useSnapshot } from '../../context/SnapshotContext';
+import { showEarnedToast } from '../../context/toasts';
 import { useAction } from '../../context/useAction';
 import { AppError } from '../../domain/errors';
-import { requestScreenTimeAccess } from '../../services/system/permissionService';
-import { setSourceApps } from '../../services/earning/sourceAppsService';
+import { lacksRecentData } from '../../domain/sourceOffers';
+import { isHealthSource } from '../../domain/sources';
+import { refreshSource } from '../../services/earning/refreshService';
+import { removeAppsFromSources, setSourceApps } from '../../services/earning/sourceAppsService';
 import { setSourceEnabled } from '../../services/earning/sourceService';
-import { showEarnedToast } from '../../context/toasts';
+import { requestScreenTimeAccess } from '../../services/system/permissionService';
+import { fetchSnapshot } from '../../services/system/snapshotService';
 
 /** The actions of Source Detail. Each first obtains what it needs: Pro, permission, then apps. */
 export function useSourceActions(source) {
+  const { id } = source;
   const openPaywall = useOpenPaywall();
+  const { needsReselection } = useSnapshot().readingBySourceId[id];
   const { runAction, isPending, error } = useAction({ isErrorInline: true });
-  // A refused selection stays the picker's starting point, so the user only removes the conflict.
+  // A refused selection stays the picker's initial value, so the user only removes the conflict.
   const [draftToken, setDraftToken] = useState(null);
+  const [isConfirmingEnable, setIsConfirmingEnable] = useState(false);
 
-  /** Resolves to the Credits earned, or to `null` when the picker was cancelled. */
-  async function pickAndSaveApps(context) {
+  const runAndReport = (action) => runAction(action, showEarnedToast);
+  const runAfterPurchase = (action) =>
+    openPaywall('sources', () => runAndReport(action), { sourceId: id });
+  const saveEnabled = (context) => setSourceEnabled(context, id, true);
+
+  /** Resolves to the picked token, or to `null` when the picker was cancelled. */
+  async function pickApps(context) {
     if (source.accessError && !(await requestScreenTimeAccess(context))) {
       throw new AppError('SCREEN_TIME_DENIED', 'screenTimeAccess.isGranted is false');
     }
-    const initialToken = draftToken ?? source.appSelectionToken;
-    const token = await context.screenTime.pickApps({ token: initialToken, purpose: 'earn' });
-    if (token === null) return null;
+    const storedToken = needsReselection ? null : source.appSelectionToken;
+    return context.screenTime.pickApps({ token: draftToken ?? storedToken, purpose: 'earn' });
+  }
+
+  async function saveApps(context, token) {
     setDraftToken(token);
-    return setSourceApps(context, source.id, token);
+    const credits = await setSourceApps(context, id, token);
+    setDraftToken(null);
+    return credits;
+  }
+
+  async function pickAndSaveApps(context) {
+    const token = await pickApps(context);
+    if (token === null) return 0;
+    try {
+      return await saveApps(context, token);
+    } catch (saveError) {
+      // Removing apps is free, so only the picked token shows whether Pro is needed.
+      if (saveError.code !== 'PRO_REQUIRED') throw saveError;
+      runAfterPurchase(() => saveApps(context, token));
+      return 0;
+    }
   }
 
   async function pickAppsAndEnable(context) {
-    const pickedCredits = source.needsApps ? await pickAndSaveApps(context) : 0;
-    if (pickedCredits === null) return 0;
-    return pickedCredits + (await setSourceEnabled(context, source.id, true));
+    const token = await pickApps(context);
+    if (token === null) return 0;
+    return (await saveApps(context, token)) + (await saveEnabled(context));
   }
 
-  function runWithPro(action) {
-    const runProAction = () => runAction(action, showEarnedToast);
-    if (source.needsPro) openPaywall('sources', runProAction);
-    else runProAction();
+  async function enableUnlessDataIsMissing(context) {
+    if (!(await checkForMissingData(context, source))) return saveEnabled(context);
+    setIsConfirmingEnable(true);
+    return 0;
   }
 
+  function enableSource() {
+    const action = source.needsApps ? pickAppsAndEnable : enableUnlessDataIsMissing;
+    return source.needsPro ? runAfterPurchase(action) : runAndReport(action);
+  }
+
+  function chooseApps() {
+    const needsPurchase = source.needsPro && source.needsApps;
+    return needsPurchase ? runAfterPurchase(pickAndSaveApps) : runAndReport(pickAndSaveApps);
+  }
+
+  function confirmEnable() {
+    setIsConfirmingEnable(false);
+    runAndReport(saveEnabled);
+  }
+
+  const isErrorResolved = error?.code === 'SCREEN_TIME_DENIED' && !source.accessError;
   return {
     isPending,
-    error,
-    chooseApps: () => runWithPro(pickAndSaveApps),
-    enableSource: () => runWithPro(pickAppsAndEnable),
-    disableSource: () =>
-      runAction((context) => setSourceEnabled(context, source.id, false), showEarnedToast),
+    error: isErrorResolved ? null : error,
+    isConfirmingEnable,
+    enableSource,
+    confirmEnable,
+    cancelEnable: () => setIsConfirmingEnable(false),
+    disableSource: () => runAndReport((context) => setSourceEnabled(context, id, false)),
+    chooseApps,
+    removeApps: () =>
+      runAction((context) => removeAppsFromSources(context, source.appSelectionToken)),
   };
+}
+
+/** Resolves to `lacksRecentData`, after reading a health source whose history is still unknown. */
+async function checkForMissingData(context, source) {
+  const { readingBySourceId } = await fetchSnapshot(context);
+  if (isHealthSource(source) && readingBySourceId[source.id].hasRecentData === null) {
+    await refreshSource(context, source.id);
+  }
+  const snapshot = await fetchSnapshot(context);
+  return lacksRecentData(
+    snapshot.sources.find(({ id }) => id === source.id),
+    snapshot,
+  );
 }

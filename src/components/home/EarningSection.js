@@ -3,22 +3,20 @@ import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSnapshot } from '../../context/SnapshotContext';
-import { BREATHWORK_SOURCE_ID } from '../../domain/sources';
-import { formatNumber, formatSignedNumber, formatTime } from '../../locales/format';
-import { layout } from '../../styles/theme';
+import { describeLastRead } from '../../locales/describeSource';
+import { formatNumber, formatSignedNumber } from '../../locales/format';
 import { ListCard } from '../Card';
-import { Icon } from '../Icon';
+import { RefreshButton } from '../earn/RefreshButton';
 import { Row } from '../Row';
 import { SectionHeader } from '../SectionHeader';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { SourceProgressRow } from './SourceProgressRow';
 
 export function EarningSection({ onRefresh }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const snapshot = useSnapshot();
-  const { sources, todayTotals, dependsOnDeviceData } = snapshot;
+  const { sources, todayTotals, earningSources } = snapshot;
   const enabledSources = sources.filter((source) => source.enabled);
 
   return (
@@ -51,39 +49,17 @@ export function EarningSection({ onRefresh }) {
           />
         )}
       </ListCard>
-      {dependsOnDeviceData && <LastReadNote sources={sources} onRefresh={onRefresh} />}
+      {earningSources.length > 0 && (
+        <RefreshButton
+          note={describeLastRead(snapshot)}
+          onPress={onRefresh}
+          style={styles.refresh}
+        />
+      )}
     </>
   );
 }
 
-function LastReadNote({ sources, onRefresh }) {
-  const { t } = useTranslation();
-  const readTimes = sources
-    .filter((source) => source.id !== BREATHWORK_SOURCE_ID && source.fetchedAt !== null)
-    .map((source) => source.fetchedAt);
-  const note =
-    readTimes.length > 0
-      ? t('home.lastRead', { time: formatTime(Math.max(...readTimes)) })
-      : t('home.notReadYet');
-  return (
-    <Touchable aria-label={`${t('home.refresh')}. ${note}`} onPress={onRefresh} style={styles.note}>
-      <Icon name="refresh" size={14} color="accentText" />
-      <Text variant="caption" color="textMuted" style={styles.noteText}>
-        {note}
-      </Text>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
-  note: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    minHeight: layout.touchTarget,
-    paddingVertical: 10,
-    marginTop: -12,
-    marginBottom: -16,
-  },
-  noteText: { flex: 1 },
+  refresh: { marginTop: -12, marginBottom: -16 },
 });

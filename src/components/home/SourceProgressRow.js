@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   describeProgress,
-  describeReadError,
+  describeSourceWarning,
   describeSourceStatus,
   getSourceName,
 } from '../../locales/describeSource';
@@ -17,7 +17,7 @@ export function SourceProgressRow({ source, snapshot }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, value, goal, startValue, paidCredits } = source;
-  const readError = describeReadError(source);
+  const warning = describeSourceWarning(source, snapshot);
   return (
     <Row
       icon={ORIGIN_ICONS[id]}
@@ -38,8 +38,8 @@ export function SourceProgressRow({ source, snapshot }) {
       onPress={() => navigation.navigate('SourceDetail', { sourceId: id })}
     >
       <ProgressBar progress={(value ?? 0) / goal} markPosition={startValue / goal} />
-      <Text variant="caption" color={readError ? 'warning' : 'textMuted'}>
-        {readError ?? describeSourceStatus(source, snapshot)}
+      <Text variant="caption" color={warning ? 'warning' : 'textMuted'}>
+        {warning ?? describeSourceStatus(source, snapshot)}
       </Text>
     </Row>
   );

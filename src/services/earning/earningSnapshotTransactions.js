@@ -1,4 +1,4 @@
-import { dependsOnDeviceData, evaluateEarningDay } from '../../domain/earningDay';
+import { evaluateEarningDay } from '../../domain/earningDay';
 import { listBreathworkOptions } from '../../domain/earningPreview';
 import { loadBaselineDays } from './baselineTransactions';
 import { loadEarningInputs } from './earningTransactions';
@@ -15,12 +15,9 @@ export async function loadEarningSnapshot(connection, context, today) {
     dailyValues: daysBySourceId[source.id].map(({ value }) => value),
   }));
   const earningInputs = { ...inputs, sources };
-  const day = evaluateEarningDay(earningInputs);
   return {
-    ...day,
+    ...evaluateEarningDay(earningInputs),
     earningInputs,
     breathworkOptions: listBreathworkOptions(earningInputs, context.clock.getNowMs()),
-    // Whether any source or rule earns from health or app-time data.
-    dependsOnDeviceData: dependsOnDeviceData(day),
   };
 }

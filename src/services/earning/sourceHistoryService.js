@@ -1,23 +1,8 @@
-import { evaluateBaseline } from '../../domain/baseline';
 import { calculateSourceCredits, calculateTargetCredits } from '../../domain/credits';
-import { listSources } from '../../models/earnSourceModel';
 import { getToday } from '../system/clock';
-import { loadBaselineDays } from './baselineTransactions';
 import { loadEarningSnapshot } from './earningSnapshotTransactions';
 
 const POTENTIAL_DAY_COUNT = 7;
-
-/** Returns the 14 `days` that end today, and the `basis` of the baseline. */
-export function loadSourceHistory(context, sourceId) {
-  return context.database.read(async (connection) => {
-    const today = getToday(context.clock);
-    const sources = await listSources(connection, today);
-    const { goal, value } = sources.find(({ id }) => id === sourceId);
-    const { [sourceId]: pastDays } = await loadBaselineDays(connection, [{ id: sourceId }], today);
-    const { basis } = evaluateBaseline({ dailyValues: pastDays.map((day) => day.value), goal });
-    return { days: [...pastDays.slice(1), { date: today, value }], basis };
-  });
-}
 
 /**
  * Resolves to the Credits that the 7 dates before today would have earned with the source enabled,
