@@ -38,11 +38,7 @@ export function BarChart({
   const signedValues = points.flatMap(({ values }) =>
     values.map((value, seriesIndex) => getSign(seriesIndex) * value),
   );
-  const ticks = listAxisTicks(
-    Math.min(0, ...signedValues),
-    Math.max(goal ?? 0, ...signedValues),
-    isMirrored ? 2 : 3,
-  );
+  const ticks = listAxisTicks(Math.min(0, ...signedValues), Math.max(goal ?? 0, ...signedValues));
   const [maxTick, minTick] = [ticks[0], ticks.at(-1)];
   const getY = (value) => (height * (maxTick - value)) / (maxTick - minTick);
   const series = seriesColors.map((color, index) => ({ yKey: `series${index}`, color }));

@@ -132,7 +132,7 @@ describe('the charts', () => {
   test('draw the Credits spent below the axis at 30 days', async () => {
     await openStats(seedProUser, ...FIRST_DAY);
     await pressControl('30 days', 'radio');
-    expect(readAxis(1)).toEqual(['100', '50', '0', '50']);
+    expect(readAxis(1)).toEqual(['90', '60', '30', '0', '30']);
   });
 
   test('page through a long history by year', async () => {
@@ -164,7 +164,7 @@ describe('the totals', () => {
 
   test('explain the balance with the Credits from earlier days', async () => {
     await openStats(...ACTIVE_YESTERDAY, skipDays(10));
-    const text = 'With 40 Credits from earlier days, that leaves your balance of 50 Credits.';
+    const text = 'With 40 from earlier days, your balance is 50 Credits.';
     expect(screen.getByText(text)).toBeVisible();
   });
 

@@ -7,9 +7,9 @@ test.each([
   [70, [90, 60, 30, 0]],
   [13_840, [15_000, 10_000, 5000, 0]],
 ])('the axis up to %d has the ticks %j', (maxValue, expectedTicks) => {
-  expect(listAxisTicks(0, maxValue, 3)).toEqual(expectedTicks);
+  expect(listAxisTicks(0, maxValue)).toEqual(expectedTicks);
 });
 
 test('a negative minimum extends the axis below 0 with the same step', () => {
-  expect(listAxisTicks(-95, 40, 2)).toEqual([50, 0, -50, -100]);
+  expect(listAxisTicks(-95, 40)).toEqual([50, 0, -50, -100]);
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { roundShares } from '../../domain/shares';
 import { formatNumber, formatPercent } from '../../locales/format';
 import { ListCard } from '../Card';
 import { ORIGIN_ICONS } from '../originIcons';
@@ -11,11 +12,12 @@ import { Text } from '../Text';
 export function OriginShares({ origins }) {
   const { t } = useTranslation();
   if (origins.length === 0) return null;
+  const percents = roundShares(origins.map(({ share }) => share));
   return (
     <>
       <SectionHeader title={t('stats.origins')} />
       <ListCard>
-        {origins.map(({ origin, amount, share }) => (
+        {origins.map(({ origin, amount, share }, index) => (
           <Row
             key={origin}
             accessible
@@ -25,7 +27,7 @@ export function OriginShares({ origins }) {
               <Text variant="secondary" color="textMuted" isTabular>
                 {t('stats.originShare', {
                   amount: formatNumber(amount),
-                  share: formatPercent(share),
+                  share: formatPercent(percents[index] / 100),
                 })}
               </Text>
             }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatCredits } from '../../locales/format';
+import { formatCredits, formatNumber } from '../../locales/format';
 import { Footnote } from '../Footnote';
 import { CreditsCard } from './CreditsCard';
 import { MinutesCard } from './MinutesCard';
@@ -19,7 +19,7 @@ export function PeriodCards({ stats }) {
       <Footnote>
         {t(carriedBalance === 0 ? 'stats.balance' : 'stats.balanceWithCarry', {
           balance: formatCredits(balance),
-          carried: formatCredits(carriedBalance),
+          carried: formatNumber(carriedBalance),
         })}
       </Footnote>
       <CreditsCard selection={selection} />
