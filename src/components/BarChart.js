@@ -130,7 +130,7 @@ function ValueAxis({ ticks }) {
     <View aria-hidden testID="chart-axis" style={styles.axis}>
       {ticks.map((tick) => (
         <View key={tick} style={styles.axisLabel}>
-          <Text variant="caption" color="textMuted" isTabular maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
             {formatNumber(Math.abs(tick))}
           </Text>
         </View>

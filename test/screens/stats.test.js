@@ -107,9 +107,9 @@ describe('the charts', () => {
     expect(readGroup('70 earned · 30 spent')).toContain('Yesterday');
   });
 
-  test('describe a day without an unlock as locked', async () => {
+  test('describe a day without an unlock', async () => {
     await openStats(...ACTIVE_YESTERDAY);
-    expect(readGroup('Your apps stayed locked')).toContain('Today');
+    expect(readGroup('No unlocks')).toContain('Today');
   });
 
   test('draw a check mark only for a day of use without an unlock', async () => {

@@ -45,7 +45,7 @@ export const AppListRow = memo(function AppListRow({
             {app.label}
           </Text>
           {duration && (
-            <Text variant="caption" color="textMuted" isTabular>
+            <Text variant="caption" color="textMuted">
               {duration}
             </Text>
           )}

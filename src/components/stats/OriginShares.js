@@ -24,7 +24,7 @@ export function OriginShares({ origins }) {
             icon={ORIGIN_ICONS[origin]}
             title={t([`stats.origin.${origin}`, `sources.${origin}.name`])}
             trailing={
-              <Text variant="secondary" color="textMuted" isTabular>
+              <Text variant="secondary" color="textMuted">
                 {t('stats.originShare', {
                   amount: formatNumber(amount),
                   share: formatPercent(percents[index] / 100),

@@ -2,7 +2,7 @@ import { formatDate, formatRelativeDate } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 
 const MAX_WEEKDAY_LABEL_COUNT = 7;
-const LABEL_INTERVAL_BY_UNIT = { day: 7, week: 4, month: 3 };
+const LABEL_INTERVAL_BY_UNIT = { day: 7, week: 4, month: 4 };
 
 export function describePeriod({ fromDate, toDate }, unit, today) {
   if (unit === 'month') return formatDate(fromDate, 'monthYear');
