@@ -7,21 +7,20 @@ import { Page } from '../components/Page';
 import { PageTitle } from '../components/PageTitle';
 import { Row } from '../components/Row';
 import { SectionHeader } from '../components/SectionHeader';
+import { ConversionRateRow } from '../components/settings/ConversionRateRow';
 import { DeleteDataRow } from '../components/settings/DeleteDataRow';
 import { PermissionsSection } from '../components/settings/PermissionsSection';
 import { SubscriptionSection } from '../components/settings/SubscriptionSection';
 import { Toolbar } from '../components/Toolbar';
 import { useSnapshot } from '../context/SnapshotContext';
-import { useStrictModeGate } from '../context/useStrictModeGate';
 import { describeLimitsSummary } from '../locales/describeLimits';
 import { describeSelectionCounts } from '../locales/describeSelection';
-import { formatCredits, formatDuration, formatQuantity } from '../locales/format';
+import { formatDuration, formatQuantity } from '../locales/format';
 
 export function SettingsPage({ navigation }) {
   const { t } = useTranslation();
   const snapshot = useSnapshot();
   const { profile, blockSet } = snapshot;
-  const runUnlessHeld = useStrictModeGate();
   return (
     <Page toolbar={<Toolbar />}>
       <PageTitle title={t('settings.title')} />
@@ -47,14 +46,7 @@ export function SettingsPage({ navigation }) {
           })}
           onPress={() => navigation.navigate('Goals')}
         />
-        <Row
-          icon="swap-horizontal"
-          title={t('settings.rate.title')}
-          subtitle={t('settings.rate.value', { credits: formatCredits(profile.creditsPerMinute) })}
-          onPress={() =>
-            runUnlessHeld('conversionRate', () => navigation.navigate('ConversionRate'))
-          }
-        />
+        <ConversionRateRow />
       </ListCard>
       <PermissionsSection />
       <SubscriptionSection />

@@ -6,7 +6,7 @@ import { openSource, pressSubscribe, toggleApps } from '../support/ui/flows';
 import { pressControl } from '../support/ui/gestures';
 import { getButton, getHeading } from '../support/ui/queries';
 import { launchApp } from '../support/ui/renderApp';
-import { seedFreeUser } from '../support/ui/seeds';
+import { recordSteps, seedFreeUser } from '../support/ui/seeds';
 import { advanceTimers, finishTransitions, cycleAppState } from '../support/ui/systemEvents';
 
 const getSourceSwitch = (name) => screen.getByRole('switch', { name: `Earn from ${name}` });
@@ -27,7 +27,7 @@ function delayPurchase(billing) {
 
 describe('Paywall', () => {
   async function openPaywall(prepareDevice) {
-    const device = await launchSourceDetail('Steps', seedFreeUser);
+    const device = await launchSourceDetail('Steps', seedFreeUser, recordSteps(3000, -1));
     await prepareDevice?.(device);
     await pressControl('Turn on');
     return device;
@@ -115,6 +115,14 @@ describe('Paywall', () => {
     await openPaywall((device) => (device.state.isConnected = false));
     await pressControl('Retry');
     expect(screen.getByText('That still didn’t work.')).toBeOnTheScreen();
+  });
+
+  test('says what the source would have earned in the last 7 days', async () => {
+    await launchSourceDetail('Steps', seedFreeUser, recordSteps(7000, -1));
+    await pressControl('Turn on');
+    expect(
+      screen.getByText('Steps would have earned you 30 Credits in the last 7 days.'),
+    ).toBeVisible();
   });
 
   test('links to the Terms of Use', async () => {

@@ -38,6 +38,8 @@ export async function finishTransitions() {
 export async function advanceClock(device, durationMs) {
   device.adapters.clock.advance(durationMs);
   await advanceTimers(SECOND_MS);
+  // What the app then writes reaches the screen in the next timer tick.
+  await advanceTimers(0);
 }
 
 export async function setAppState(appState) {
