@@ -92,6 +92,12 @@ describe.each(HEALTH_DEVICES)('%s', (_, createDevice) => {
     expect((await readToday('steps')).value).toBe(100);
   });
 
+  test('lists no row for a recorder that measured nothing', async () => {
+    recordSample('steps', '09:00', '10:00', { quantity: 100 });
+    recordSample('steps', '09:00', '10:00', { quantity: 0, recorder: 'phone' });
+    expect(await readRows('steps')).toEqual([['watch', 100, null]]);
+  });
+
   test('names a tracker by its app', async () => {
     recordSample('steps', '09:00', '10:00', { quantity: 100, recorder: 'tracker' });
     const { breakdown } = await readToday('steps');

@@ -141,6 +141,11 @@ describe('with steps and workouts observed', () => {
     expect(device.state.frequencyByType).toEqual({});
   });
 
+  test("no kinds stop the library's observers", async () => {
+    await healthSource.setBackgroundKinds([]);
+    expect(device.state.observedTypes).toEqual([]);
+  });
+
   test('no kinds leave nothing to subscribe to in a new process', async () => {
     await healthSource.setBackgroundKinds([]);
     device.state.callCount = 0;

@@ -6,7 +6,7 @@ import {
 import { shiftDate } from '../../src/domain/dates';
 import { createHealthKitDevice } from './healthDevices';
 import { MINDFUL_TYPE, TYPE_BY_KIND } from './healthKitObjects';
-import { createInterval, parseTime, TODAY, YESTERDAY } from './healthSamples';
+import { createDateRanges, createInterval, parseTime, TODAY, YESTERDAY } from './healthSamples';
 
 let device;
 let healthSource;
@@ -51,6 +51,13 @@ describe('access', () => {
   test.each(Object.keys(TYPE_BY_KIND))('reports granted when only %s has data', async (kind) => {
     device.addSample({ kind, date: YESTERDAY, value: 2 });
     expect(await healthSource.requestAccess()).toBe('granted');
+  });
+
+  test('reads a range whose first sample arrived after a denied status', async () => {
+    await healthSource.requestAccess();
+    device.addSample({ kind: 'steps', date: TODAY, value: 100 });
+    const days = await healthSource.readDays('steps', createDateRanges(TODAY));
+    expect(days).toMatchObject([{ value: 100 }]);
   });
 
   test('reports one denied type as no data', async () => {
