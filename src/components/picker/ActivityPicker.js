@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAnnouncement } from '../../context/announcements';
 import { countSelectedItems } from '../../domain/selectionSummary';
 import { describeSelectionCounts } from '../../locales/describeSelection';
-import { Button } from '../Button';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { layout } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
 
 /** The system's app list, editing a draft of `token` that only Done hands to `onDone`. */
 export function ActivityPicker({ screenTime, ListView, token, purpose, onDone, onCancel }) {
@@ -25,48 +24,61 @@ export function ActivityPicker({ screenTime, ListView, token, purpose, onDone, o
   const { summary, error } = screenTime.inspectSelection(draftToken, purpose);
   const { usageStepMinutes } = screenTime.capabilities;
 
+  // This is not a `Page`, because the native list avoids its search keyboard by itself.
   return (
-    <View style={[styles.sheet, { paddingTop: insets.top }]}>
-      <View style={styles.header}>
-        <Text role="heading" variant="heading" style={styles.flexible}>
-          {t(`ios.picker.${purpose}.title`)}
-        </Text>
-        <Touchable onPress={onCancel} style={styles.textButton}>
-          <Text variant="label" color="accentText">
-            {t('common.cancel')}
+    <View style={[styles.page, { paddingTop: insets.top }]}>
+      <View style={styles.toolbar}>
+        <IconButton icon="close" label={t('common.cancel')} onPress={onCancel} />
+        <View style={styles.flexible}>
+          <Text role="heading" variant="subheading">
+            {t(`ios.picker.${purpose}.title`)}
           </Text>
-        </Touchable>
-      </View>
-
-      <ListView
-        key={list.key}
-        testID="activityList"
-        // The native prop is not optional, so it is omitted for a new selection.
-        familyActivitySelection={list.initialToken ?? undefined}
-        headerText={t(`ios.picker.${purpose}.hint`, { minutes: usageStepMinutes })}
-        footerText={t(`ios.picker.${purpose}.footnote`)}
-        onSelectionChange={({ nativeEvent }) => setDraftToken(nativeEvent.familyActivitySelection)}
-        style={styles.flexible}
-      />
-
-      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, layout.pageMargin) }]}>
-        <View style={styles.row}>
-          <Text variant="secondaryLabel" isTabular style={styles.flexible}>
+          <Text variant="secondary" color="textMuted" isTabular>
             {countSelectedItems(summary) > 0
               ? describeSelectionCounts(summary)
               : t('ios.picker.nothingSelected')}
           </Text>
-          <Touchable
-            onPress={() => setList({ key: list.key + 1, initialToken: draftToken })}
-            style={styles.textButton}
-          >
-            <Icon name="refresh" size={16} color="accentText" />
-            <Text variant="secondaryLabel" color="accentText">
-              {t('ios.picker.reload')}
-            </Text>
-          </Touchable>
         </View>
-        {error && <SelectionError error={error} />}
+        <IconButton
+          icon="refresh"
+          label={t('ios.picker.reload')}
+          onPress={() => setList({ key: list.key + 1, initialToken: draftToken })}
+        />
+      </View>
+
+      <View style={styles.flexible}>
+        {/* The native list is transparent once it has crashed, which uncovers this text. */}
+        <View aria-hidden style={styles.listBackground}>
+          <Text variant="secondary" color="textMuted" isCentered>
+            {t('ios.picker.listMissing')}
+          </Text>
+        </View>
+        <ListView
+          key={list.key}
+          testID="activityList"
+          // The native prop is not optional, so it is omitted for a new selection.
+          familyActivitySelection={list.initialToken ?? undefined}
+          headerText={t(`ios.picker.${purpose}.hint`, { minutes: usageStepMinutes })}
+          footerText={t(`ios.picker.${purpose}.footnote`)}
+          onSelectionChange={({ nativeEvent }) =>
+            setDraftToken(nativeEvent.familyActivitySelection)
+          }
+          style={styles.flexible}
+        />
+      </View>
+
+      {error && (
+        <ScrollView style={styles.errorArea} contentContainerStyle={styles.error}>
+          <Banner
+            role="alert"
+            message={t(`ios.picker.errors.${error.code}`, {
+              count: error.count,
+              limit: error.limit,
+            })}
+          />
+        </ScrollView>
+      )}
+      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 16) }]}>
         <Button
           label={t('common.done')}
           isDisabled={error !== null}
@@ -77,50 +89,19 @@ export function ActivityPicker({ screenTime, ListView, token, purpose, onDone, o
   );
 }
 
-function SelectionError({ error }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const message = t(`ios.picker.errors.${error.code}`, {
-    count: error.count,
-    limit: error.limit,
-  });
-
-  useAnnouncement(message);
-
-  return (
-    <View accessible role="alert" style={[styles.row, styles.error]}>
-      <Icon name="alert-circle" color="warning" />
-      <Text variant="secondary" color="warning" style={styles.flexible}>
-        {message}
-      </Text>
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
-  sheet: { flex: 1, backgroundColor: colors.background },
+  page: { flex: 1, backgroundColor: colors.background },
   flexible: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  header: {
+  toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 14,
     paddingHorizontal: layout.pageMargin,
     paddingVertical: 12,
-    backgroundColor: colors.surface,
   },
-  textButton: {
-    minHeight: layout.touchTarget,
-    minWidth: layout.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-  },
-  footer: {
-    gap: 8,
-    paddingHorizontal: layout.pageMargin,
-    paddingTop: 8,
-    backgroundColor: colors.surface,
-  },
-  error: { padding: 12, marginBottom: 4, borderRadius: 14, backgroundColor: colors.warningSurface },
+  listBackground: { position: 'absolute', inset: 0, justifyContent: 'center', padding: 32 },
+  // With large text, the error scrolls and leaves room for the list in which it is corrected.
+  errorArea: { flexGrow: 0, maxHeight: '25%' },
+  error: { paddingTop: 10, paddingHorizontal: layout.pageMargin },
+  footer: { paddingTop: 10, paddingHorizontal: layout.pageMargin },
 }));
