@@ -88,3 +88,53 @@ describe('modules/fairtime-ios', () => {
     expect(listMatches(moduleSwiftSource, /class (\w+): Module/g)).toEqual(apple.modules);
   });
 });
+
+describe('authorization errors', () => {
+  const authorizationSource = readFile('src/adapters/ios/authorization.js');
+
+  test.each(listMatches(authorizationSource, /^ {2}(\w+): '[A-Z_]+',$/gm))(
+    'Swift reports %s under its own name',
+    (name) => {
+      expect(moduleSwiftSource).toContain(`case .${name}: return "${name}"`);
+    },
+  );
+});
+
+describe.each([
+  ['ActivityMonitorExtension', ['persistToUserDefaults']],
+  ['ShieldConfiguration', ['saveCurrentWhitelist', 'buildShield']],
+])("Fairtime's %s", (targetName, libraryFunctionNames) => {
+  const ownSource = readDirectory(`modules/fairtime-ios/targets/${targetName}`);
+  const templateSource = readDirectory(`${LIBRARY_DIRECTORY}/targets/${targetName}`);
+  const listOverrides = (source) =>
+    listMatches(source, /override func ([^{]+)\{/g).map((text) => text.replace(/\s/g, ''));
+
+  test("subclasses the library's class", () => {
+    expect(listMatches(ownSource, /class \w+: (\w+)/g)).toEqual(
+      listMatches(templateSource, /^class (\w+):/gm),
+    );
+  });
+
+  test('is the principal class', () => {
+    expect(listMatches(ownSource, /PRODUCT_MODULE_NAME\)\.(\w+)/g)).toEqual(
+      listMatches(ownSource, /class (\w+):/g),
+    );
+  });
+
+  test.each(listOverrides(ownSource))('overrides %s as the library declares it', (signature) => {
+    expect(listOverrides(templateSource)).toContain(signature);
+  });
+
+  test.each(libraryFunctionNames)('calls %s, which the library declares', (name) => {
+    expect(ownSource).toContain(`${name}(`);
+    expect(librarySwiftSource + templateSource).toContain(`func ${name}(`);
+  });
+});
+
+test("the shield extension reads Fairtime's own shield from the key that the adapter writes", async () => {
+  const { screenTime, system, createToken } = createSimulatedIphone(0);
+  await screenTime.shield(createToken('Clips'));
+  const source = readDirectory('modules/fairtime-ios/targets/ShieldConfiguration');
+  const [storageKey] = listMatches(source, /forKey: "(\w+)"/g);
+  expect(system.userDefaults.get(storageKey)).toHaveProperty('primaryButtonLabel');
+});

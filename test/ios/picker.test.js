@@ -102,7 +102,7 @@ describe('the picker', () => {
   ])('refuses a %s selection with "%s"', (purpose, expectedText, selection) => {
     openPicker({ token: null, purpose });
     selectInList(encodeSelection(selection));
-    expect(screen.getByRole('alert')).toHaveTextContent(expectedText, { exact: false });
+    expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen();
     expect(getButton('Done')).toBeDisabled();
   });
 

@@ -93,6 +93,11 @@ describe('the shield screen', () => {
     ]);
   });
 
+  test('makes the notification time-sensitive', async () => {
+    const { actions } = await readShield(true);
+    expect(actions.secondary.actions[0].payload.interruptionLevel).toBe('timeSensitive');
+  });
+
   test('replaces the secondary button with a hint without notification permission', async () => {
     const { configuration } = await readShield(false);
     expect(configuration).not.toHaveProperty('secondaryButtonLabel');

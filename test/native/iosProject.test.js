@@ -6,6 +6,7 @@ const { describe, test } = require('node:test');
 const { IOSConfig } = require('expo/config-plugins');
 const plist = require('plist');
 
+const appConfig = require('../../app.config');
 const { APPLE_TEAM_ID, findLinkedModule, prebuildProject } = require('./support/expoProject');
 
 const BUNDLE_ID = 'app.fairtime.mobile';
@@ -90,6 +91,42 @@ for (const { name, bundleId, directory } of TARGETS) {
     test('declares its use of shared UserDefaults', () => {
       assert.deepEqual(listApiReasons(directory, 'UserDefaults'), ['1C8F.1']);
     });
+  });
+}
+
+for (const name of EXTENSION_NAMES) {
+  test(`${name} has the app's version and build number`, () => {
+    const { MARKETING_VERSION, CURRENT_PROJECT_VERSION } = getBuildSettings(name);
+    assert.deepEqual([MARKETING_VERSION, CURRENT_PROJECT_VERSION].map(String), [
+      appConfig.version,
+      appConfig.ios.buildNumber,
+    ]);
+  });
+
+  test(`${name} contains its principal class`, () => {
+    const { NSExtension } = readPlist('targets', name, 'Info.plist');
+    const className = NSExtension.NSExtensionPrincipalClass.split('.')[1];
+    assert.match(
+      readText('targets', name, `${className}.swift`),
+      new RegExp(`class ${className}:`),
+    );
+  });
+}
+
+for (const [name, className] of [
+  ['ActivityMonitorExtension', 'FairtimeMonitorExtension'],
+  ['ShieldConfiguration', 'FairtimeShieldExtension'],
+]) {
+  test(`${name} starts ${className} instead of the library's class`, () => {
+    const { NSExtension } = readPlist('ios', getBuildSettings(name).INFOPLIST_FILE);
+    assert.equal(NSExtension.NSExtensionPrincipalClass, `$(PRODUCT_MODULE_NAME).${className}`);
+  });
+}
+
+for (const name of ['Fairtime', 'ShieldAction']) {
+  test(`${name} may post time-sensitive notifications`, () => {
+    const key = 'com.apple.developer.usernotifications.time-sensitive';
+    assert.equal(readEntitlements(name)[key], true);
   });
 }
 

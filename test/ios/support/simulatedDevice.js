@@ -14,7 +14,7 @@ export function createSimulatedDevice(
   const system = createSimulatedScreenTimeSystem(clock);
   const restartAdapter = () => createAdapter(system, clock);
   const screenTime = restartAdapter();
-  const isShielded = (appLabel) => system.shieldedSelection.apps.includes(system.getItem(appLabel));
+  const { isShielded } = system;
   const createCurrentToken = (...appLabels) => createToken(...appLabels.map(system.getItem));
 
   function advanceSeconds(seconds, appLabel = null) {

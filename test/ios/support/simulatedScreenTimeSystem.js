@@ -12,6 +12,7 @@ import {
 
 export const AUTHORIZATION_STATUS = { notDetermined: 0, denied: 1, approved: 2 };
 const BLOCKLIST_KEY = 'currentBlockedSelection';
+const WHITELIST_KEY = 'currentUnblockedSelection';
 const MAX_SHIELDED_ITEM_COUNT = 50;
 
 /**
@@ -27,6 +28,8 @@ export function createSimulatedScreenTimeSystem(clock) {
     authorizationStatus: AUTHORIZATION_STATUS.approved,
     authorizationResult: 'success',
     revocationCount: 0,
+    categoryByApp: {},
+    exemptApps: [],
     // Added to the Gregorian year by the user's calendar: 543 for the Buddhist one.
     calendarYearOffset: 0,
     // Apple does not document whether a schedule follows the time zone in its components.
@@ -88,7 +91,11 @@ export function createSimulatedScreenTimeSystem(clock) {
     const isTooLarge = Object.values(blocklist).some(
       (items) => items.length > MAX_SHIELDED_ITEM_COUNT,
     );
-    system.shieldedSelection = isTooLarge ? decodeSelection(null) : blocklist;
+    const whitelist = decodeSelection(userDefaults.get(WHITELIST_KEY));
+    system.exemptApps = whitelist.apps;
+    system.shieldedSelection = isTooLarge
+      ? decodeSelection(null)
+      : subtractSelections(blocklist, whitelist);
   }
 
   function clearShield() {
@@ -107,6 +114,22 @@ export function createSimulatedScreenTimeSystem(clock) {
     system.authorizationStatus = AUTHORIZATION_STATUS.approved;
   };
   system.getItem = (label) => issueItem(label, system.revocationCount);
+  system.isShielded = (appLabel) => {
+    const { apps, categories } = system.shieldedSelection;
+    const appItem = system.getItem(appLabel);
+    const isInCategory = categories.includes(system.getItem(system.categoryByApp[appLabel]));
+    return apps.includes(appItem) || (isInCategory && !system.exemptApps.includes(appItem));
+  };
+  // These two stand for the ShieldConfiguration and ShieldAction extensions.
+  system.showShield = (appLabel) => {
+    if (appLabel !== 'Fairtime') return userDefaults.get('shieldConfiguration');
+    userDefaults.set(WHITELIST_KEY, encodeSelection({ apps: [system.getItem(appLabel)] }));
+    return userDefaults.get('ownShieldConfiguration');
+  };
+  system.pressShieldButton = (buttonName) => {
+    const actions = userDefaults.get('shieldActions')?.[buttonName].actions ?? [];
+    if (actions.some(({ type }) => type === 'disableBlockAllMode')) applyBlocklist();
+  };
   system.sendCallback = runMonitorExtension;
   system.nativeModule = {
     getUptimeMs: clock.getUptimeMs,
