@@ -119,7 +119,8 @@ function findRefusalCode({ lockState, limits, minutes, missingCredits, emergency
   if (emergency) {
     if (minutes !== EMERGENCY_UNLOCK.minutes) return 'INVALID_INPUT';
     if (!limits.isEmergencyAvailable) return 'EMERGENCY_UNAVAILABLE';
-    if (emergency.waitedMs < EMERGENCY_UNLOCK.waitMs) return 'EMERGENCY_TOO_EARLY';
+    const hasWaited = emergency.waitedMs >= EMERGENCY_UNLOCK.waitMs;
+    if (!hasWaited) return 'EMERGENCY_TOO_EARLY';
   } else if (minutes > limits.maxMinutes) {
     return limits.limitCode;
   }

@@ -1,15 +1,9 @@
-import { getLocalDate, getMinuteOfDay, getTimestampMs, shiftDate } from '../domain/dates';
+import { getLocalDate, getMinuteOfDay, shiftDate } from '../domain/dates';
+import { ALL_WEEKDAYS } from '../domain/rules';
 import { describeSchedule } from './describeRule';
 import { describeSelectionCounts, describeSelectionNames } from './describeSelection';
-import { formatDate, formatDuration, formatList, formatTime } from './format';
+import { formatDate, formatDuration, formatList, formatMinuteOfDay, formatTime } from './format';
 import { i18n } from './i18n';
-
-// No time zone changed its offset on this date, so each time of day exists once.
-const REFERENCE_DATE = '2023-01-11';
-
-export function formatMinuteOfDay(minuteOfDay) {
-  return formatTime(getTimestampMs(REFERENCE_DATE, minuteOfDay));
-}
 
 /** Returns, for example, "6:30 PM", "midnight", "7:00 AM tomorrow" or "9:00 AM on Monday". */
 export function describeMoment(timestampMs, today) {
@@ -25,11 +19,20 @@ export function describeMoment(timestampMs, today) {
 
 /** Returns, for example, "11:00 PM to 7:00 AM, every day". */
 export function describePeriod({ startMinute, endMinute, weekdays }) {
-  return i18n.t('limits.periods.schedule', {
+  const isDaily = weekdays.length === ALL_WEEKDAYS.length;
+  return i18n.t(isDaily ? 'limits.periods.dailySchedule' : 'limits.periods.schedule', {
     start: formatMinuteOfDay(startMinute),
     end: formatMinuteOfDay(endMinute),
     days: describeSchedule(weekdays),
   });
+}
+
+/** Returns, for example, "Quiet from 11:00 PM" for a result of `findBlockedInterval`. */
+export function describeBlockedInterval({ isActive, startMs, endMs }, today) {
+  if (endMs === null) return i18n.t('limits.interval.wholeWeek');
+  return isActive
+    ? i18n.t('limits.interval.until', { until: describeMoment(endMs, today) })
+    : i18n.t('limits.interval.from', { from: describeMoment(startMs, today) });
 }
 
 /** Returns, for example, "Tomorrow, 9:00 AM to 6:00 PM". */

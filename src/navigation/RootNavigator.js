@@ -15,6 +15,7 @@ import { BlockedPeriodFormPage } from '../pages/BlockedPeriodFormPage';
 import { BreathworkPage } from '../pages/BreathworkPage';
 import { ConversionRateSheet } from '../pages/ConversionRateSheet';
 import { DailyLimitSheet } from '../pages/DailyLimitSheet';
+import { DiagnosticsPage } from '../pages/DiagnosticsPage';
 import { GoalsSheet } from '../pages/GoalsSheet';
 import { HeldChangeSheet } from '../pages/HeldChangeSheet';
 import { LimitsPage } from '../pages/LimitsPage';
@@ -56,15 +57,17 @@ const RootStack = memo(function RootStack({ isOnboarded }) {
         <Stack.Screen name="Main" component={isOnboarded ? TabNavigator : OnboardingPage} />
         {/* Health Connect's permission prompt links here, also during onboarding. */}
         <Stack.Screen name="Privacy" component={PrivacyPage} />
+        {/* The swipe area overlaps iOS's app list, and a swipe would discard the draft. */}
         <Stack.Screen
           name="SelectionPicker"
           component={SelectionPickerPage}
-          options={MODAL_OPTIONS}
+          options={{ ...MODAL_OPTIONS, gestureEnabled: false }}
         />
         {isOnboarded && (
           <>
             <Stack.Screen name="Activity" component={ActivityPage} />
             <Stack.Screen name="AppPicker" component={AppPickerPage} />
+            <Stack.Screen name="Diagnostics" component={DiagnosticsPage} />
             <Stack.Screen name="Limits" component={LimitsPage} />
             <Stack.Screen name="Settings" component={SettingsPage} />
             <Stack.Screen name="SourceDetail" component={SourceDetailPage} />

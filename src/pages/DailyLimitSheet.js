@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ErrorBanner } from '../components/Banner';
+import { Banner } from '../components/Banner';
 import { FormSheet } from '../components/FormSheet';
 import { SteppedSlider } from '../components/limits/SteppedSlider';
 import { Text } from '../components/Text';
@@ -31,10 +31,10 @@ export function DailyLimitSheet() {
       title={t('limits.daily.title')}
       subtitle={t('limits.daily.subtitle')}
       isDirty={minutes !== initialMinutes}
+      error={error}
       isPending={isPending}
       onSubmit={(onSaved) => runAction((context) => setDailyLimit(context, minutes), onSaved)}
     >
-      <ErrorBanner error={error} />
       {strictMode.isHoldingChanges && profile.dailyLimitMin !== null && (
         <Banner tone="info" icon="shield-checkmark" message={t('limits.daily.held')} />
       )}

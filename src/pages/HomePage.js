@@ -24,6 +24,7 @@ export function HomePage({ navigation }) {
   const colors = useColors();
   const { today, session, latestEntries, lockState } = useSnapshot();
   const { runAction, isPending } = useAction();
+  const isUnlocked = session && ['enforced', 'shieldFailed'].includes(lockState.status);
   const refreshHome = () => runAction(handleAppOpen, showEarnedToast);
 
   return (
@@ -44,7 +45,7 @@ export function HomePage({ navigation }) {
           onPress={() => navigation.navigate('Settings')}
         />
       </PageTitle>
-      {session && lockState.status !== 'noAccess' ? <UnlockedCard /> : <BalanceCard />}
+      {isUnlocked ? <UnlockedCard /> : <BalanceCard />}
       <HomeNotice />
       <EarningSection onRefresh={refreshHome} />
       <SectionHeader title={t('activity.title')}>

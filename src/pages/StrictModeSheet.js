@@ -10,8 +10,7 @@ import { Row } from '../components/Row';
 import { Sheet } from '../components/Sheet';
 import { useAction } from '../context/useAction';
 import { CHANGE_WINDOW, STRICT_MODE_UNDO_MINUTES } from '../domain/strictMode';
-import { formatMinuteOfDay } from '../locales/describeLimits';
-import { formatDuration } from '../locales/format';
+import { formatDuration, formatMinuteOfDay } from '../locales/format';
 import { setStrictModeOn } from '../services/unlock/strictModeService';
 
 /** Explains strict mode before it is turned on. */

@@ -80,7 +80,7 @@ describe.each([
   test('the sheet says so, and the apps and the Credits stay as they were', async () => {
     const { adapters } = await failPurchase();
     expect(screen.getByText(message)).toBeVisible();
-    expect(readGroup('Credits left afterwards')).toContain('5');
+    expect(readGroup('Cost')).toContain('· 5 left');
     expect(adapters.screenTime.isShielded('Clips')).toBe(true);
     expect(notificationAsync).not.toHaveBeenCalled();
   });

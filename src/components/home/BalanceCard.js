@@ -3,35 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSnapshot } from '../../context/SnapshotContext';
-import { describeSelectionCounts } from '../../locales/describeSelection';
-import { formatCredits, formatDuration, formatNumber } from '../../locales/format';
+import { describeLockState } from '../../locales/describeLock';
+import { describeBalance } from '../../locales/describeUnlockPolicy';
+import { formatNumber } from '../../locales/format';
 import { brandColors } from '../../styles/theme';
 import { Button } from '../Button';
 import { Figure } from '../Figure';
 import { GradientCard } from '../GradientCard';
 import { Pill } from '../Pill';
 import { Touchable } from '../Touchable';
+import { LIMIT_ICONS, needsNewSelection } from '../unlock/lockPresentation';
 import { MainCardHeader } from './MainCardHeader';
+import { TodayUnlocks } from './TodayUnlocks';
 
 export function BalanceCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { balance, unlockPolicy, blockSet, isScreenTimeOff } = useSnapshot();
+  const { balance, unlockPolicy, lockState } = useSnapshot();
+  const isEnforced = lockState.status === 'enforced';
   const openPicker = () => navigation.navigate('AppPicker');
-
-  function describeBalance() {
-    const { affordableMinutes, minutes, cost } = unlockPolicy;
-    if (affordableMinutes > 0) {
-      return t('home.buys', { duration: formatDuration(affordableMinutes) });
-    }
-    return t('home.minimumCost', { duration: formatDuration(minutes), cost: formatCredits(cost) });
-  }
-
-  function describeLockState() {
-    if (isScreenTimeOff) return t('home.blockingOff');
-    if (!blockSet) return t('picker.emptyTitle');
-    return t('home.locked', { items: describeSelectionCounts(blockSet) });
-  }
 
   return (
     <GradientCard>
@@ -39,27 +29,46 @@ export function BalanceCard() {
         <Touchable onPress={openPicker} style={styles.pillTarget}>
           <Pill
             tone="glass"
-            icon={blockSet && !isScreenTimeOff ? 'lock-closed' : 'lock-open'}
-            label={describeLockState()}
+            icon={isEnforced ? 'lock-closed' : 'lock-open'}
+            label={describeLockState(lockState)}
           />
         </Touchable>
       </MainCardHeader>
       <Figure
         value={formatNumber(balance)}
-        caption={describeBalance()}
+        caption={describeBalance(unlockPolicy)}
         color={brandColors.onGradient}
         captionColor={brandColors.onGradientMuted}
       />
-      {!isScreenTimeOff && (
+      {isEnforced && (
+        <>
+          <TodayUnlocks />
+          <UnlockButton unlockPolicy={unlockPolicy} />
+        </>
+      )}
+      {needsNewSelection(lockState) && (
         <Button
           variant="mint"
-          icon={blockSet ? 'lock-open' : 'add'}
-          label={t(blockSet ? 'home.unlock' : 'home.chooseApps')}
-          onPress={blockSet ? () => navigation.navigate('Unlock') : openPicker}
+          icon="add"
+          label={t('home.chooseApps')}
+          onPress={openPicker}
           style={styles.button}
         />
       )}
     </GradientCard>
+  );
+}
+
+/** While a limit allows no purchase, the button names it, and the sheet explains it. */
+function UnlockButton({ unlockPolicy: { maxMinutes, limitCode } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const appearance =
+    maxMinutes > 0
+      ? { variant: 'mint', icon: 'lock-open', label: t('home.unlock') }
+      : { variant: 'glass', icon: LIMIT_ICONS[limitCode], label: t(`home.limited.${limitCode}`) };
+  return (
+    <Button {...appearance} onPress={() => navigation.navigate('Unlock')} style={styles.button} />
   );
 }
 

@@ -3,25 +3,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useServiceContext } from '../../context/ServiceContext';
 import { useSnapshot } from '../../context/SnapshotContext';
 import { useAction } from '../../context/useAction';
-import { MINUTE_MS } from '../../domain/dates';
-import { formatCredits, formatDuration, formatTime } from '../../locales/format';
-import { getRemainingMs } from '../../services/system/clock';
+import { describeMoment } from '../../locales/describeLimits';
+import { formatCredits } from '../../locales/format';
 import { cancelUnlock } from '../../services/unlock/unlockService';
 import { Button } from '../Button';
-import { ConfirmDialog } from '../ConfirmDialog';
 import { GradientCard } from '../GradientCard';
 import { Pill } from '../Pill';
 import { Countdown } from './Countdown';
+import { LockNowDialog } from './LockNowDialog';
 import { MainCardHeader } from './MainCardHeader';
+import { TodayUnlocks } from './TodayUnlocks';
 
 export function UnlockedCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { clock } = useServiceContext();
-  const { session, balance } = useSnapshot();
+  const { session, balance, today } = useSnapshot();
   const { runAction, isPending } = useAction();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -32,7 +30,9 @@ export function UnlockedCard() {
 
   return (
     <GradientCard>
-      <MainCardHeader title={t('home.unlockedUntil', { time: formatTime(session.endAt) })}>
+      <MainCardHeader
+        title={t('home.unlockedUntil', { time: describeMoment(session.endAt, today) })}
+      >
         <Pill tone="glass" label={formatCredits(balance)} />
       </MainCardHeader>
       <Countdown key={session.endAt} session={session} />
@@ -53,17 +53,9 @@ export function UnlockedCard() {
           style={styles.button}
         />
       </View>
+      <TodayUnlocks style={styles.unlocks} />
       {isConfirming && (
-        <ConfirmDialog
-          title={t('home.lockDialog.title')}
-          message={t('home.lockDialog.message', {
-            duration: formatDuration(Math.ceil(getRemainingMs(clock, session) / MINUTE_MS)),
-          })}
-          confirmLabel={t('home.lockDialog.confirm')}
-          cancelLabel={t('home.lockDialog.cancel')}
-          onConfirm={cancelSession}
-          onCancel={() => setIsConfirming(false)}
-        />
+        <LockNowDialog onConfirm={cancelSession} onCancel={() => setIsConfirming(false)} />
       )}
     </GradientCard>
   );
@@ -72,4 +64,5 @@ export function UnlockedCard() {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 16 },
   button: { flexGrow: 1, paddingHorizontal: 6 },
+  unlocks: { marginTop: 12, marginBottom: -8 },
 });

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { calculatePeriodMinutes, PERIOD_MINUTES } from '../../domain/blockedPeriods';
-import { formatMinuteOfDay } from '../../locales/describeLimits';
-import { formatDuration } from '../../locales/format';
+import { formatDuration, formatMinuteOfDay } from '../../locales/format';
 import { FieldError } from '../NumberField';
 import { Text } from '../Text';
 import { SteppedSlider } from './SteppedSlider';

@@ -21,6 +21,7 @@ export function SteppedSlider({ label, value, valueText, range, onChange }) {
         <IconButton
           icon="remove"
           fill="background"
+          isRepeatable
           label={t('limits.stepper.decrease', { label })}
           isDisabled={value <= range.min}
           onPress={() => onChange(value - range.step)}
@@ -37,6 +38,7 @@ export function SteppedSlider({ label, value, valueText, range, onChange }) {
         <IconButton
           icon="add"
           fill="background"
+          isRepeatable
           label={t('limits.stepper.increase', { label })}
           isDisabled={value >= range.max}
           onPress={() => onChange(value + range.step)}

@@ -2,8 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isNightPeriod, listPeriodParts, MINUTES_PER_DAY } from '../../domain/blockedPeriods';
-import { describePeriod, formatMinuteOfDay } from '../../locales/describeLimits';
-import { formatList, formatWeekday, listWeekdaysInLocaleOrder } from '../../locales/format';
+import { describePeriod } from '../../locales/describeLimits';
+import {
+  formatList,
+  formatMinuteOfDay,
+  formatWeekday,
+  listWeekdaysInLocaleOrder,
+} from '../../locales/format';
 import { createThemedStyles } from '../../styles/useTheme';
 import { Text } from '../Text';
 

@@ -1,62 +1,60 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useServiceContext } from '../../context/ServiceContext';
+import { useSnapshot } from '../../context/SnapshotContext';
 import { usePolledValue } from '../../context/usePolledValue';
 import { MINUTE_MS } from '../../domain/dates';
 import { UNLOCK_MINUTES } from '../../domain/unlockPolicy';
-import { formatDuration, formatNumber, formatTime } from '../../locales/format';
+import { describeMoment } from '../../locales/describeLimits';
+import { formatDuration, formatNumber } from '../../locales/format';
 import { getRemainingMs } from '../../services/system/clock';
-import { Chip } from '../Chip';
-import { ChipGroup } from '../ChipGroup';
 import { Figure } from '../Figure';
 import { Slider } from '../Slider';
 import { Text } from '../Text';
+import { DurationChips } from './DurationChips';
 
 const PRESET_MINUTES = [5, 15, 30, 60];
 
-export function DurationPicker({ minutes, session, onChange }) {
+export function DurationPicker({ minutes, maxMinutes, session, onChange }) {
   const { t } = useTranslation();
   const { clock } = useServiceContext();
+  const { today } = useSnapshot();
   const startMinute = usePolledValue(
     useCallback(
       () => Math.floor((clock.getNowMs() + getRemainingMs(clock, session)) / MINUTE_MS),
       [clock, session],
     ),
   );
+  const endMs = (startMinute + minutes) * MINUTE_MS;
+  const hasChoice = maxMinutes > UNLOCK_MINUTES.min;
 
   return (
     <>
       <View>
         <Figure isCentered value={formatNumber(minutes)} caption={t('common.unit.min')} />
         <Text variant="secondary" color="textMuted" isCentered>
-          {t('unlock.locksAgain', { time: formatTime((startMinute + minutes) * MINUTE_MS) })}
+          {t('unlock.locksAgain', { time: describeMoment(endMs, today) })}
         </Text>
-        <Slider
-          label={t('unlock.duration')}
-          value={minutes}
-          valueText={formatDuration(minutes)}
-          range={UNLOCK_MINUTES}
+        {hasChoice && (
+          <Slider
+            label={t('unlock.duration')}
+            value={minutes}
+            valueText={formatDuration(minutes)}
+            range={{ ...UNLOCK_MINUTES, max: maxMinutes }}
+            onChange={onChange}
+          />
+        )}
+      </View>
+      {hasChoice && (
+        <DurationChips
+          label={t('unlock.presets')}
+          options={[...new Set(PRESET_MINUTES.map((preset) => Math.min(preset, maxMinutes)))]}
+          minutes={minutes}
           onChange={onChange}
         />
-      </View>
-      <ChipGroup label={t('unlock.presets')}>
-        {PRESET_MINUTES.map((presetMinutes) => (
-          <Chip
-            key={presetMinutes}
-            isOnSurface
-            style={styles.preset}
-            label={formatDuration(presetMinutes)}
-            isSelected={presetMinutes === minutes}
-            onPress={() => onChange(presetMinutes)}
-          />
-        ))}
-      </ChipGroup>
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  preset: { minWidth: '22%', paddingHorizontal: 6 },
-});

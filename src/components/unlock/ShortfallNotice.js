@@ -2,52 +2,71 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../context/announcements';
 import { useSnapshot } from '../../context/SnapshotContext';
 import { formatNumber } from '../../locales/format';
-import { splitRow } from '../../styles/theme';
+import { layout, splitRow } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useAnnouncement } from '../../context/announcements';
 
-/** Names the missing Credits, and the shortest breathwork that covers them or else the way to Earn. */
+/** Names the missing Credits, with the quickest way to earn them or the time at which more come. */
 export function ShortfallNotice({ missingCredits }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
-  const option = useSnapshot().breathworkOptions.find(({ credits }) => credits >= missingCredits);
+  const { label, onPress } = useSuggestion(missingCredits);
   const shortfall = t('unlock.shortfall', {
     count: missingCredits,
     amount: formatNumber(missingCredits),
   });
   useAnnouncement(shortfall);
-
-  function openEarningRoute() {
-    if (option) navigation.navigate('Breathwork', { lengthMin: option.lengthMin });
-    else navigation.popTo('Main', { screen: 'Earn' });
-  }
+  const Container = onPress ? Touchable : View;
 
   return (
-    <Touchable onPress={openEarningRoute} style={styles.notice}>
+    <Container accessible {...(onPress && { onPress })} style={styles.notice}>
       <Text variant="secondaryLabel" color="warning" style={styles.text}>
         {shortfall}
       </Text>
       <View style={styles.suggestion}>
-        <Text variant="secondaryLabel" color="warning" style={styles.text}>
-          {option ? t('unlock.breathe', option) : t('unlock.waysToEarn')}
+        <Text
+          variant={onPress ? 'secondaryLabel' : 'secondary'}
+          color="warning"
+          style={styles.text}
+        >
+          {label}
         </Text>
-        <Icon name="chevron-forward" size={14} color="warning" />
+        {onPress && <Icon name="chevron-forward" size={14} color="warning" />}
       </View>
-    </Touchable>
+    </Container>
   );
+}
+
+function useSuggestion(missingCredits) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { breathworkOptions, isTodayOpen, isAtDailyMaximum, rules } = useSnapshot();
+  const option = breathworkOptions.find(({ credits }) => credits >= missingCredits);
+  if (option) {
+    const onPress = () => navigation.navigate('Breathwork', { lengthMin: option.lengthMin });
+    return { label: t('unlock.breathe', option), onPress };
+  }
+  if (!isTodayOpen) return { label: t('unlock.moreOnNewDate') };
+  if (isAtDailyMaximum && rules.every(({ state }) => state !== 'active')) {
+    return { label: t('unlock.moreAtMidnight') };
+  }
+  const onPress = () => navigation.popTo('Main', { screen: 'Earn' });
+  return { label: t('unlock.waysToEarn'), onPress };
 }
 
 const useStyles = createThemedStyles((colors) => ({
   notice: {
     ...splitRow,
+    alignContent: 'center',
     columnGap: 10,
-    padding: 14,
+    minHeight: layout.touchTarget,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
     borderRadius: 14,
     backgroundColor: colors.warningSurface,
   },

@@ -1,17 +1,19 @@
 import { evaluateStrictMode } from '../../domain/strictMode';
 import { evaluateUnlockPolicy } from '../../domain/unlockPolicy';
 import { getProfile } from '../../models/profileModel';
+import { hasFinishedSession } from '../../models/unlockSessionModel';
 import { loadUnlockInputs, readPolicyTime } from './policyTransactions';
 
 /**
  * Loads the `unlockPolicy` for the suggested duration, with its `unlockInputs` for other ones, the
- * `blockedPeriods`, and the `strictMode` of `evaluateStrictMode`.
+ * `blockedPeriods`, `hasFinishedUnlock`, and the `strictMode` of `evaluateStrictMode`.
  */
 export async function loadPolicySnapshot(connection, context, lock) {
   const unlockInputs = await loadUnlockInputs(connection, context, lock);
   return {
     unlockInputs,
     unlockPolicy: evaluateUnlockPolicy(unlockInputs),
+    hasFinishedUnlock: await hasFinishedSession(connection),
     blockedPeriods: unlockInputs.blockedPeriods,
     strictMode: evaluateStrictMode(await getProfile(connection), unlockInputs.nowMs),
   };

@@ -1,12 +1,11 @@
 import { AppError } from '../../domain/errors';
 import { evaluateUnlockPolicy } from '../../domain/unlockPolicy';
-import { getActiveSession } from '../../models/unlockSessionModel';
 import { readClocks } from '../system/clock';
 import { loadLock } from './lockTransactions';
 import { loadUnlockInputs } from './policyTransactions';
 
 /**
- * Resolves to `{ cost, token, session, countedDate }` for the `request` of `purchaseUnlock`, or
+ * Resolves to `{ cost, token, countedDate }` for the `request` of `purchaseUnlock`, or
  * rejects with the code of the policy's refusal. For an emergency unlock, `emergency` is the result
  * of `readClocks` at the start of the wait.
  */
@@ -19,12 +18,7 @@ export async function quotePurchase(connection, context, { minutes, emergency })
   const wait = emergency && { waitedMs: measureWaitMs(emergency, readClocks(context.clock)) };
   const { cost, date, refusal } = evaluateUnlockPolicy(inputs, minutes, wait);
   if (refusal) throw new AppError(refusal.code, `The unlock policy refused minutes=${minutes}`);
-  return {
-    cost,
-    token: lock.blockSet.selectionToken,
-    session: await getActiveSession(connection),
-    countedDate: date,
-  };
+  return { cost, token: lock.blockSet.selectionToken, countedDate: date };
 }
 
 function measureWaitMs(startClocks, clocks) {
