@@ -2,7 +2,8 @@ import { useEffect, useReducer, useState } from 'react';
 
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/dates';
 import { SCENARIOS } from '../scenarios/scenarios';
-import { AppControls, HealthControls } from './ActivityControls';
+import { AppControls, BackgroundControls, HealthControls } from './ActivityControls';
+import { PassTimeControl } from './PassTimeControl';
 import { SystemControls } from './SystemControls';
 
 const CLOCK_STEPS = {
@@ -55,10 +56,12 @@ export function DevPanel({ device }) {
           <button onClick={() => applyChange(() => clock.setWallTime(clock.getNowMs() - HOUR_MS))}>
             Set back 1 h
           </button>
+          <PassTimeControl clock={clock} applyChange={applyChange} />
           <output>{new Date(clock.getNowMs()).toLocaleString()}</output>
         </fieldset>
         <AppControls device={device} />
         <HealthControls device={device} />
+        <BackgroundControls device={device} applyChange={applyChange} />
         <fieldset>
           <legend>Fairtime</legend>
           <button onClick={simulateReturnToApp}>Return to app</button>

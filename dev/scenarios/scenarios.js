@@ -1,7 +1,12 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
+import { PERIOD_PRESETS } from '../../src/domain/blockedPeriods';
+import { MINUTE_MS } from '../../src/domain/dates';
+import { STRICT_MODE_UNDO_MINUTES } from '../../src/domain/strictMode';
 import { openServiceContext } from '../../src/services/system/serviceContext';
+import { saveBlockedPeriod, setDailyLimit } from '../../src/services/unlock/limitService';
+import { setStrictModeOn } from '../../src/services/unlock/strictModeService';
 import { insertHistory } from './insertHistory';
 import { onboardFreeUser } from './setUpUser';
 import { advanceClockTo, recordActivity, configureProUser, simulateDays } from './simulateUse';
@@ -19,6 +24,7 @@ export const SCENARIOS = {
   free: async ({ adapters }) => onboardFreeUser(await openServiceContext(adapters)),
   denied: seedDeniedUser,
   pro: (device) => seedSimulatedUse(device, { productId: 'pro.yearly', dayCount: 42 }),
+  limits: seedLimitedUser,
   lapsed: (device) => seedSimulatedUse(device, { productId: 'pro.monthly', dayCount: 33 }),
   'one-month': (device) => seedInsertedHistory(device, 30),
   'ten-years': (device) => seedInsertedHistory(device, 3652),
@@ -39,6 +45,19 @@ async function seedSimulatedUse({ adapters }, { productId, dayCount }) {
   await simulateDays(context, dayCount);
   advanceClockTo(clock, nowMs);
   await recordActivity(context, TODAY_ACTIVITY);
+}
+
+/** The `pro` user with a 60-minute limit, Night and strict mode, which can no longer be undone. */
+async function seedLimitedUser(device) {
+  const { clock } = device.adapters;
+  const nowMs = clock.getNowMs();
+  clock.setWallTime(nowMs - STRICT_MODE_UNDO_MINUTES * MINUTE_MS);
+  await SCENARIOS.pro(device);
+  const context = await openServiceContext(device.adapters);
+  await setDailyLimit(context, 60);
+  await saveBlockedPeriod(context, { ...PERIOD_PRESETS.night, id: 'night', name: 'Night' });
+  await setStrictModeOn(context, true);
+  advanceClockTo(clock, nowMs);
 }
 
 async function seedInsertedHistory({ adapters }, dayCount) {
