@@ -84,6 +84,10 @@ describe('a pause that is logged before its own resume', () => {
 describe('split screen', () => {
   test.each([
     ['resumed 0, unselected resumed 5, paused 20', 20],
+    [
+      'resumed 0, paused 5, resumed 5, stopped 6, A2 resumed 7, A2 paused 8, system screenOff 20',
+      20,
+    ],
     ['resumed 0, unselected resumed 5, system screenOff 20', 20],
     ['resumed 0, paused 5, resumed 5, stopped 6, unselected resumed 7, paused 20', 20],
     ['resumed 0, paused 5, resumed 5, unselected resumed 5.5, stopped 6, paused 20', 20],
