@@ -102,7 +102,7 @@ describe('authorization errors', () => {
 
 describe.each([
   ['ActivityMonitorExtension', ['persistToUserDefaults']],
-  ['ShieldConfiguration', ['saveCurrentWhitelist', 'buildShield']],
+  ['ShieldConfiguration', ['buildShield']],
 ])("Fairtime's %s", (targetName, libraryFunctionNames) => {
   const ownSource = readDirectory(`modules/fairtime-ios/targets/${targetName}`);
   const templateSource = readDirectory(`${LIBRARY_DIRECTORY}/targets/${targetName}`);

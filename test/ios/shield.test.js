@@ -82,7 +82,7 @@ describe('the shield screen', () => {
   test('leaves the app on the primary button', async () => {
     const { configuration, actions } = await readShield(true);
     expect(configuration.primaryButtonLabel).toBe('Not now');
-    expect(actions.primary.behavior).toBe('close');
+    expect(actions.primary).toEqual({ behavior: 'close' });
   });
 
   test('posts a notification for the Unlock sheet on the secondary button', async () => {

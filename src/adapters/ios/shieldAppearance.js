@@ -5,8 +5,6 @@ const UNLOCK_URL = 'fairtime://unlock';
 // The shield extension replaces this with the name of the app or website.
 const APP_NAME_PLACEHOLDER = '{applicationOrDomainDisplayName}';
 const OWN_SHIELD_KEY = 'ownShieldConfiguration';
-// Fairtime never blocks all apps, so this action only applies the blocklist less the exceptions.
-const REAPPLY_SHIELD_ACTION = { type: 'disableBlockAllMode' };
 
 /**
  * Stores the text, colours and button actions that the shield extensions read. A shield button
@@ -21,24 +19,21 @@ export function updateShieldAppearance(deviceActivity, { message, canNotify }) {
       primaryButtonLabel: i18n.t('ios.shield.leave'),
       secondaryButtonLabel: canNotify ? i18n.t('ios.shield.spend') : undefined,
     },
-    buildShieldActions(),
+    {
+      primary: { behavior: 'close' },
+      secondary: { behavior: 'close', actions: [buildNotificationAction()] },
+    },
   );
 }
 
-/**
- * Stores the shield that covers Fairtime itself if a selection includes it. When it is shown,
- * FairtimeShieldExtension.swift adds Fairtime to the library's exceptions, and its button applies
- * them.
- */
+/** Stores the shield that FairtimeShieldExtension.swift shows if a selection covers Fairtime itself. */
 export function updateOwnShieldAppearance(deviceActivity) {
   deviceActivity.userDefaultsSet(OWN_SHIELD_KEY, {
     ...buildShieldStyle(deviceActivity),
     title: i18n.t('ios.ownShield.title'),
     subtitle: i18n.t('ios.ownShield.message'),
-    primaryButtonLabel: i18n.t('ios.ownShield.unlock'),
+    primaryButtonLabel: i18n.t('ios.ownShield.close'),
   });
-  // Fairtime may be covered before `updateShieldAppearance` has stored the actions.
-  deviceActivity.userDefaultsSet(deviceActivity.SHIELD_ACTIONS_KEY, buildShieldActions());
 }
 
 function buildShieldStyle(deviceActivity) {
@@ -52,14 +47,6 @@ function buildShieldStyle(deviceActivity) {
     primaryButtonLabelColor: parseHexColor(darkColors.buttonLabel),
     primaryButtonBackgroundColor: parseHexColor(darkColors.button),
     secondaryButtonLabelColor: parseHexColor(darkColors.text),
-  };
-}
-
-// Every shield shares these, because the action extension cannot tell which app it covers.
-function buildShieldActions() {
-  return {
-    primary: { behavior: 'close', actions: [REAPPLY_SHIELD_ACTION] },
-    secondary: { behavior: 'close', actions: [buildNotificationAction()] },
   };
 }
 
