@@ -25,9 +25,9 @@ function describeRecorder(source, { label, recorderType, exclusion }) {
 }
 
 function describeCountedRow(source, { lastEndMs }) {
+  if (isAppTimeSource(source)) return i18n.t('source.breakdown.onScreen');
   if (lastEndMs === null) return i18n.t('source.breakdown.counted');
-  const key = isAppTimeSource(source) ? 'usedUntil' : 'recordedUntil';
-  return i18n.t(`source.breakdown.${key}`, { time: formatTime(lastEndMs) });
+  return i18n.t('source.breakdown.recordedUntil', { time: formatTime(lastEndMs) });
 }
 
 function describeExclusion(source, { exclusion, recorderType }, rows) {

@@ -4,13 +4,14 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo } from 'react-native';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/dates';
-import { setSourceEnabled } from '../../src/services/earning/sourceService';
+import { setSourceGoal } from '../../src/services/earning/sourceService';
 import { failNextCall, injectSqlFault } from '../support/ui/faults';
 import { runBreathwork, openBreathwork } from '../support/ui/flows';
 import { pressControl } from '../support/ui/gestures';
 import { getHeading, readBalance, readGroup, readTimer } from '../support/ui/queries';
 import { launchApp } from '../support/ui/renderApp';
-import { seedFreeUser } from '../support/ui/seeds';
+import { finishBreathwork, seedFreeUser } from '../support/ui/seeds';
+import { disableBreathwork } from '../support/ui/sourceScreens';
 import {
   advanceClock,
   cycleAppState,
@@ -40,13 +41,46 @@ describe('set-up', () => {
     ]);
   });
 
-  test('says when the source is off, and turns it on', async () => {
-    await openSetup((context) => setSourceEnabled(context, 'breathwork', false));
+  test('says when the source is off', async () => {
+    await openSetup(disableBreathwork);
     expect(screen.getByText(/^Breathwork is off as a source/)).toBeVisible();
     expect(readGroup('5 min')).toContain('+0 cr');
+  });
 
+  test('turns a disabled source on', async () => {
+    await openSetup(disableBreathwork);
     await pressControl('Turn on');
     expect(readGroup('5 min')).toContain('+60 cr');
+  });
+
+  test('says when only several sessions would pay', async () => {
+    await openSetup((context) => setSourceGoal(context, 'breathwork', 60));
+    expect(screen.getByText(/pays after another 16 min today/)).toBeVisible();
+  });
+});
+
+describe('at 23:53, after 3 minutes that day', () => {
+  let device;
+
+  beforeEach(async () => {
+    const waitUntilNight = ({ clock }) => clock.advance(14 * HOUR_MS + 50 * MINUTE_MS);
+    device = await openSetup(waitUntilNight, finishBreathwork(3));
+  });
+
+  test('the set-up reprices a session once it would end after midnight', async () => {
+    expect(readGroup('3 min')).toContain('+48 cr');
+    await advanceClock(device, 5 * MINUTE_MS);
+    expect(readGroup('3 min')).toContain('+28 cr');
+  });
+
+  test('the set-up says that a 10-minute session counts for tomorrow', async () => {
+    await pressControl('10 min', 'radio');
+    expect(screen.getByText(/ends after midnight, so it counts for tomorrow/)).toBeVisible();
+  });
+
+  test('the guide keeps the amount of a session that ends before midnight', async () => {
+    await runBreathwork(device, { lengthMin: 5, elapsedMin: 4 });
+    expect(screen.getByText('+62 cr when you finish')).toBeVisible();
   });
 });
 
