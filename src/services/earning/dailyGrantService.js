@@ -1,7 +1,7 @@
 import { calculatePreload, DAILY_CREDITS, PRELOAD_DAY_COUNT } from '../../domain/credits';
 import { shiftDate } from '../../domain/dates';
 import { appendEntry, hasEntry } from '../../models/ledgerEntryModel';
-import { getTotals } from '../../models/ledgerTotalModel';
+import { sumEarnings } from '../../models/ledgerTotalModel';
 import { getProfile } from '../../models/profileModel';
 import { createEntryTimestamp } from '../system/clock';
 import { getGrantKey, isGrantDue, recordDate, recordGrant } from './calendarTransactions';
@@ -34,7 +34,7 @@ export async function grantDailyCredits(context) {
 
 async function grantPreload(connection, profile, { at, date }) {
   const week = { fromDate: shiftDate(date, -PRELOAD_DAY_COUNT), toDate: shiftDate(date, -1) };
-  const { earned } = await getTotals(connection, week);
+  const earned = await sumEarnings(connection, week);
   const amount = calculatePreload({ ...profile, weekEarnedCredits: earned });
   if (amount === 0) return;
   const idempotencyKey = `preload:${date}`;

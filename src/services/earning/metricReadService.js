@@ -1,7 +1,4 @@
-import pTimeout from 'p-timeout';
-
 import { isAppTimeSource } from '../../domain/sources';
-import { READ_TIMEOUT_MS } from '../system/accessService';
 import { getToday } from '../system/clock';
 import { readUsageDays } from './usageReadService';
 
@@ -49,9 +46,7 @@ function narrowRange({ date, startMs, endMs }, clockSkewMs) {
 }
 
 async function readHealthDays({ healthSource }, { kind }, dateRanges) {
-  const days = await pTimeout(healthSource.readDays(kind, dateRanges), {
-    milliseconds: READ_TIMEOUT_MS,
-  });
+  const days = await healthSource.readDays(kind, dateRanges);
   if (days === 'denied') throw new Error(`healthSource.readDays returned "denied" for ${kind}`);
   return days;
 }

@@ -2,7 +2,6 @@ import { AppError } from '../../domain/errors';
 import { getBlockSet } from '../../models/blockSetModel';
 import { listSources } from '../../models/earnSourceModel';
 import { getToday } from '../system/clock';
-import { isSelectionValid } from './readingAccessService';
 import { releaseSelection } from './sourceAppsTransactions';
 
 export async function assertNoBlockSetOverlap({ database, screenTime }, token) {
@@ -33,7 +32,7 @@ export async function listOverlappingSources(context, token) {
   const overlappingSources = [];
   for (const source of sources) {
     const sourceToken = source.appSelectionToken;
-    if (sourceToken === null || !(await isSelectionValid(context, sourceToken))) continue;
+    if (sourceToken === null || !(await screenTime.isSelectionValid(sourceToken))) continue;
     if (await screenTime.hasOverlap(token, sourceToken)) overlappingSources.push(source);
   }
   return overlappingSources;

@@ -1,10 +1,6 @@
-import pTimeout from 'p-timeout';
-
 import { listSources } from '../../models/earnSourceModel';
-import { READ_TIMEOUT_MS, readHealthAccess, readScreenTimeAccess } from '../system/accessService';
+import { readHealthAccess, readScreenTimeAccess } from '../system/accessService';
 import { getToday } from '../system/clock';
-
-const TIMEOUT_OPTIONS = { milliseconds: READ_TIMEOUT_MS };
 
 /** Checks the health permissions, once for all the reads of a refresh. */
 export async function prepareHealthReads(context) {
@@ -23,31 +19,35 @@ export async function prepareUsageReads(context) {
 /** A failure keeps the last status, since no read depends on it. */
 async function readBackgroundStatus({ status, logger }, adapter, statusKey) {
   try {
-    status.update({ [statusKey]: await pTimeout(adapter.getBackgroundStatus(), TIMEOUT_OPTIONS) });
+    status.update({ [statusKey]: await adapter.getBackgroundStatus() });
   } catch (error) {
     logger.logError('refresh', error);
   }
 }
 
-function trackSelectedApps(context) {
-  const { database, screenTime, clock, status } = context;
-  // Reading inside the queue guarantees that no monitor starts after "Delete all data".
-  return context.enqueueSystemTask(async () => {
-    const sources = await database.readCached((connection) =>
-      listSources(connection, getToday(clock)),
-    );
-    const selections = [];
-    const voidedSourceIds = [];
-    for (const { id, appSelectionToken: token } of sources) {
-      if (token === null) continue;
-      if (await isSelectionValid(context, token)) selections.push({ sourceId: id, token });
-      else voidedSourceIds.push(id);
-    }
-    status.update({ voidedSourceIds });
-    await pTimeout(screenTime.trackUsage(selections), TIMEOUT_OPTIONS);
+async function trackSelectedApps(context) {
+  const { screenTime, status } = context;
+  const voidedSourceIds = [];
+  for (const { sourceId, token } of await loadSelections(context)) {
+    if (!(await screenTime.isSelectionValid(token))) voidedSourceIds.push(sourceId);
+  }
+  status.update({ voidedSourceIds });
+
+  // Starting inside the queue guarantees that no monitor starts after "Delete all data". The reply
+  // is awaited outside it, so that a slow one delays no purchase.
+  const { reply } = await context.enqueueSystemTask(async () => {
+    const selections = await loadSelections(context);
+    const isValid = ({ sourceId }) => !voidedSourceIds.includes(sourceId);
+    return { reply: screenTime.trackUsage(selections.filter(isValid)) };
   });
+  await reply;
 }
 
-export function isSelectionValid({ screenTime }, token) {
-  return pTimeout(screenTime.isSelectionValid(token), TIMEOUT_OPTIONS);
+async function loadSelections({ database, clock }) {
+  const sources = await database.readCached((connection) =>
+    listSources(connection, getToday(clock)),
+  );
+  return sources
+    .filter((source) => source.appSelectionToken !== null)
+    .map((source) => ({ sourceId: source.id, token: source.appSelectionToken }));
 }

@@ -44,18 +44,13 @@ export async function storeReadings(connection, context, { readings, today }) {
   if (currentReadings.length === 0) return 0;
   await saveMetrics(connection, currentReadings.flatMap(listReadingMetrics));
   let credits = 0;
-  for (const { source, date, history, readAt, canEarn } of currentReadings) {
+  for (const reading of currentReadings) {
+    const { source, date, history, canEarn } = reading;
     if (history || date !== today) {
       const historyReadDate = history ? date : source.historyReadDate;
       await updateSource(connection, source.id, { baselineDate: null, historyReadDate });
     }
-    if (canEarn && date < today) {
-      credits += await appendPastEarnings(connection, context, {
-        sourceId: source.id,
-        date,
-        readAt,
-      });
-    }
+    if (canEarn && date < today) credits += await appendPastEarnings(connection, context, reading);
   }
   return credits;
 }
@@ -72,15 +67,15 @@ export async function storeUnchangedReadings(connection, readings) {
  * Pays one source and its rules for a reading that was taken on the past `date`, at that date's
  * baseline and with the Pro status at `readAt`. Resolves to the Credits earned.
  */
-export async function appendPastEarnings(connection, context, { sourceId, date, readAt }) {
+export async function appendPastEarnings(connection, context, { source, date, value, readAt }) {
   const inputs = await loadEarningInputs(connection, context, date, readAt);
-  const { [sourceId]: days } = await loadBaselineDays(connection, [{ id: sourceId }], date);
+  const { [source.id]: days } = await loadBaselineDays(connection, [source], date);
   const dailyValues = days.map((day) => day.value);
-  // The other sources' values can have been read after midnight.
-  const sources = inputs.sources.map((source) =>
-    source.id === sourceId
-      ? { ...source, baseline: calculateBaseline({ dailyValues, goal: source.goal }) }
-      : { ...source, value: null },
+  // The stored values can have been read after midnight, so only this reading's is used.
+  const sources = inputs.sources.map((stored) =>
+    stored.id === source.id
+      ? { ...stored, value, baseline: calculateBaseline({ dailyValues, goal: stored.goal }) }
+      : { ...stored, value: null },
   );
   return appendDueEarnings(connection, { ...inputs, sources, isTodayOpen: true }, readAt);
 }

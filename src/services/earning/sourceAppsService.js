@@ -6,7 +6,6 @@ import {
   assertNoSourceOverlap,
   listOverlappingSources,
 } from './overlapService';
-import { isSelectionValid } from './readingAccessService';
 import { refreshSource } from './refreshService';
 import { loadAppsChangeInputs, writeSourceApps } from './sourceAppsTransactions';
 import { assertSourceEntitled } from './sourceService';
@@ -57,8 +56,9 @@ export async function removeAppsFromSources(context, token) {
 
 /** Choosing the apps of a voided selection again is not a removal, so its history stays. */
 async function removesApps(context, previousToken, token) {
-  if (previousToken === null || !(await isSelectionValid(context, previousToken))) return false;
-  return hasOtherApps(context, previousToken, token);
+  const isValid =
+    previousToken !== null && (await context.screenTime.isSelectionValid(previousToken));
+  return isValid && hasOtherApps(context, previousToken, token);
 }
 
 /** Whether `firstToken` covers an app that `secondToken` does not. Either can be `null`. */

@@ -7,6 +7,7 @@ import {
   removeReleasedSelectionsBefore,
 } from '../../models/releasedSelectionModel';
 import { loadTrustedTime } from '../system/trustedTimeTransactions';
+import { loadStrictMode } from '../unlock/strictModeTransactions';
 import { listDateRanges } from './calendarTransactions';
 import { loadSource } from './earningTransactions';
 import { loadClockSkewMs } from './readingTransactions';
@@ -30,7 +31,7 @@ export async function loadAppsChangeInputs(connection, context, sourceId) {
   };
 }
 
-/** Replaces the apps of `source` with `token`. A `null` token also disables it. */
+/** Replaces the apps of `source` with `token`, or with none for `null`. */
 export async function writeSourceApps(connection, clock, { source, token, offset, removesApps }) {
   if (source.appSelectionToken !== null) {
     await releaseSelection(connection, clock, {
@@ -47,7 +48,8 @@ export async function writeSourceApps(connection, clock, { source, token, offset
     baselineDate: null,
     historyReadDate: null,
   });
-  if (token === null) {
+  // Strict mode refuses to turn a source off, but never to lock its last app.
+  if (token === null && !(await loadStrictMode(connection, clock)).isHoldingChanges) {
     const enabledBeforeLapse = source.enabledBeforeLapse === null ? null : false;
     await updateSource(connection, source.id, { enabled: false, enabledBeforeLapse });
   }

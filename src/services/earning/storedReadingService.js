@@ -33,15 +33,13 @@ export async function enterStoredReadings(context) {
 async function enterReadingsBefore(context, today) {
   const { database, screenTime } = context;
   const readings = await callOrLog(context, screenTime.listStoredReadings());
-  if (readings === null) return;
+  if (!readings?.length) return;
   await confirmRenewal(context, readings);
   await database.write((connection) =>
     appendStoredReadings(connection, context, { readings, today }),
   );
   // Entering a reading again pays nothing, so a failure to remove it is harmless.
-  if (readings.length > 0) {
-    await callOrLog(context, screenTime.removeStoredReadings(shiftDate(today, -1)));
-  }
+  await callOrLog(context, screenTime.removeStoredReadings(shiftDate(today, -1)));
 }
 
 /** Waits for the store only when a reading is later than the stored expiry of a subscription. */

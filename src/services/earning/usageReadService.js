@@ -1,5 +1,3 @@
-import pTimeout from 'p-timeout';
-
 import {
   applyUsageOffset,
   countMinutes,
@@ -7,7 +5,6 @@ import {
   createUsageBreakdown,
   measureApps,
 } from '../../domain/appUsage';
-import { READ_TIMEOUT_MS } from '../system/accessService';
 
 /** Reads an app-time `source` like `healthSource.readDays`. The last range is today's. */
 export async function readUsageDays(context, source, dateRanges) {
@@ -24,7 +21,7 @@ export async function readUsageDays(context, source, dateRanges) {
 /** Resolves to the usage rows of `token` in each of `dateRanges`, or `null` for one without data. */
 export function measureSelection({ screenTime }, token, dateRanges) {
   const measure = screenTime.capabilities.reportsAppUsage ? measureIntervals : measureToday;
-  return pTimeout(measure(screenTime, token, dateRanges), { milliseconds: READ_TIMEOUT_MS });
+  return measure(screenTime, token, dateRanges);
 }
 
 async function measureIntervals(screenTime, token, dateRanges) {
