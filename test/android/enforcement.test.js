@@ -115,6 +115,10 @@ describe('a stopped service', () => {
     expect(phone.isShielded('Clips')).toBe(true);
   });
 
+  test('makes shield reject in the background', async () => {
+    await expect(screenTime.shield(CLIPS_TOKEN)).rejects.toThrow('did not start');
+  });
+
   test('makes scheduleEnd reject in the background', async () => {
     await expect(screenTime.scheduleEnd(END_MS, CLIPS_TOKEN)).rejects.toThrow('did not start');
   });

@@ -100,7 +100,7 @@ export function createSimulatedBlocking({ system, clock }) {
   const nativeFunctions = {
     shield(packageNames, categories) {
       raiseShield({ packageNames, categories });
-      requestStart();
+      if (!requestStart()) throw new Error('Cannot shield: BlockingService did not start');
     },
     scheduleEnd(endAtMs, packageNames, categories) {
       applyDueSchedule();
