@@ -1,6 +1,8 @@
 import { createSimulatedIphone } from './support/simulatedIphone';
 import { createToken, encodeSelection } from './support/simulatedSelections';
 
+const differentlyEncodedToken = btoa('{"webDomains":[],"categories":[],"apps":["Books"]}');
+
 const subtractSelection = (...tokens) =>
   createSimulatedIphone(0).screenTime.subtractSelection(...tokens);
 
@@ -18,8 +20,21 @@ test.each([
   ['null', null],
   ['other apps', createToken('Clips')],
 ])('subtracting %s returns the identical token', async (_, secondToken) => {
-  const differentlyEncodedToken = btoa('{"webDomains":[],"categories":[],"apps":["Books"]}');
   expect(await subtractSelection(differentlyEncodedToken, secondToken)).toBe(
     differentlyEncodedToken,
   );
+});
+
+test.each([
+  ['the saved token for the same apps', createToken('Books'), differentlyEncodedToken],
+  ['the new token for more apps', createToken('Books', 'News'), createToken('Books', 'News')],
+  ['the new token for fewer apps', createToken(), createToken()],
+  ['null on Cancel', null, null],
+])('pickApps resolves to %s', async (_, pickedToken, expectedToken) => {
+  const { screenTime } = createSimulatedIphone(0);
+  const isShown = new Promise(screenTime.pickerRequests.subscribe);
+  const result = screenTime.pickApps({ token: differentlyEncodedToken, purpose: 'earn' });
+  await isShown;
+  screenTime.pickerRequests.finishRequest(pickedToken);
+  expect(await result).toBe(expectedToken);
 });

@@ -11,6 +11,7 @@ import {
   findSelectionError,
   getSelectionSummary,
   hasOverlap,
+  isSameSelection,
   subtractSelection,
 } from './selection';
 import { createSelectionValidity } from './selectionValidity';
@@ -83,7 +84,10 @@ export function createIosScreenTime({ deviceActivity, nativeModule, clock }) {
         token && isSelectionValid(token) ? token : null,
       );
       const pickedToken = await pickApps({ token: draftToken, purpose });
-      if (pickedToken !== null) validity.recordValidToken(pickedToken);
+      if (pickedToken === null) return null;
+      // A new string would restart the count of an unchanged source.
+      if (draftToken && isSameSelection(deviceActivity, draftToken, pickedToken)) return draftToken;
+      validity.recordValidToken(pickedToken);
       return pickedToken;
     },
     inspectSelection(token, purpose) {

@@ -1,3 +1,5 @@
+import { countSelectedItems } from '../../domain/selectionSummary';
+
 /** With more apps, categories or web domains than this, iOS shields nothing and reports no error. */
 export const MAX_ITEMS_PER_TYPE = 50;
 
@@ -15,22 +17,37 @@ export function getSelectionSummary(deviceActivity, token) {
 
 /** Compares individually chosen apps only: iOS does not reveal the apps inside a category. */
 export function hasOverlap(deviceActivity, firstToken, secondToken) {
-  const sharedItems = deviceActivity.intersection(
-    { activitySelectionToken: firstToken },
-    { activitySelectionToken: secondToken },
-    { stripToken: true },
+  return intersectTokens(deviceActivity, firstToken, secondToken).applicationCount > 0;
+}
+
+/** Compares the items, because encoding the same items again can give another string. */
+export function isSameSelection(deviceActivity, firstToken, secondToken) {
+  const sharedCount = countSharedItems(deviceActivity, firstToken, secondToken);
+  return [firstToken, secondToken].every(
+    (token) => countSelectedItems(getSelectionSummary(deviceActivity, token)) === sharedCount,
   );
-  return sharedItems.applicationCount > 0;
 }
 
 /** Returns the token of the items in `firstToken` that are not in `secondToken`, which can be `null`. */
 export function subtractSelection(deviceActivity, firstToken, secondToken) {
-  const inputs = [firstToken, secondToken].map((token) => ({ activitySelectionToken: token }));
-  const shared = deviceActivity.intersection(...inputs, { stripToken: true });
-  // Encoding the same items again can give another string, which would count as a new selection.
-  if (shared.applicationCount + shared.categoryCount + shared.webdomainCount === 0)
-    return firstToken;
-  return deviceActivity.difference(...inputs).familyActivitySelection;
+  if (countSharedItems(deviceActivity, firstToken, secondToken) === 0) return firstToken;
+  return deviceActivity.difference(
+    { activitySelectionToken: firstToken },
+    { activitySelectionToken: secondToken },
+  ).familyActivitySelection;
+}
+
+function countSharedItems(deviceActivity, firstToken, secondToken) {
+  const metadata = intersectTokens(deviceActivity, firstToken, secondToken);
+  return metadata.applicationCount + metadata.categoryCount + metadata.webdomainCount;
+}
+
+function intersectTokens(deviceActivity, firstToken, secondToken) {
+  return deviceActivity.intersection(
+    { activitySelectionToken: firstToken },
+    { activitySelectionToken: secondToken },
+    { stripToken: true },
+  );
 }
 
 export function createEmptyToken(deviceActivity) {

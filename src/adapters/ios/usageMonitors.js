@@ -64,13 +64,19 @@ export function createUsageMonitors({ deviceActivity, monitors, clock, isSelecti
     const today = getToday();
     const records = loadRecords();
     const staleRecords = records.filter(
-      (record) => record.isTracked && !selections.some((item) => isRecordOf(record, item)),
+      (record) => record.isTracked && isStale(record, selections),
     );
     if (staleRecords.length === 0) return;
     for (const { sourceId } of staleRecords) monitors.stopMonitor(getUsageActivityName(sourceId));
     const untrackRecord = (record) =>
       filterReadings({ ...record, isTracked: false }, (date) => date < today);
     saveRecords(records.map((item) => (staleRecords.includes(item) ? untrackRecord(item) : item)));
+  }
+
+  // A voided selection stays until it is replaced, because the app could not read its last minutes.
+  function isStale({ sourceId, token }, selections) {
+    const selection = selections.find((item) => item.sourceId === sourceId);
+    return selection ? selection.token !== token : isSelectionValid(token);
   }
 
   function needsRegistration(selection) {
