@@ -6,7 +6,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -48,29 +48,45 @@ function AppFrame({ adapters }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />
-        {(areFontsLoaded || fontError) && <AppContent {...startup} />}
+        {(areFontsLoaded || fontError) && <AppContent adapters={adapters} {...startup} />}
         <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
-function AppContent({ context, error, restartServices }) {
+function AppContent({ adapters, context, error, restartServices }) {
   const services = useMemo(() => ({ context, restartServices }), [context, restartServices]);
-  if (error) return <StartupErrorPage error={error} onRetry={restartServices} />;
+  const [hasRetried, setHasRetried] = useState(false);
+
+  function renderErrorPage(pageError, retryStartup) {
+    return (
+      <StartupErrorPage
+        adapters={adapters}
+        error={pageError}
+        hasRetried={hasRetried}
+        onRetry={() => {
+          setHasRetried(true);
+          retryStartup();
+        }}
+        onRestart={restartServices}
+      />
+    );
+  }
+
+  if (error) return renderErrorPage(error, restartServices);
   if (!context) return null;
   const { logger, queryCache } = context;
   return (
     <ErrorBoundary
       onError={(renderError) => logger.logError('render', renderError)}
       onReset={() => queryCache.client.resetQueries()}
-      fallbackRender={(failure) => (
-        <StartupErrorPage error={failure.error} onRetry={failure.resetErrorBoundary} />
-      )}
+      fallbackRender={(failure) => renderErrorPage(failure.error, failure.resetErrorBoundary)}
     >
       <ServiceContext value={services}>
         <QueryClientProvider client={queryCache.client}>
           <SnapshotProvider>
+            <RetryReset setHasRetried={setHasRetried} />
             <AppLifecycle />
             <ProGateProvider>
               <RootNavigator />
@@ -80,6 +96,12 @@ function AppContent({ context, error, restartServices }) {
       </ServiceContext>
     </ErrorBoundary>
   );
+}
+
+/** Mounts only once the app runs, so that a later error does not read as a failed Retry. */
+function RetryReset({ setHasRetried }) {
+  useEffect(() => setHasRetried(false), [setHasRetried]);
+  return null;
 }
 
 const useStyles = createThemedStyles((colors) => ({

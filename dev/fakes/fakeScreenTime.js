@@ -11,6 +11,8 @@ import {
 import { createFakeUsageHistory } from './fakeUsageHistory';
 import { getPackageName, INSTALLED_APPS } from './installedApps';
 
+const NO_REPLY = new Promise(() => {});
+
 const CLEARED_STATE = {
   shieldedToken: null,
   schedule: null,
@@ -31,6 +33,8 @@ export function createScreenTimeState() {
     // The code with which `requestAccess` rejects, or `null`.
     accessErrorCode: null,
     failsShield: false,
+    // `shield`, `scheduleEnd` or `unshield`, which then never replies, or `null`.
+    hungMethodName: null,
     isBatteryOptimized: null,
     openedSettingsPage: null,
     interruptedAt: null,
@@ -101,18 +105,21 @@ export function createFakeScreenTime(state, clock) {
     isSelectionValid: async (token) => !state.voidedTokens.includes(token),
 
     async shield(token) {
+      if (state.hungMethodName === 'shield') await NO_REPLY;
       assertAccess();
       if (state.failsShield) throw new Error('state.failsShield is set');
       applyDueSchedule();
       Object.assign(state, { shieldedToken: token, schedule: null });
     },
     async scheduleEnd(endAt, token) {
+      if (state.hungMethodName === 'scheduleEnd') await NO_REPLY;
       assertAccess();
       applyDueSchedule();
       const endUptimeMs = clock.getUptimeMs() + endAt - clock.getNowMs();
       state.schedule = { endAt, endUptimeMs, bootId: clock.getBootId(), token };
     },
     async unshield() {
+      if (state.hungMethodName === 'unshield') await NO_REPLY;
       assertAccess();
       state.shieldedToken = null;
       state.lastLiftedEndAt = state.schedule?.endAt ?? null;

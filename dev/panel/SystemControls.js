@@ -1,4 +1,5 @@
 import { Checkbox, Select } from './inputs';
+import { LockControls } from './LockControls';
 
 export function SystemControls({ device: { state, adapters }, applyChange }) {
   const createSetter = (target, key) => (value) =>
@@ -32,6 +33,7 @@ export function SystemControls({ device: { state, adapters }, applyChange }) {
         />
         <output>Scheduled notifications: {notificationIds.join(', ') || 'none'}</output>
       </fieldset>
+      <LockControls device={{ state, adapters }} applyChange={applyChange} />
       <fieldset>
         <legend>Health access</legend>
         <Select

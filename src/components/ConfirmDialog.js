@@ -5,14 +5,18 @@ import { createThemedStyles } from '../styles/useTheme';
 import { Button } from './Button';
 import { Text } from './Text';
 
+/** While `isBusy`, the dialog cannot be closed. `children` go between the message and the buttons. */
 export function ConfirmDialog({
   title,
   message,
   confirmLabel,
   cancelLabel,
   isDestructive,
+  isBusy,
+  isConfirmDisabled,
   onConfirm,
   onCancel,
+  children,
 }) {
   const styles = useStyles();
   return (
@@ -22,7 +26,7 @@ export function ConfirmDialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onCancel}
+      onRequestClose={() => isBusy || onCancel()}
     >
       <View style={styles.scrim}>
         <ScrollView
@@ -36,12 +40,19 @@ export function ConfirmDialog({
           <Text color="textMuted" style={styles.message}>
             {message}
           </Text>
+          {children && <View style={styles.message}>{children}</View>}
           <Button
             label={confirmLabel}
+            isBusy={isBusy}
+            isDisabled={isConfirmDisabled}
             variant={isDestructive ? 'danger' : 'primary'}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} variant="plain" onPress={onCancel} />
+          {isBusy ? (
+            <View style={styles.busySpacer} />
+          ) : (
+            <Button label={cancelLabel} variant="plain" onPress={onCancel} />
+          )}
         </ScrollView>
       </View>
     </Modal>
@@ -58,5 +69,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   dialog: { flexGrow: 0, borderRadius: layout.headerRadius, backgroundColor: colors.surface },
   content: { gap: 6, padding: 24, paddingBottom: 12 },
+  busySpacer: { height: 6 },
   message: { marginBottom: 14 },
 }));

@@ -1,24 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSnapshot } from '../context/SnapshotContext';
+import { useAccessRequest } from '../context/useAccessRequest';
 import { useAction } from '../context/useAction';
-import { requestScreenTimeAccess } from '../services/system/permissionService';
 import { Banner } from './Banner';
 
 /** Says that screen-time access is off, and offers the first missing permission step. */
 export function ScreenTimeBanner({ message }) {
   const { t } = useTranslation();
-  const { steps } = useSnapshot().deviceStatus.screenTimeAccess;
+  const { missingStep, requestAccess, failureMessage } = useAccessRequest();
   const { runAction } = useAction();
-  const missingStep = steps.find((step) => !step.isGranted);
   return (
     <Banner
+      role={failureMessage ? 'alert' : undefined}
       title={t('earn.accessError.screenTimeOff.title')}
-      message={message ?? t('lock.banner.screenTimeOff')}
+      message={failureMessage ?? message ?? t('lock.banner.screenTimeOff')}
       actions={[
         {
           label: t(`onboarding.screenTime.step.${missingStep.id}.shortAction`),
-          onPress: () => runAction(requestScreenTimeAccess),
+          onPress: () => requestAccess(),
         },
         {
           label: t('common.openSettings'),

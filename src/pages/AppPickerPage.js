@@ -2,18 +2,15 @@ import { useState } from 'react';
 
 import { FormGuard } from '../components/LeaveGuard';
 import { Page } from '../components/Page';
-import { BlockSetButton, BlockSetEditor } from '../components/picker/BlockSetEditor';
+import { BlockSetEditor, BlockSetFooter } from '../components/picker/BlockSetEditor';
 import { useBlockSetDraft } from '../components/picker/useBlockSetDraft';
 import { Toolbar } from '../components/Toolbar';
 
 export function AppPickerPage({ navigation }) {
-  const draft = useBlockSetDraft();
   const [isSaved, setIsSaved] = useState(false);
+  const draft = useBlockSetDraft({ onSaved: () => setIsSaved(true) });
   return (
-    <Page
-      toolbar={<Toolbar />}
-      footer={<BlockSetButton draft={draft} onSaved={() => setIsSaved(true)} />}
-    >
+    <Page toolbar={<Toolbar />} footer={<BlockSetFooter draft={draft} />}>
       <BlockSetEditor draft={draft} />
       <FormGuard
         isDirty={draft.isDirty}

@@ -5,9 +5,22 @@ import { setNotificationsOn } from '../../src/services/system/notificationServic
 import { deleteAllData, openServiceContext } from '../../src/services/system/serviceContext';
 import { loadSnapshot } from '../../src/services/system/snapshotService';
 import { syncSystemState } from '../../src/services/system/systemSyncService';
-import { createDeferred, flushPromises, verifyEachStep } from '../support/faultInjection';
+import {
+  createDeferred,
+  deferNextCall,
+  flushPromises,
+  instrumentAdapters,
+  verifyEachStep,
+} from '../support/faultInjection';
 import { dumpTables, queryBalance } from '../support/storedData';
-import { addSteps, buyUnlock, relaunchApp, saveTestRule } from '../support/userActions';
+import {
+  addCredits,
+  addSteps,
+  buyUnlock,
+  relaunchApp,
+  restartProcess,
+  saveTestRule,
+} from '../support/userActions';
 import { createNewUser, createProUser } from '../support/users';
 
 const DELETED = {
@@ -84,6 +97,38 @@ describe('deleting all data', () => {
   test('works without screen-time access', async () => {
     context.screenTime.setAccess(false);
     expect(await loadOutcome(await deleteAndReopen(context), state)).toEqual(DELETED);
+  });
+
+  test('erases the diagnostics log', async () => {
+    context.logger.logError('test', new Error('Logged before the deletion'));
+    await deleteAllData(context);
+    expect(await context.logger.listEntries()).toEqual([]);
+  });
+
+  test('works on a full disk', async () => {
+    const adapters = instrumentAdapters(context.adapters, (stepName) => {
+      if (/^database\.|setItem$/.test(stepName)) throw new Error('database or disk is full');
+    });
+    await deleteAllData(await openServiceContext(adapters));
+    expect(await loadOutcome(await restartProcess(context), state)).toEqual(DELETED);
+  });
+
+  test('stops a sync in flight from writing the shield text', async () => {
+    const reply = deferNextCall(context.adapters.notifier, 'hasPermission');
+    const syncPromise = syncSystemState(context);
+    await flushPromises();
+    await deleteAllData(context);
+    reply();
+    await syncPromise;
+    expect(state.screenTime.shieldMessage).toBeNull();
+  });
+
+  test('keeps syncing after a failure', async () => {
+    jest.spyOn(context.screenTime, 'clearAll').mockRejectedValueOnce(new Error('clearAll failed'));
+    await expect(deleteAllData(context)).rejects.toMatchObject({ code: 'DELETION_FAILED' });
+    await addCredits(context, 5);
+    await syncSystemState(context);
+    expect(state.screenTime.shieldMessage).toMatch(/15 Credits/);
   });
 
   test('lets the user onboard again', async () => {

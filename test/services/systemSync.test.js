@@ -128,7 +128,9 @@ describe('the shield text', () => {
   test('says to earn more when the shortest unlock costs too much', async () => {
     await saveConversionRate(context, 3);
     await syncSystemState(context);
-    expect(state.screenTime.shieldMessage).toBe('You have 10 Credits. Earn more to unlock.');
+    expect(state.screenTime.shieldMessage).toBe(
+      'Each day starts with 10 Credits, and activity earns more.',
+    );
   });
 });
 

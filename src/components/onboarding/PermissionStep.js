@@ -5,11 +5,15 @@ import { Page } from '../Page';
 import { PageTitle } from '../PageTitle';
 import { SceneIllustration } from './SceneIllustration';
 
-/** The layout of a step that explains a permission. Without `request` it only offers Continue. */
-export function PermissionStep({ name, toolbar, request, onNext, children }) {
+/**
+ * The layout of a step that explains a permission. Without `request` it only offers Continue.
+ * `instruction` stays above the button, where a small screen cannot hide it.
+ */
+export function PermissionStep({ name, toolbar, request, instruction, onNext, children }) {
   const { t } = useTranslation();
   const footer = request ? (
     <>
+      {instruction}
       <Button {...request} />
       <Button label={t('onboarding.skip')} variant="plain" onPress={onNext} />
     </>

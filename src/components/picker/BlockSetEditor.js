@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePickerViews } from '../../context/PickerViewsContext';
 import { useSnapshot } from '../../context/SnapshotContext';
+import { describeEarningApps } from '../../locales/describeLock';
 import { describeSelectionCounts, describeSelectionNames } from '../../locales/describeSelection';
 import { Banner, ErrorBanner } from '../Banner';
 import { Button } from '../Button';
@@ -15,17 +16,28 @@ import { Text } from '../Text';
 /** The body of the App Picker. `draft` comes from `useBlockSetDraft`. */
 export function BlockSetEditor({ draft }) {
   const { t } = useTranslation();
-  const { isScreenTimeOff, session } = useSnapshot();
+  const { isScreenTimeOff, session, lockState } = useSnapshot();
   return (
     <>
       <PageTitle title={t('picker.title')} description={t('picker.description')} />
       {isScreenTimeOff && <ScreenTimeBanner />}
-      <ErrorBanner error={draft.error} />
+      {draft.keepsStoredBlockSet && (
+        <Banner
+          icon="lock-closed"
+          title={t('lock.editor.stillLockedTitle', {
+            items: describeSelectionCounts(lockState.counts),
+          })}
+          message={t('lock.editor.stillLockedMessage')}
+          actions={[{ label: t('lock.editor.restore'), onPress: draft.discardDraft }]}
+        />
+      )}
       {draft.isEmpty ? (
         <EmptyState
           illustration="apps"
           title={t('picker.emptyTitle')}
-          message={t(draft.keepsStoredList ? 'picker.keepsStoredList' : 'picker.emptyMessage')}
+          message={t(
+            draft.keepsStoredBlockSet ? 'lock.editor.emptyDraftMessage' : 'picker.emptyMessage',
+          )}
         />
       ) : (
         <SelectionCard draft={draft} canEdit={!isScreenTimeOff} />
@@ -36,8 +48,8 @@ export function BlockSetEditor({ draft }) {
   );
 }
 
-/** The App Picker's primary button: it opens the picker until there is something to save. */
-export function BlockSetButton({ draft, onSaved }) {
+/** The App Picker's error and primary button, which opens the picker until there is a selection. */
+export function BlockSetFooter({ draft }) {
   const { t } = useTranslation();
   const { isScreenTimeOff } = useSnapshot();
   if (draft.isEmpty) {
@@ -45,12 +57,22 @@ export function BlockSetButton({ draft, onSaved }) {
       <Button label={t('picker.choose')} isDisabled={isScreenTimeOff} onPress={draft.pickApps} />
     );
   }
+  if (draft.error?.code === 'LOCKS_EARNING_APP') {
+    return (
+      <>
+        <Banner role="alert" message={describeEarningApps(draft.error.details)} />
+        <Button
+          label={t('lock.editor.removeAndSave')}
+          onPress={() => draft.saveDraft({ removesFromSources: true })}
+        />
+      </>
+    );
+  }
   return (
-    <Button
-      label={t('common.save')}
-      isBusy={draft.isSaving}
-      onPress={() => draft.saveDraft(onSaved)}
-    />
+    <>
+      <ErrorBanner error={draft.error} />
+      <Button label={t('common.save')} isBusy={draft.isSaving} onPress={() => draft.saveDraft()} />
+    </>
   );
 }
 

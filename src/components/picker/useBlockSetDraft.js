@@ -6,11 +6,15 @@ import { useSelectionSummary } from '../../context/useSelectionSummary';
 import { countSelectedItems } from '../../domain/selectionSummary';
 import { saveBlockSet } from '../../services/unlock/blockSetService';
 
-/** Holds an edit of the BlockSet until `saveDraft(onSaved)` stores it. */
-export function useBlockSetDraft() {
-  const { blockSet } = useSnapshot();
+/**
+ * Holds an edit of the BlockSet until `saveDraft(options)` stores it and calls `onSaved`. The edit
+ * starts at `initialToken` if there is one, and `onPicked(token)` follows each change.
+ */
+export function useBlockSetDraft({ initialToken, onPicked, onSaved }) {
+  const { blockSet, lockState } = useSnapshot();
   const storedToken = blockSet && !blockSet.needsReselection ? blockSet.selectionToken : null;
-  const [token, setToken] = useState(storedToken);
+  const [pickedToken, setPickedToken] = useState(null);
+  const token = pickedToken ?? initialToken ?? storedToken;
   const summary = useSelectionSummary(token);
   const pickAction = useAction();
   const saveAction = useAction({ isErrorInline: true });
@@ -22,17 +26,20 @@ export function useBlockSetDraft() {
     summary,
     isEmpty,
     isDirty: token !== storedToken && !isEmpty,
-    keepsStoredList: isEmpty && storedToken !== null,
+    keepsStoredBlockSet: isEmpty && token !== storedToken && lockState.status === 'enforced',
     isSaving: saveAction.isPending,
     error: token === submittedToken ? saveAction.error : null,
     pickApps: () =>
       pickAction.runAction(async ({ screenTime }) => {
-        const pickedToken = await screenTime.pickApps({ token, purpose: 'lock' });
-        if (pickedToken !== null) setToken(pickedToken);
+        const newToken = await screenTime.pickApps({ token, purpose: 'lock' });
+        if (newToken === null) return;
+        setPickedToken(newToken);
+        onPicked?.(newToken);
       }),
-    saveDraft(onSaved) {
+    discardDraft: () => setPickedToken(storedToken),
+    saveDraft(options) {
       setSubmittedToken(token);
-      saveAction.runAction((context) => saveBlockSet(context, token), onSaved);
+      saveAction.runAction((context) => saveBlockSet(context, token, options), onSaved);
     },
   };
 }
