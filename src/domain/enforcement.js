@@ -6,10 +6,13 @@ import { calculateRemainingMs, isSameBoot } from './deadline';
 export function calculateEnforcedRemainingMs(session, clocks, enforcement) {
   const remainingMs = calculateRemainingMs(session, clocks);
   if (!enforcement || isSameBoot(session, clocks)) return remainingMs;
-  if (enforcement.scheduledEndAt === session.endAt) {
-    return Math.min(remainingMs, enforcement.remainingMs ?? Infinity);
+  const isScheduled = enforcement.scheduledEndAt === session.endAt;
+  if (isScheduled && Number.isFinite(enforcement.remainingMs)) {
+    // Android saw the clock changes since `endAt` was set, so its remainder replaces that end.
+    const endAt = clocks.nowMs + enforcement.remainingMs;
+    return calculateRemainingMs({ ...session, endAt }, clocks);
   }
-  return enforcement.lastEndedAt === session.endAt ? 0 : remainingMs;
+  return !isScheduled && enforcement.lastEndedAt === session.endAt ? 0 : remainingMs;
 }
 
 /** Whether the apps are open, or were opened, until the end of `session`. */

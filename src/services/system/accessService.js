@@ -1,5 +1,3 @@
-export { DEFAULT_TIMEOUT_MS as READ_TIMEOUT_MS } from './adapterTimeouts';
-
 export async function readScreenTimeAccess({ screenTime, status }) {
   const screenTimeAccess = await screenTime.getAccessStatus();
   status.update({ screenTimeAccess });
