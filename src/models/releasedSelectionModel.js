@@ -5,12 +5,9 @@ export function insertReleasedSelection(connection, { token, sourceId, releasedA
   return insertRow(connection, 'releasedSelection', { token, sourceId, releasedAt });
 }
 
-/** Returns the selections released at or after `fromMs`, oldest first. */
-export function listReleasedSelections(connection, fromMs) {
-  return connection.getAllAsync(
-    'SELECT token, sourceId FROM releasedSelection WHERE releasedAt >= ? ORDER BY rowid',
-    [fromMs],
-  );
+/** Returns the selections of the last few days, oldest first. */
+export function listReleasedSelections(connection) {
+  return connection.getAllAsync('SELECT * FROM releasedSelection ORDER BY rowid');
 }
 
 export function removeReleasedSelectionsBefore(connection, timestampMs) {

@@ -1,5 +1,6 @@
 import { createToken } from '../../dev/fakes/fakeScreenTime';
 import { enableAppTimeSource } from '../../dev/scenarios/setUpUser';
+import { serializeSelection } from '../../src/domain/selectionToken';
 import { updateProfile } from '../../src/models/profileModel';
 import { refreshEarnings } from '../../src/services/earning/refreshService';
 import { removeAppsFromSources, setSourceApps } from '../../src/services/earning/sourceAppsService';
@@ -84,6 +85,32 @@ describe('after 30 minutes in a locked app that then moves to a source', () => {
     addAppTime(context, 'Clips', 12);
     await selectApps('language', 'Clips');
     expect(await loadMinutes('language')).toBe(12);
+  });
+});
+
+describe('an earning app that is reinstalled into a locked category', () => {
+  beforeEach(async () => {
+    await selectApps('reading', 'Books', 'Longform');
+    const { installedApps } = state.screenTime;
+    context.screenTime.uninstallApp('Longform');
+    await saveBlockSet(context, serializeSelection({ packageNames: [], categories: ['news'] }));
+    state.screenTime.installedApps = installedApps;
+    addAppTime(context, 'Longform', 30);
+    advanceMinutes(context, 30);
+  });
+
+  test('is listed as used while locked', async () => {
+    await refreshEarnings(context);
+    expect(await loadBreakdown('reading')).toEqual([['Longform', 30, 'usedWhileLocked']]);
+  });
+
+  test('earns nothing once the category is unlocked again', async () => {
+    await saveBlockSet(context, createToken('Clips'));
+    expect(await refreshEarnings(context)).toBe(0);
+  });
+
+  test('earns nothing once it is removed from the source', async () => {
+    expect(await selectApps('reading', 'Books')).toBe(0);
   });
 });
 

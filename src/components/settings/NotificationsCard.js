@@ -51,7 +51,7 @@ export function NotificationsCard({ children }) {
           trailing={
             <Toggle
               label={t('reading.reminder.switch')}
-              isOn={Boolean(profile.reminderOn)}
+              isOn={profile.reminderOn}
               onChange={(isOn) => runAction((context) => setReminderOn(context, isOn))}
             />
           }

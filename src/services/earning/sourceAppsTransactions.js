@@ -23,11 +23,13 @@ export async function loadAppsChangeInputs(connection, context, sourceId) {
   const { nowMs } = await loadTrustedTime(connection, context.clock);
   const clockSkewMs = await loadClockSkewMs(connection, context.clock);
   const [{ date, startMs, endMs }] = await listDateRanges(connection, [getLocalDate(nowMs)]);
-  const selections = await listReleasedSelections(connection, startMs);
+  const selections = await listReleasedSelections(connection);
   return {
     source: await loadSource(connection, context, sourceId, date),
     range: { date, startMs: startMs + clockSkewMs, endMs: endMs + clockSkewMs },
-    releasedSelections: selections.filter((selection) => selection.sourceId !== sourceId),
+    releasedSelections: selections.filter(
+      (selection) => selection.sourceId !== sourceId && selection.releasedAt >= startMs,
+    ),
   };
 }
 

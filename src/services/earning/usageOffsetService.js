@@ -1,7 +1,7 @@
 import { applyUsageOffset, createUnnamedRow, createUsageOffset } from '../../domain/appUsage';
 import { AppError } from '../../domain/errors';
 import { readScreenTimeAccess } from '../system/accessService';
-import { measureSelection } from './usageReadService';
+import { applyExclusions, listSharedPackageNames, measureSelection } from './usageReadService';
 
 /**
  * Resolves to the `{ date, rows, countsFromMs }` offset for replacing a source's apps with `token`.
@@ -31,10 +31,11 @@ export async function measureUsageOffset(context, inputs, token) {
 
 /** Without data from the system, the stored value stands for the previous apps. */
 async function measurePreviousRows(context, { source, range }) {
-  const [rows] = source.needsApps
-    ? [[]]
-    : await measureSelection(context, source.appSelectionToken, [range]);
-  return rows ? applyUsageOffset(source, range.date, rows) : [createUnnamedRow(source.value ?? 0)];
+  if (source.needsApps) return applyUsageOffset(source, range.date, []);
+  const [rows] = await measureSelection(context, source.appSelectionToken, [range]);
+  return rows
+    ? applyExclusions(context, source, range, rows)
+    : [createUnnamedRow(source.value ?? 0)];
 }
 
 async function measureNewRows(context, token, range) {
@@ -48,16 +49,11 @@ async function measureNewRows(context, token, range) {
 
 /** Maps each used app of `token` that was locked or in another source today to its exclusion. */
 async function listExclusions(context, { range, releasedSelections }, { token, measuredRows }) {
-  const { screenTime } = context;
+  const usage = { token, range, rows: measuredRows };
   const exclusionsByPackageName = new Map();
-  if (measuredRows.length === 0) return exclusionsByPackageName;
   for (const selection of releasedSelections) {
-    if (!(await screenTime.hasOverlap(token, selection.token))) continue;
-    const otherAppsToken = await screenTime.subtractSelection(token, selection.token);
-    const [otherRows] = await measureSelection(context, otherAppsToken, [range]);
-    for (const { packageName } of measuredRows) {
-      if (otherRows?.some((row) => row.packageName === packageName)) continue;
-      const exclusion = selection.sourceId === null ? 'usedWhileLocked' : 'otherSource';
+    const exclusion = selection.sourceId === null ? 'usedWhileLocked' : 'otherSource';
+    for (const packageName of await listSharedPackageNames(context, usage, selection.token)) {
       exclusionsByPackageName.set(packageName, exclusion);
     }
   }

@@ -5,17 +5,50 @@ import {
   createUsageBreakdown,
   measureApps,
 } from '../../domain/appUsage';
+import { listBlockSetTokensSince } from './overlapTransactions';
 
 /** Reads an app-time `source` like `healthSource.readDays`. The last range is today's. */
 export async function readUsageDays(context, source, dateRanges) {
   const rowsByIndex = await measureSelection(context, source.appSelectionToken, dateRanges);
+  // Past dates no longer earn, and show all the use of the current apps.
+  const todayRows = rowsByIndex.pop();
+  rowsByIndex.push(
+    todayRows && (await applyExclusions(context, source, dateRanges.at(-1), todayRows)),
+  );
   return dateRanges.map(({ date }, index) => {
-    if (rowsByIndex[index] === null) return { date, value: null, breakdown: [] };
-    // Past dates no longer earn, and show all the use of the current apps.
-    const isToday = index === dateRanges.length - 1;
-    const rows = isToday ? applyUsageOffset(source, date, rowsByIndex[index]) : rowsByIndex[index];
-    return { date, value: countMinutes(rows), breakdown: createUsageBreakdown(rows) };
+    const rows = rowsByIndex[index];
+    return { date, value: rows && countMinutes(rows), breakdown: createUsageBreakdown(rows ?? []) };
   });
+}
+
+/**
+ * Turns the `measuredRows` of a source's apps into its usage in `range`. Besides a change of apps,
+ * this covers an earning app that has joined a locked category, by a reinstallation or an update.
+ */
+export async function applyExclusions(context, source, range, measuredRows) {
+  const sinceMs = Math.max(range.startMs, source.appsSelectedAt);
+  const lockedTokens = await context.database.readCached((connection) =>
+    listBlockSetTokensSince(connection, sinceMs),
+  );
+  const usage = { token: source.appSelectionToken, range, rows: measuredRows };
+  const lockedNames = [];
+  for (const lockedToken of lockedTokens) {
+    lockedNames.push(...(await listSharedPackageNames(context, usage, lockedToken)));
+  }
+  const rows = measuredRows.map((row) =>
+    lockedNames.includes(row.packageName) ? { ...row, exclusion: 'usedWhileLocked' } : row,
+  );
+  return applyUsageOffset(source, range.date, rows);
+}
+
+/** Resolves to the apps among the measured `rows` of `token` that `otherToken` also covers. */
+export async function listSharedPackageNames(context, { token, range, rows }, otherToken) {
+  const { screenTime } = context;
+  const packageNames = rows.flatMap((row) => row.packageName ?? []);
+  if (packageNames.length === 0 || !(await screenTime.hasOverlap(token, otherToken))) return [];
+  const exclusiveToken = await screenTime.subtractSelection(token, otherToken);
+  const [exclusiveRows] = await measureSelection(context, exclusiveToken, [range]);
+  return packageNames.filter((name) => !exclusiveRows?.some((row) => row.packageName === name));
 }
 
 /** Resolves to the usage rows of `token` in each of `dateRanges`, or `null` for one without data. */
