@@ -5,6 +5,7 @@ import { startUnlock } from './support/startUnlock';
 // `setUtcOffset` changes the system's zone only. The engine stays in New York, as Hermes does.
 const DESTINATIONS = [
   ['three hours west', -8 * HOUR_MS],
+  ['one hour east', -4 * HOUR_MS],
   ['six hours east', HOUR_MS],
   ['to a zone with a 45-minute offset', 5.75 * HOUR_MS],
 ];

@@ -87,6 +87,14 @@ describe('app time', () => {
     expect(await readToday()).toBe(15);
   });
 
+  test('keeps every step of the days between the update and the first open', async () => {
+    installUpdate();
+    iphone.runApp('Books', 20);
+    iphone.advanceIdleMinutes(12 * 60);
+    iphone.runApp('Books', 20);
+    expect(await screenTime.listStoredReadings()).toMatchObject([{ minutes: 30 }]);
+  });
+
   test('hands over the last evening before the update', async () => {
     iphone.runApp('Books', 20);
     iphone.advanceIdleMinutes(12 * 60);

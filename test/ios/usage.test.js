@@ -178,6 +178,15 @@ describe('after the clock is set back', () => {
     expect(await readToday()).toBe(0);
   });
 
+  test('counting continues from the minutes already read', async () => {
+    iphone.runApp('Books', 20);
+    await readToday();
+    iphone.clock.setWallTime(START_MS);
+    await trackReading();
+    iphone.runApp('Books', 10);
+    expect(await readToday()).toBe(30);
+  });
+
   test('a monitor registered in the future is replaced', async () => {
     iphone.clock.setWallTime(Date.parse('2026-01-10T12:00:00-05:00'));
     await trackReading();

@@ -117,6 +117,12 @@ test('the picker starts from a valid selection', async () => {
   expect(await readPickerDraft(lockToken)).toBe(lockToken);
 });
 
+test('a denied status voids a selection even while iOS still lists its monitor', async () => {
+  await trackReading();
+  iphone.system.authorizationStatus = AUTHORIZATION_STATUS.denied;
+  expect(await screenTime.isSelectionValid(booksToken)).toBe(false);
+});
+
 test('stopping the last monitor voids nothing', async () => {
   await trackReading();
   await screenTime.trackUsage([]);
