@@ -29,16 +29,9 @@ export function ActivityPicker({ screenTime, ListView, token, purpose, onDone, o
     <View style={[styles.page, { paddingTop: insets.top }]}>
       <View style={styles.toolbar}>
         <IconButton icon="close" label={t('common.cancel')} onPress={onCancel} />
-        <View style={styles.flexible}>
-          <Text role="heading" variant="subheading">
-            {t(`ios.picker.${purpose}.title`)}
-          </Text>
-          <Text variant="secondary" color="textMuted" isTabular>
-            {countSelectedItems(summary) > 0
-              ? describeSelectionCounts(summary)
-              : t('ios.picker.nothingSelected')}
-          </Text>
-        </View>
+        <Text role="heading" variant="subheading" style={styles.flexible}>
+          {t(`ios.picker.${purpose}.title`)}
+        </Text>
         <IconButton
           icon="refresh"
           label={t('ios.picker.reload')}
@@ -79,6 +72,12 @@ export function ActivityPicker({ screenTime, ListView, token, purpose, onDone, o
         </ScrollView>
       )}
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 16) }]}>
+        {/* Above the list, a count that wraps would move the rows under the user's finger. */}
+        <Text variant="secondary" color="textMuted" isCentered>
+          {countSelectedItems(summary) > 0
+            ? describeSelectionCounts(summary)
+            : t('ios.picker.nothingSelected')}
+        </Text>
         <Button
           label={t('common.done')}
           isDisabled={error !== null}
@@ -103,5 +102,5 @@ const useStyles = createThemedStyles((colors) => ({
   // With large text, the error scrolls and leaves room for the list in which it is corrected.
   errorArea: { flexGrow: 0, maxHeight: '25%' },
   error: { paddingTop: 10, paddingHorizontal: layout.pageMargin },
-  footer: { paddingTop: 10, paddingHorizontal: layout.pageMargin },
+  footer: { gap: 8, paddingTop: 10, paddingHorizontal: layout.pageMargin },
 }));
