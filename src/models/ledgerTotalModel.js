@@ -28,15 +28,6 @@ export async function getBalanceBefore(connection, date) {
   return row.amount;
 }
 
-export function getTotals(connection, { fromDate, toDate }) {
-  return connection.getFirstAsync(
-    `SELECT coalesce(sum(amount) FILTER (WHERE type = 'earn'), 0) AS earned,
-       coalesce(-sum(amount) FILTER (WHERE type IN ('spend', 'refundExpired')), 0) AS spent
-     FROM ledgerTotal WHERE date BETWEEN ? AND ?`,
-    [fromDate, toDate],
-  );
-}
-
 /** Returns `{ earned, spent }`. `earned` includes preloads. */
 export function getCreditTotals(connection, { fromDate, toDate }) {
   return connection.getFirstAsync(

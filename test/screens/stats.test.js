@@ -52,6 +52,22 @@ describe('the average day', () => {
     expect(readAverage()).toBe(`You unlocked 15 min on an average day, ${expectedText}`);
   });
 
+  test('is compared with the measured use of the first BlockSet', async () => {
+    await openStats(...ACTIVE_YESTERDAY);
+    expect(screen.getByText('Before Fairtime: 2 h a day in these apps')).toBeVisible();
+  });
+
+  test('is compared with the figure entered in Daily goals', async () => {
+    await launchApp(...ACTIVE_YESTERDAY);
+    await pressControl('Settings');
+    await pressControl(/^Daily goals/);
+    await typeText('Use before Fairtime', '45');
+    await pressControl('Save');
+    await pressControl('Back');
+    await pressControl('Stats');
+    expect(screen.getByText('Before Fairtime: 45 min a day in these apps')).toBeVisible();
+  });
+
   test('says how many days it is based on during the first week', async () => {
     await openStats(...ACTIVE_YESTERDAY);
     expect(screen.getByText('Based on your first 2 days')).toBeVisible();
