@@ -1,6 +1,7 @@
 // Decides which offers about sources are due. Each function takes the snapshot.
 
-import { countDaysBetween } from './dates';
+import { BASELINE_DAY_COUNT } from './baseline';
+import { countDaysBetween, getLocalDate } from './dates';
 import { suggestSourceGoal } from './goalSuggestion';
 import { BREATHWORK_SOURCE_ID, isReadableSource } from './sources';
 
@@ -17,11 +18,10 @@ export function getMissingDataNoticeId(source) {
 }
 
 /** Returns whether successful reads of `source` have found no activity in the last 14 days. */
-export function lacksRecentData(source, { readingBySourceId }) {
+export function lacksRecentData(source, { readingBySourceId, today }) {
   const { hasRecentData, needsReselection } = readingBySourceId[source.id];
-  return (
-    hasRecentData === false && isReadableSource(source) && !source.isStale && !needsReselection
-  );
+  const isReadCurrent = isReadableSource(source) && !source.isStale && !needsReselection;
+  return hasRecentData === false && isReadCurrent && !hasNewApps(source, today);
 }
 
 /** Returns an enabled source without data that reduces the share of the others, if there is one. */
@@ -49,6 +49,12 @@ export function isSharedTargetOfferDue(snapshot) {
     (source) => source.enabled && isReadableSource(source) && !lacksRecentData(source, snapshot),
   );
   return breathwork.enabled && hasOtherSource && !dismissalDates[SHARED_TARGET_NOTICE_ID];
+}
+
+/** Apps that were unused before they were chosen can still earn, so they get 14 days to start. */
+function hasNewApps({ appsSelectedAt }, today) {
+  if (appsSelectedAt === null) return false;
+  return countDaysBetween(getLocalDate(appsSelectedAt), today) < BASELINE_DAY_COUNT;
 }
 
 function isDismissed(noticeId, { dismissalDates, today }) {

@@ -26,18 +26,19 @@ export function describeTargetCap({ isTargetCapped, dailyTarget, profile }) {
 }
 
 /** Returns the `share` that a disabled `source` would have, and what it would pay `today`. */
-export function describeEnablingPreview(source, { earningInputs, dailyTarget }) {
+export function describeEnablingPreview(source, snapshot) {
   const share = i18n.t('source.preview.share', {
     count: source.shareCount,
-    target: formatCredits(dailyTarget),
+    target: formatCredits(snapshot.dailyTarget),
     share: formatCredits(source.goalCredits),
   });
-  return { share, today: describeTodayPreview(source, earningInputs) };
+  return { share, today: describeTodayPreview(source, snapshot) };
 }
 
-function describeTodayPreview(source, earningInputs) {
+function describeTodayPreview(source, { earningInputs, hasLapsed }) {
   const { credits, creditsAtGoal } = previewEnabledSource(earningInputs, source.id);
   const amounts = { now: formatCredits(credits), atGoal: formatCredits(creditsAtGoal) };
+  if (credits > 0 && source.needsPro && hasLapsed) return i18n.t('source.preview.renewal', amounts);
   if (creditsAtGoal >= source.goalCredits) {
     return credits > 0 ? i18n.t('source.preview.now', amounts) : null;
   }

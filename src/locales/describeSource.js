@@ -21,6 +21,11 @@ export function formatAmount(value, unit) {
   return unit === 'steps' ? formatValue(value, unit) : formatQuantity(value, unit);
 }
 
+/** Returns a sentence such as "You usually walk 14,000 steps." */
+export function describeUsualDay({ id, unit }, median) {
+  return i18n.t(`sources.${id}.usualDay`, { quantity: formatQuantity(median, unit) });
+}
+
 /** Returns what prevents `source` from earning or from having a current reading, or `null`. */
 export function describeSourceWarning(source, snapshot) {
   const { id, enabled, accessError, isStale } = source;

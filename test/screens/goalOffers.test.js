@@ -104,7 +104,7 @@ describe('the offer to turn Breathwork off', () => {
 
   test('turns Breathwork off from Home', async () => {
     await launchApp(...TWO_SOURCE_SEEDS);
-    await pressControl('Turn it off');
+    await pressControl('Turn off Breathwork');
     await openSource('Breathwork');
     expect(getSourceSwitch('Breathwork')).not.toBeChecked();
   });

@@ -83,6 +83,24 @@ describe('an app that is added after it was used today', () => {
   });
 });
 
+test.each([
+  [13, false],
+  [14, true],
+])(
+  'apps that are unused %d days after they were chosen have a warning: %s',
+  async (dayCount, isShown) => {
+    const useOtherApp = (context) => addAppTime(context, 'Drafts', 30, -20);
+    await launchSourceDetail(
+      'Reading',
+      seedProUser,
+      useOtherApp,
+      enableReading,
+      skipDays(dayCount),
+    );
+    expect(screen.queryByText('Reading: no data in 14 days') !== null).toBe(isShown);
+  },
+);
+
 describe('apps that the system has voided', () => {
   beforeEach(async () => {
     const { adapters } = await launchSourceDetail('Reading', seedProUser, enableReading);

@@ -13,6 +13,7 @@ import {
   recordSteps,
   seedFreeUser,
   seedProUser,
+  skipDays,
 } from '../support/ui/seeds';
 import { holdChanges, launchSourceDetail, recordStepHistory } from '../support/ui/sourceScreens';
 
@@ -65,7 +66,7 @@ describe('a paid amount', () => {
   test('above the formula is explained', async () => {
     const raiseGoal = (context) => setSourceGoal(context, 'breathwork', 10);
     await launchSourceDetail('Breathwork', seedFreeUser, finishBreathwork(5), raiseGoal);
-    expect(screen.getByText(/^It paid 60 Credits before .* now worth 20 Credits/)).toBeVisible();
+    expect(screen.getByText(/^It paid 60 Credits earlier .* is worth 20 Credits/)).toBeVisible();
   });
 
   test('below the formula is explained by the daily maximum', async () => {
@@ -78,7 +79,15 @@ describe('a paid amount', () => {
 describe('the preview of turning a source on', () => {
   test('names the share of the target', async () => {
     await launchSourceDetail('Reading', seedProUser);
-    expect(screen.getByText(/2 sources share .* 60 Credits: 30 Credits a day each/)).toBeVisible();
+    expect(
+      screen.getByText(/2 sources share .* 60 Credits, which is 30 Credits for each/),
+    ).toBeVisible();
+  });
+
+  test('after a lapse, says what a renewal pays from all sources', async () => {
+    const seeds = [seedProUser, enableReading, enableSteps, skipDays(40)];
+    await launchSourceDetail('Steps', ...seeds, recordSteps(7000), recordReading(20));
+    expect(screen.getByText(/^Renewing adds 40 Credits at once/)).toBeVisible();
   });
 
   test.each([
@@ -119,6 +128,14 @@ describe('the sheets of Settings', () => {
     await openSetting('Conversion rate', seedFreeUser, finishBreathwork(5));
     await dragSlider('Conversion rate', 20);
     expect(screen.getByText(TARGET_CAP_TEXT)).toBeVisible();
+  });
+
+  test('save the use before Fairtime with the goals', async () => {
+    await openSetting('Daily goals', seedFreeUser);
+    await typeText('Use before Fairtime', '95');
+    await pressControl('Save');
+    await pressControl('Daily goals');
+    expect(screen.getByLabelText('Use before Fairtime')).toHaveDisplayValue('95');
   });
 
   test('mention no wait before a payment', async () => {

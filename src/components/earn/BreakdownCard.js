@@ -19,10 +19,11 @@ export function BreakdownCard({ source, isReading, onRefresh }) {
   const { breakdown, countsFromMs } = useSnapshot().readingBySourceId[source.id];
   const rows = describeBreakdown(source, breakdown);
   const readNote = isReading ? t('earn.read.pending') : describeReadTime(source.fetchedAt);
+  const readTime = isReading || source.fetchedAt === null ? null : formatTime(source.fetchedAt);
   return (
     <>
       <SectionHeader title={t('source.breakdown.title')}>
-        <RefreshButton note={readNote} onPress={onRefresh} />
+        <RefreshButton note={readNote} shortNote={readTime} onPress={onRefresh} />
       </SectionHeader>
       {rows.length > 0 ? (
         <ListCard>

@@ -35,6 +35,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: layout.cardRadius,
     backgroundColor: colors.accentSurface,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4, marginTop: 8 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginTop: 8 },
   button: { flexGrow: 1, flexShrink: 1, minHeight: layout.touchTarget },
 }));

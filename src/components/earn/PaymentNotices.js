@@ -6,7 +6,7 @@ import { describeEnablingPreview, describePaymentDifference } from '../../locale
 import { formatCredits } from '../../locales/format';
 import { Banner } from '../Banner';
 import { Text } from '../Text';
-import { GoalSuggestionOffer } from './GoalSuggestionCard';
+import { GoalSuggestionOffer } from './GoalSuggestionOffer';
 import { SharedTargetOffer } from './SharedTargetOffer';
 
 /** The notices of Source Detail about what the source pays or would pay, with at most one offer. */

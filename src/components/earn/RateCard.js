@@ -69,5 +69,5 @@ function RateFigures({ value, unit, credits }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  figures: { flexShrink: 1, alignItems: 'flex-end', marginLeft: 'auto' },
 });

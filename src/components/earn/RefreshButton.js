@@ -6,8 +6,8 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** Shows `note` about the last read, and reads again when pressed. */
-export function RefreshButton({ note, onPress, style }) {
+/** Shows `note` about the last read, or its `shortNote`, and reads again when pressed. */
+export function RefreshButton({ note, shortNote, onPress, style }) {
   const { t } = useTranslation();
   return (
     <Touchable
@@ -17,7 +17,7 @@ export function RefreshButton({ note, onPress, style }) {
     >
       <Icon name="refresh" size={14} color="accentText" />
       <Text variant="caption" color="textMuted" style={styles.note}>
-        {note}
+        {shortNote ?? note}
       </Text>
     </Touchable>
   );

@@ -5,11 +5,12 @@ import { useSnapshot } from '../../context/SnapshotContext';
 import { DAILY_CREDITS } from '../../domain/credits';
 import { suggestSourceGoal } from '../../domain/goalSuggestion';
 import { isReadableSource, STEPS_SOURCE_ID } from '../../domain/sources';
+import { describeUsualDay } from '../../locales/describeSource';
 import { formatCredits, formatNumber } from '../../locales/format';
 import { Banner, ErrorBanner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { GoalSuggestionCard } from '../earn/GoalSuggestionCard';
+import { OfferCard } from '../earn/OfferCard';
 import { useReadWhileShown } from '../earn/useReadWhileShown';
 import { GoalFields, useGoalsForm } from '../GoalFields';
 import { Page } from '../Page';
@@ -56,13 +57,14 @@ function StepGoalOffer({ field }) {
   useReadWhileShown(source && isReadableSource(source) ? [source.id] : []);
   const suggestion = source && suggestSourceGoal(source, profile);
   if (!suggestion || field.isDirty) return null;
-  const fillField = () => field.setText(formatNumber(suggestion.goal));
+
+  const goal = formatNumber(suggestion.goal);
+  const usualDay = describeUsualDay(source, suggestion.median);
   return (
-    <GoalSuggestionCard
+    <OfferCard
       title={t('earn.suggestion.first')}
-      source={source}
-      suggestion={suggestion}
-      onAccept={fillField}
+      message={t('earn.suggestion.firstMessage', { usualDay, goal })}
+      accept={{ label: t('earn.suggestion.use', { goal }), onPress: () => field.setText(goal) }}
     />
   );
 }

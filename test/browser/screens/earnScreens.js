@@ -52,7 +52,15 @@ module.exports = [
     scenario: 'free',
     async open(page) {
       await enableStepsAsRunner(page);
-      await pressControl(page, 'Turn it off');
+      await pressControl(page, 'Turn off Breathwork');
+    },
+  },
+  {
+    name: 'home-goal-suggestion',
+    scenario: 'free',
+    async open(page) {
+      await enableStepsAsRunner(page);
+      await pressControl(page, 'Keep sharing', 'Back', 'Home');
     },
   },
   { name: 'source-shared-target', scenario: 'free', open: enableStepsAsRunner },
@@ -81,13 +89,18 @@ module.exports = [
     name: 'source-added-app',
     scenario: 'pro',
     tab: 'Earn',
-    taps: ['Deep work', 'Choose apps and turn on', 'Drafts', 'Done'],
+    async open(page) {
+      await changeDevice(page, ({ adapters: { screenTime, clock } }) =>
+        screenTime.addUsage('Drafts', new Date(clock.getNowMs()).toLocaleDateString('sv'), 18),
+      );
+      await pressControl(page, 'Reading', '2 apps count', 'Drafts', 'Done');
+    },
   },
   {
     name: 'home-no-data',
     scenario: 'pro',
     tab: 'Earn',
-    taps: ['Workouts', 'Turn on', 'Turn on anyway', 'Back', 'Home'],
+    taps: ['Workouts', 'Turn on', 'Turn on anyway', 'Back', 'Home', 'Dismiss'],
   },
   {
     name: 'goals-target-cap',

@@ -7,7 +7,7 @@ import {
   isSharedTargetOfferDue,
 } from '../../../domain/sourceOffers';
 import { dismissNotice } from '../../../services/system/noticeService';
-import { GoalSuggestionOffer } from '../../earn/GoalSuggestionCard';
+import { GoalSuggestionOffer } from '../../earn/GoalSuggestionOffer';
 import { MissingDataBanner } from '../../earn/MissingDataBanner';
 import { SharedTargetOffer } from '../../earn/SharedTargetOffer';
 
