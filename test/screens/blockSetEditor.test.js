@@ -32,6 +32,11 @@ describe('apps chosen during onboarding', () => {
     expect(screen.getByText('2 apps selected')).toBeVisible();
   });
 
+  test('are removed from the flag store once saved', async () => {
+    await pressControl('Save');
+    expect(await device.adapters.flagStore.getItem('onboardingDraftToken')).toBeNull();
+  });
+
   test('are kept on a restart', async () => {
     await restartApp(device);
     expect(screen.getByText('2 apps selected')).toBeVisible();

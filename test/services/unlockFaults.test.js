@@ -1,9 +1,11 @@
 import { MINUTE_MS } from '../../src/domain/dates';
-import { getRemainingMs } from '../../src/services/system/clock';
+import { listUnlocks } from '../../src/models/unlockUsageModel';
+import { getRemainingMs, getToday } from '../../src/services/system/clock';
 import { loadStats } from '../../src/services/history/historyService';
 import { handleAppOpen } from '../../src/services/system/lifecycleService';
 import { openServiceContext } from '../../src/services/system/serviceContext';
 import { loadSnapshot } from '../../src/services/system/snapshotService';
+import { maintainLock } from '../../src/services/unlock/shieldService';
 import { cancelUnlock } from '../../src/services/unlock/unlockService';
 import { instrumentAdapters, verifyEachStep } from '../support/faultInjection';
 import {
@@ -93,6 +95,27 @@ describe.each([
     }));
 });
 
+describe('on a full disk, with the schedule lost', () => {
+  async function maintainLockAfter(minutes) {
+    const { context, state } = await createUnlockedUser();
+    state.screenTime.schedule = null;
+    advanceMinutes(context, minutes);
+    const adapters = instrumentAdapters(context.adapters, (stepName) => {
+      if (stepName === 'database.write') throw new Error('database or disk is full');
+    });
+    await Promise.allSettled([maintainLock(await openServiceContext(adapters))]);
+    return loadOutcome({ context, state });
+  }
+
+  test('a running unlock gets its end again', async () => {
+    expect(await maintainLockAfter(10)).toMatchObject({ scheduledMinutes: 20 });
+  });
+
+  test('an expired unlock is locked', async () => {
+    expect(await maintainLockAfter(30)).toMatchObject({ isLocked: true });
+  });
+});
+
 describe('a failing system call', () => {
   test('scheduleEnd rejects the purchase before any charge', async () => {
     const { context } = await createLockedUser();
@@ -157,6 +180,15 @@ describe('a purchase killed between the charge and unshield', () => {
     await relaunchApp(user.context);
     await relaunchApp(user.context);
     expect(await loadOutcome(user)).toEqual(LOCKED);
+  });
+
+  test('is refunded, not the next purchase, when that follows its end', async () => {
+    advanceMinutes(user.context, 30);
+    await buyUnlock(user.context, 5);
+    const unlocks = await user.context.database.read((connection) =>
+      listUnlocks(connection, getToday(user.context.clock)),
+    );
+    expect(unlocks).toMatchObject([{ minutes: 5 }]);
   });
 
   test('and refunded on a later date leaves no date with negative spending', async () => {

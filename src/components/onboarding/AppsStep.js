@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useServiceContext } from '../../context/ServiceContext';
 import { useErrorReporter } from '../../context/useErrorReporter';
 import { useServiceQuery } from '../../context/useServiceQuery';
-import { loadDraftToken, saveDraftToken } from '../../services/unlock/blockSetService';
+import {
+  loadDraftToken,
+  removeDraftToken,
+  saveDraftToken,
+} from '../../services/unlock/blockSetService';
 import { Button } from '../Button';
 import { Page } from '../Page';
 import { BlockSetEditor, BlockSetFooter } from '../picker/BlockSetEditor';
@@ -17,7 +21,10 @@ export function AppsStep({ toolbar, onNext }) {
   const draft = useBlockSetDraft({
     initialToken: draftTokenQuery.data,
     onPicked: (token) => saveDraftToken(context, token).catch(reportError),
-    onSaved: onNext,
+    onSaved() {
+      removeDraftToken(context).catch(reportError);
+      onNext();
+    },
   });
   if (draftTokenQuery.isPending) return <Page toolbar={toolbar} />;
 

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../Button';
 import { Page } from '../Page';
 import { PageTitle } from '../PageTitle';
 import { SceneIllustration } from './SceneIllustration';
+
+// On a shorter screen the illustration would push the explanation out of view.
+const MIN_ILLUSTRATED_HEIGHT = 660;
 
 /**
  * The layout of a step that explains a permission. Without `request` it only offers Continue.
@@ -11,6 +15,7 @@ import { SceneIllustration } from './SceneIllustration';
  */
 export function PermissionStep({ name, toolbar, request, instruction, onNext, children }) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const footer = request ? (
     <>
       {instruction}
@@ -22,7 +27,7 @@ export function PermissionStep({ name, toolbar, request, instruction, onNext, ch
   );
   return (
     <Page toolbar={toolbar} footer={footer}>
-      <SceneIllustration name={name} />
+      {height >= MIN_ILLUSTRATED_HEIGHT && <SceneIllustration name={name} />}
       <PageTitle
         title={t(`onboarding.${name}.title`)}
         description={t(`onboarding.${name}.description`)}

@@ -43,3 +43,7 @@ export async function loadDraftToken({ flagStore, screenTime }) {
 export function saveDraftToken({ flagStore }, token) {
   return flagStore.setItem(DRAFT_TOKEN_FLAG, token);
 }
+
+export function removeDraftToken({ flagStore }) {
+  return flagStore.removeItem(DRAFT_TOKEN_FLAG);
+}

@@ -140,8 +140,13 @@ async function applyStoredState(context) {
   }
 
   const deadline = realignDeadline(session, clocks, remainingMs);
-  if (deadline)
-    await database.write((connection) => updateSession(connection, session.id, deadline));
+  if (deadline) {
+    // A full disk must not stop the end from being scheduled.
+    await catchAndLog(
+      context,
+      database.write((connection) => updateSession(connection, session.id, deadline)),
+    );
+  }
   if (!isLockable) return;
   const alignedSession = { ...session, ...deadline };
   await screenTime.scheduleEnd(alignedSession.endAt, token);

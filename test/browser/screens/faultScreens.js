@@ -110,5 +110,6 @@ module.exports = [
       await pressControl(page, 'Delete everything');
     },
   },
+  { name: 'settings-delete-commitment', scenario: 'limits', taps: ['Settings', 'Delete all data'] },
   { name: 'home-notification-offer', scenario: 'free', taps: ['Unlock', 'Confirm'] },
 ];
