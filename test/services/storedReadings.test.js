@@ -33,6 +33,8 @@ beforeEach(async () => {
   await enableAppTimeSource(context, 'reading', ['Books']);
 });
 
+afterEach(() => jest.useRealTimers());
+
 const queryEarnings = () => queryAmounts(context, "sourceId = 'reading'");
 
 function storeReading(dayIndex, minutes, appLabel = 'Books') {
@@ -137,6 +139,14 @@ test('a reading of new apps adds to what the previous apps counted on that date'
 test('a failure to list them does not stop the daily credits', async () => {
   jest.spyOn(context.screenTime, 'listStoredReadings').mockRejectedValue(new Error('Failed'));
   await openAfterDays(context, 1);
+  expect(queryAmounts(context, "date = '2027-01-11'")).toEqual([10]);
+});
+
+test('a hung listing delays the daily credits by 3 seconds at most', async () => {
+  jest.useFakeTimers();
+  jest.spyOn(context.screenTime, 'listStoredReadings').mockReturnValue(new Promise(() => {}));
+  openAfterDays(context, 1);
+  await jest.advanceTimersByTimeAsync(3100);
   expect(queryAmounts(context, "date = '2027-01-11'")).toEqual([10]);
 });
 

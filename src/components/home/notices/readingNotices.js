@@ -10,6 +10,7 @@ import { getSourceName } from '../../../locales/describeSource';
 import { formatNumber } from '../../../locales/format';
 import { acknowledgeAwayEarnings } from '../../../services/earning/backgroundService';
 import { Banner } from '../../Banner';
+import { Text } from '../../Text';
 
 export const READING_NOTICES = [
   { isDue: (snapshot) => Boolean(findVoidedSource(snapshot)), Notice: ReselectionNotice },
@@ -66,8 +67,11 @@ function AwayEarningsNotice() {
     <Banner
       tone="success"
       title={t('reading.away.title', { count, amount: formatNumber(count) })}
-      message={shares.join(' · ')}
       onDismiss={dismissNotice}
-    />
+    >
+      <Text variant="caption" color="textMuted">
+        {shares.join(' · ')}
+      </Text>
+    </Banner>
   );
 }
