@@ -76,6 +76,15 @@ describe('a read that starts before midnight and ends after it', () => {
     expect(await finishRefresh()).toBe(30);
   });
 
+  test('pays nothing for a date that was closed before it started', async () => {
+    passMidnight();
+    await handleAppOpen(context);
+    context.clock.setWallTime(getTimestampMs(DATE, 23 * 60 + 59));
+    const finishRefresh = await startSlowRefresh();
+    await finishRefresh();
+    expect(queryEarnings()).toEqual([]);
+  });
+
   test('does not pay what another read stored after midnight', async () => {
     const finishRefresh = await startSlowRefresh();
     addSteps(context, 5000, -1);

@@ -34,15 +34,11 @@ async function readRange(context, plan, source, includesHistory) {
 }
 
 /**
- * Android moves its usage events with a clock change, which would carry paid minutes into another
- * date. The result holds only the times that belong to the date on both clocks.
+ * Android moves its usage events with a clock change, so a forward change carries paid minutes into
+ * a later date. The result starts after them.
  */
-function narrowRange({ date, startMs, endMs }, clockSkewMs) {
-  return {
-    date,
-    startMs: startMs + Math.max(0, clockSkewMs),
-    endMs: endMs + Math.min(0, clockSkewMs),
-  };
+function narrowRange(range, clockSkewMs) {
+  return { ...range, startMs: range.startMs + Math.max(0, clockSkewMs) };
 }
 
 async function readHealthDays({ healthSource }, { kind }, dateRanges) {
