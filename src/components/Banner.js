@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useSnapshot } from '../context/SnapshotContext';
 import { describeError } from '../locales/describeError';
 import { layout } from '../styles/theme';
 import { useColors } from '../styles/useTheme';
@@ -76,7 +77,18 @@ export function Banner({
 }
 
 export function ErrorBanner({ error, actions }) {
-  return error ? <Banner role="alert" message={describeError(error)} actions={actions} /> : null;
+  if (!error) return null;
+  const banner = <Banner role="alert" message={describeError(error)} actions={actions} />;
+  return error.code === 'SCREEN_TIME_DENIED' ? (
+    <WhileAccessIsOff>{banner}</WhileAccessIsOff>
+  ) : (
+    banner
+  );
+}
+
+/** Granting access in the system settings outdates the error without any action in the app. */
+function WhileAccessIsOff({ children }) {
+  return useSnapshot().isScreenTimeOff ? children : null;
 }
 
 const styles = StyleSheet.create({

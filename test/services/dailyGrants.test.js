@@ -121,12 +121,12 @@ describe('preload', () => {
     expect(queryPreloads(context)).toEqual([12]);
   });
 
-  test('a preload adds to the balance but is not earned', async () => {
+  test('a preload counts in the balance and in today’s total', async () => {
     const context = await createUserWhoEarned(504);
     await openAfterDays(context, 1);
     expect(await loadSnapshot(context)).toMatchObject({
       balance: 526,
-      todayTotals: { earned: 10 },
+      todayTotals: { earned: 22 },
     });
   });
 });
