@@ -15,6 +15,7 @@ const EASING_PREDICATES = {
     after.profile.creditsPerMinute !== before.profile.creditsPerMinute,
   sourceGoal: (before, after) => hasEasedItem(before.sources, after.sources, hasLowerGoal),
   sourceOff: (before, after) => hasEasedItem(before.sources, after.sources, wasTurnedOff),
+  sourceApps: (before, after) => hasEasedItem(before.sources, after.sources, gainedAppsWhileOn),
   ruleAdded: (before, after) =>
     after.rules.some((rule) => !before.rules.some(({ id }) => id === rule.id)),
   ruleOn: (before, after) => hasEasedItem(before.rules, after.rules, wasTurnedOn),
@@ -44,6 +45,15 @@ function wasTurnedOff(previousSource, source) {
   const staysOffAfterRenewal =
     Boolean(previousSource.enabledBeforeLapse) && !(source.enabledBeforeLapse ?? source.enabled);
   return (previousSource.enabled && !source.enabled) || staysOffAfterRenewal;
+}
+
+/**
+ * A source is on without apps only if strict mode saw them removed. Choosing apps for it would
+ * otherwise add an app in two steps.
+ */
+function gainedAppsWhileOn(previousSource, source) {
+  const wasOn = previousSource.enabled || Boolean(previousSource.enabledBeforeLapse);
+  return wasOn && previousSource.appSelectionToken === null && source.appSelectionToken !== null;
 }
 
 function wasTurnedOn(previousRule, rule) {
