@@ -36,9 +36,11 @@ export function HeldChangeSheet({ navigation, route }) {
     );
   }
 
+  const windowText = describeChangeWindow(strictMode.changeWindow, unlockPolicy.date);
+
   function requestChanges() {
     runAction(requestChangeWindow, () => {
-      showToast(t('strictMode.requested'), { icon: 'time' });
+      showToast(t('strictMode.requested', { window: windowText }), { icon: 'time' });
       closeSheet();
     });
   }
@@ -76,7 +78,7 @@ export function HeldChangeSheet({ navigation, route }) {
         <Row
           accessible
           icon="sunny"
-          title={describeChangeWindow(strictMode.changeWindow, unlockPolicy.date)}
+          title={windowText}
           subtitle={t('strictMode.held.windowSubtitle')}
         />
       </InsetCard>

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
+import { passTimeUntil } from '../../dev/scenarios/passTime';
 import { MINUTE_MS } from '../../src/domain/dates';
 import { failNextCall } from '../support/ui/faults';
-import { runBreathwork, confirmUnlock } from '../support/ui/flows';
-import { doubleTap, dragSlider, pressControl } from '../support/ui/gestures';
+import { confirmUnlock, runBreathwork, toggleApps } from '../support/ui/flows';
+import { doubleTap, dragSlider, pressControl, typeText } from '../support/ui/gestures';
 import {
   getButton,
   getHeading,
@@ -14,7 +15,12 @@ import {
   readTimer,
 } from '../support/ui/queries';
 import { createSeededDevice, launchApp, renderApp } from '../support/ui/renderApp';
-import { startUnlock, revokeScreenTimeAccess, seedFreeUser } from '../support/ui/seeds';
+import {
+  finishBreathwork,
+  startUnlock,
+  revokeScreenTimeAccess,
+  seedFreeUser,
+} from '../support/ui/seeds';
 import { advanceClock, openLink, pressSystemBack } from '../support/ui/systemEvents';
 
 const UNLOCK_LINK = 'fairtime://unlock';
@@ -59,9 +65,9 @@ describe('buying time', () => {
     expect(screen.getByText('Unlocked until 9:11 AM')).toBeVisible();
   });
 
-  test('costs nothing when the sheet is dismissed', async () => {
+  test('costs nothing after "Not now"', async () => {
     await openSheet();
-    await pressSystemBack();
+    await pressControl('Not now');
     expect(readBalance()).toBe('10');
   });
 });
@@ -120,7 +126,21 @@ describe('the slider', () => {
   });
 });
 
+test('an end on another day names the day', async () => {
+  await launchApp(seedFreeUser, ({ clock }) => passTimeUntil(clock, 23, 30));
+  await pressControl('Unlock');
+  await pressControl('1 h', 'radio');
+  expect(screen.getByText('Locks again at 12:30 AM tomorrow')).toBeVisible();
+});
+
 describe('a shortfall', () => {
+  test('says when more Credits come once the day’s maximum is earned', async () => {
+    await launchApp(seedFreeUser, finishBreathwork(10));
+    await pressControl('Unlock');
+    await dragSlider('Unlock duration', 240);
+    expect(readGroup('Need 140 more Credits')).toContain('More come at midnight');
+  });
+
   test('offers the shortest breathwork that covers it, then returns to the sheet', async () => {
     const device = await openSheet();
     await pressControl('1 h', 'radio');
@@ -156,6 +176,57 @@ describe(UNLOCK_LINK, () => {
     await openLink(device, UNLOCK_LINK);
     await pressControl('Confirm');
     expect(readTimer()).toBe('5:00');
+  });
+
+  test('returns to an unsaved form after Confirm, with its draft', async () => {
+    const device = await launchApp(seedFreeUser);
+    await pressControl('Settings');
+    await pressControl(/^Daily goals/);
+    await typeText('Daily unlock target', '45');
+    await openLink(device, UNLOCK_LINK);
+    await pressControl('Confirm');
+
+    expect(device.adapters.screenTime.isShielded('Clips')).toBe(false);
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    expect(screen.getByLabelText('Daily unlock target')).toHaveDisplayValue('45');
+  });
+
+  test('does not lead away from an open app list after a shortfall', async () => {
+    const device = await launchApp(seedFreeUser);
+    await pressControl('2 apps locked');
+    await pressControl('Change selection');
+    await openLink(device, UNLOCK_LINK);
+    await dragSlider('Unlock duration', 240);
+    expect(readGroup('Need 230 more Credits')).toContain('Activity earns more');
+  });
+
+  test('opens above the app list, and returns to its draft', async () => {
+    const device = await launchApp(seedFreeUser);
+    await pressControl('2 apps locked');
+    await pressControl('Change selection');
+    await typeText('Search apps', 'Forum');
+    await pressControl('Forum', 'checkbox');
+    await openLink(device, UNLOCK_LINK);
+    await pressControl('Confirm');
+    await toggleApps();
+    expect(screen.getByText('3 apps selected')).toBeVisible();
+  });
+
+  test('opens above a breathwork session that an earlier sheet started, which continues', async () => {
+    const device = await openSheet();
+    await pressControl('1 h', 'radio');
+    await pressControl('Breathe 5 min, +60');
+    await runBreathwork(device, { lengthMin: 5, elapsedMin: 1 });
+    await openLink(device, UNLOCK_LINK);
+    await pressControl('Confirm');
+    expect(readTimer()).toBe('4:00 left');
+  });
+
+  test('offers the picker instead of a purchase when the selection was voided', async () => {
+    const voidSelections = ({ screenTime }) => screenTime.voidSelections();
+    await renderApp(await createSeededDevice(seedFreeUser, voidSelections), UNLOCK_LINK);
+    expect(queryButton('Confirm')).toBeNull();
+    expect(getButton('Choose apps to lock')).toBeVisible();
   });
 
   test('opens no second sheet', async () => {

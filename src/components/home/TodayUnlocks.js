@@ -58,7 +58,7 @@ export function TodayUnlocks({ style }) {
 }
 
 const styles = StyleSheet.create({
-  container: { minHeight: layout.touchTarget, justifyContent: 'center', gap: 8 },
+  container: { minHeight: layout.touchTarget, gap: 8, paddingTop: 8 },
   labels: { ...splitRow, columnGap: 12 },
   label: { flexShrink: 1 },
   link: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 2 },

@@ -13,9 +13,7 @@ export function SteppedSlider({ label, value, valueText, range, onChange }) {
     <View style={styles.field}>
       <View accessible style={styles.header}>
         <Text variant="secondaryLabel">{label}</Text>
-        <Text variant="heading" isTabular>
-          {valueText}
-        </Text>
+        <Text variant="heading">{valueText}</Text>
       </View>
       <View style={styles.controls}>
         <IconButton

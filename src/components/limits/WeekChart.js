@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,15 +14,17 @@ import { createThemedStyles } from '../../styles/useTheme';
 import { Text } from '../Text';
 
 const AXIS_HOURS = [6, 12, 18];
-const DAY_LABEL_WIDTH = 34;
-const AXIS_LABEL_WIDTH = 64;
+const MIN_DAY_LABELS_WIDTH = 34;
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 const toPercent = (minutes) => `${(100 * minutes) / MINUTES_PER_DAY}%`;
 
-/** Draws `periods` on one 24-hour track per weekday. The labels keep their size at large text. */
+/** Draws `periods` on one 24-hour track per weekday. */
 export function WeekChart({ periods }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [dayLabelsWidth, setDayLabelsWidth] = useState(MIN_DAY_LABELS_WIDTH);
+  const weekdays = listWeekdaysInLocaleOrder();
   const summary =
     periods.length > 0
       ? t('limits.periods.chart', { periods: formatList(periods.map(describePeriod)) })
@@ -29,23 +32,28 @@ export function WeekChart({ periods }) {
 
   return (
     <View accessible role="img" aria-label={summary}>
-      {listWeekdaysInLocaleOrder().map((weekday) => (
-        <View key={weekday} style={styles.row}>
-          <ChartLabel style={styles.dayLabel}>{formatWeekday(weekday, 'shortWeekday')}</ChartLabel>
-          <View style={styles.track}>
-            {periods.map((period) => (
-              <PeriodBars key={period.id} period={period} weekday={weekday} />
-            ))}
-          </View>
+      <View style={styles.grid}>
+        <View
+          style={styles.dayLabels}
+          onLayout={({ nativeEvent }) => setDayLabelsWidth(nativeEvent.layout.width)}
+        >
+          {weekdays.map((weekday) => (
+            <ChartLabel key={weekday}>{formatWeekday(weekday, 'shortWeekday')}</ChartLabel>
+          ))}
         </View>
-      ))}
-      <View style={styles.axis}>
+        <View style={styles.tracks}>
+          {weekdays.map((weekday) => (
+            <View key={weekday} style={styles.track}>
+              {periods.map((period) => (
+                <PeriodBars key={period.id} period={period} weekday={weekday} />
+              ))}
+            </View>
+          ))}
+        </View>
+      </View>
+      <View style={[styles.axis, { marginLeft: dayLabelsWidth }]}>
         {AXIS_HOURS.map((hour) => (
-          <ChartLabel
-            key={hour}
-            isCentered
-            style={[styles.axisLabel, { left: toPercent(hour * 60) }]}
-          >
+          <ChartLabel key={hour} isCentered style={styles.axisLabel}>
             {formatMinuteOfDay(hour * 60)}
           </ChartLabel>
         ))}
@@ -74,7 +82,7 @@ function ChartLabel({ style, ...props }) {
     <Text
       variant="caption"
       color="textMuted"
-      maxFontSizeMultiplier={1}
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       style={[styles.label, style]}
       {...props}
     />
@@ -82,12 +90,14 @@ function ChartLabel({ style, ...props }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  grid: { flexDirection: 'row' },
   label: { fontSize: 11, lineHeight: 15 },
-  dayLabel: { width: DAY_LABEL_WIDTH },
-  track: { flex: 1, height: 8, borderRadius: 4, backgroundColor: colors.border },
+  dayLabels: { minWidth: MIN_DAY_LABELS_WIDTH, paddingRight: 6 },
+  tracks: { flex: 1, justifyContent: 'space-around' },
+  track: { height: 8, borderRadius: 4, backgroundColor: colors.border },
   bar: { position: 'absolute', height: 8, borderRadius: 4, backgroundColor: colors.accentFill },
   nightBar: { backgroundColor: colors.chartSpent },
-  axis: { height: 15, marginTop: 4, marginLeft: DAY_LABEL_WIDTH },
-  axisLabel: { position: 'absolute', width: AXIS_LABEL_WIDTH, marginLeft: -AXIS_LABEL_WIDTH / 2 },
+  // Three labels, each a quarter of the track wide, are then centred on their hours.
+  axis: { flexDirection: 'row', justifyContent: 'center', marginTop: 4 },
+  axisLabel: { width: '25%' },
 }));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeUnlockNumber } from '../../locales/describeUnlockPolicy';
 import { formatCredits, formatNumber } from '../../locales/format';
@@ -10,10 +10,14 @@ import { InsetCard } from '../InsetCard';
 import { SegmentedBar } from '../SegmentedBar';
 import { Text } from '../Text';
 
+// On a shorter screen the end of this card has to be scrolled into view, so the cost comes first.
+const MIN_UNSCROLLED_HEIGHT = 640;
+
 /** Which unlock of the day `quote` is, the total that it would reach, and its cost. */
 export function PurchaseSummary({ snapshot: { profile, session, unlockInputs }, quote }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isShortScreen = useWindowDimensions().height < MIN_UNSCROLLED_HEIGHT;
   const { unlocks } = unlockInputs;
   const referenceMinutes = profile.dailyLimitMin ?? profile.dailyUnlockTargetMin;
   const unlockNumber = session ? Math.max(1, unlocks.length) : unlocks.length + 1;
@@ -23,14 +27,14 @@ export function PurchaseSummary({ snapshot: { profile, session, unlockInputs }, 
   ];
 
   return (
-    <InsetCard>
+    <InsetCard style={isShortScreen && styles.costFirst}>
       <View accessible style={styles.section}>
         <View style={styles.row}>
           <Text variant="secondary" color="textMuted">
             {describeUnlockNumber(unlockNumber)}
           </Text>
           <Text variant="secondaryLabel" isTabular>
-            {t(profile.dailyLimitMin === null ? 'unlock.total.target' : 'unlock.total.limit', {
+            {t('unlock.total', {
               minutes: formatNumber(quote.unlockedMinutes + quote.minutes),
               total: formatNumber(referenceMinutes),
             })}
@@ -64,6 +68,7 @@ export function PurchaseSummary({ snapshot: { profile, session, unlockInputs }, 
 }
 
 const styles = StyleSheet.create({
+  costFirst: { flexDirection: 'column-reverse' },
   section: { gap: 8, paddingHorizontal: layout.cardPadding, paddingVertical: 12 },
   row: { ...splitRow, columnGap: 8 },
   amounts: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', columnGap: 4 },

@@ -85,5 +85,5 @@ function Backdrop({ progress }) {
 const styles = StyleSheet.create({
   illustration: { height: HEIGHT, alignItems: 'center', justifyContent: 'center' },
   backdrop: { position: 'absolute' },
-  texts: { gap: 8 },
+  texts: { gap: 8, marginBottom: 4 },
 });

@@ -10,6 +10,7 @@ import { createThemedStyles } from '../../styles/useTheme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useHasDraft } from './useHasDraft';
 
 /** Names the missing Credits, with the quickest way to earn them or the time at which more come. */
 export function ShortfallNotice({ missingCredits }) {
@@ -45,6 +46,7 @@ export function ShortfallNotice({ missingCredits }) {
 function useSuggestion(missingCredits) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasDraft = useHasDraft();
   const { breathworkOptions, isTodayOpen, isAtDailyMaximum, rules } = useSnapshot();
   const option = breathworkOptions.find(({ credits }) => credits >= missingCredits);
   if (option) {
@@ -55,6 +57,7 @@ function useSuggestion(missingCredits) {
   if (isAtDailyMaximum && rules.every(({ state }) => state !== 'active')) {
     return { label: t('unlock.moreAtMidnight') };
   }
+  if (hasDraft) return { label: t('unlock.earnLater') };
   const onPress = () => navigation.popTo('Main', { screen: 'Earn' });
   return { label: t('unlock.waysToEarn'), onPress };
 }

@@ -17,12 +17,16 @@ export function UnenforcedLockSheet({ lockState, purchaseError }) {
   const navigation = useNavigation();
   const { runAction, isPending, error } = useAction({ isErrorInline: true });
 
+  function openPicker() {
+    const isAlreadyOpen = navigation.getState().routes.some(({ name }) => name === 'AppPicker');
+    if (isAlreadyOpen) navigation.goBack();
+    else navigation.replace('AppPicker');
+  }
+
   const footer = (
     <>
       <ErrorBanner error={error ?? purchaseError} />
-      {needsNewSelection(lockState) && (
-        <Button label={t('home.chooseApps')} onPress={() => navigation.replace('AppPicker')} />
-      )}
+      {needsNewSelection(lockState) && <Button label={t('home.chooseApps')} onPress={openPicker} />}
       {lockState.status === 'shieldFailed' && (
         <Button
           label={t('common.retry')}

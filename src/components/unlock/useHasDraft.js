@@ -1,19 +1,13 @@
-import { useNavigation, usePreventRemoveContext } from '@react-navigation/native';
+import { useNavigationState, usePreventRemoveContext } from '@react-navigation/native';
 
 /**
- * Returns the function that closes the Unlock sheet and shows Home. When the shield's link opened
- * the sheet over a draft or an open app list, it returns to that screen instead.
+ * Whether a screen beneath holds unsaved input or an open app list. The shield's link can open the
+ * Unlock sheet over any screen, and the sheet must then not navigate past it.
  */
-export function useCloseAfterPurchase() {
-  const navigation = useNavigation();
+export function useHasDraft() {
   const { preventedRoutes } = usePreventRemoveContext();
-  return function closeSheet() {
-    const hasDraft = navigation
-      .getState()
-      .routes.some(
-        ({ key, name }) => name === 'SelectionPicker' || preventedRoutes[key]?.preventRemove,
-      );
-    if (hasDraft) navigation.goBack();
-    else navigation.popTo('Main', { screen: 'Home' });
-  };
+  const routes = useNavigationState((state) => state.routes);
+  return routes.some(
+    ({ key, name }) => name === 'SelectionPicker' || preventedRoutes[key]?.preventRemove,
+  );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 
@@ -5,14 +6,15 @@ import { useSnapshot } from '../../context/SnapshotContext';
 import { useAction } from '../../context/useAction';
 import { purchaseUnlock } from '../../services/unlock/unlockService';
 import { createId } from '../../utils/createId';
-import { useCloseAfterPurchase } from './useCloseAfterPurchase';
+import { useHasDraft } from './useHasDraft';
 
 /**
  * Returns `confirmPurchase({ minutes, emergency })` with its state, and the `snapshot` to display.
  * That stays as it was at Confirm, so the sheet does not price a second purchase as it closes.
  */
 export function usePurchase() {
-  const closeSheet = useCloseAfterPurchase();
+  const navigation = useNavigation();
+  const hasDraft = useHasDraft();
   const liveSnapshot = useSnapshot();
   const [confirmedSnapshot, setConfirmedSnapshot] = useState(null);
   const [purchaseId, setPurchaseId] = useState(createId);
@@ -35,7 +37,8 @@ export function usePurchase() {
       (context) => submitPurchase(context, request),
       () => {
         notificationAsync(NotificationFeedbackType.Success);
-        closeSheet();
+        if (hasDraft) navigation.goBack();
+        else navigation.popTo('Main', { screen: 'Home' });
       },
     );
   }

@@ -44,10 +44,7 @@ function LimitsOffer() {
     },
     blockedPeriods.length === 0 && {
       icon: 'moon',
-      label: t('limits.offer.night', {
-        start: formatMinuteOfDay(PERIOD_PRESETS.night.startMinute),
-        end: formatMinuteOfDay(PERIOD_PRESETS.night.endMinute),
-      }),
+      label: t('limits.periods.presets.night'),
       result: t('limits.form.saved'),
       saveChoice: (context) => saveBlockedPeriod(context, createPresetPeriod('night')),
     },
@@ -68,7 +65,10 @@ function LimitsOffer() {
       tone="info"
       icon="shield-checkmark"
       title={t('limits.offer.title')}
-      message={t('limits.offer.message')}
+      message={t('limits.offer.message', {
+        start: formatMinuteOfDay(PERIOD_PRESETS.night.startMinute),
+        end: formatMinuteOfDay(PERIOD_PRESETS.night.endMinute),
+      })}
       actions={[{ label: t('limits.offer.more'), onPress: openLimits }]}
       onDismiss={() => runAction(dismissOffer)}
     >
