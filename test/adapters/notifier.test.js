@@ -66,6 +66,13 @@ test('schedule sets a date trigger under the given id', async () => {
   );
 });
 
+test('schedule passes url in the data that a tap returns', async () => {
+  const url = 'fairtime://unlock';
+  await notifier.schedule({ id: 'unlockEnded', ...content, at: Date.UTC(2027, 0, 10), url });
+  const [, scheduledContent] = schedulerModule.scheduleNotificationAsync.mock.lastCall;
+  expect(scheduledContent.data).toEqual({ url });
+});
+
 test('scheduleDaily sets a daily trigger under the given id', async () => {
   await notifier.scheduleDaily({ id: 'reminder', ...content, hour: 21 });
   expect(schedulerModule.scheduleNotificationAsync).toHaveBeenCalledWith(

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../src/domain/dates';
 import { toggleApps } from '../support/ui/flows';
 import { pressControl } from '../support/ui/gestures';
-import { queryButton } from '../support/ui/queries';
+import { getButton, queryButton } from '../support/ui/queries';
 import { launchApp, restartApp } from '../support/ui/renderApp';
 import { revokeScreenTimeAccess, seedFreeUser, startUnlock } from '../support/ui/seeds';
-import { advanceClock } from '../support/ui/systemEvents';
+import { advanceClock, cycleAppState } from '../support/ui/systemEvents';
 
 const OFFER_TITLE = 'Get a warning before time is up';
 
@@ -107,6 +107,19 @@ describe('"Allow access" on Home', () => {
     await requestAccess({ accessErrorCode });
     expect(screen.getByText(expectedText)).toBeVisible();
   });
+});
+
+test('"needs screen-time access" disappears once access is granted', async () => {
+  const { adapters } = await launchApp(seedFreeUser);
+  await pressControl('Unlock');
+  jest.spyOn(adapters.screenTime, 'scheduleEnd').mockImplementationOnce(async () => {
+    adapters.screenTime.setAccess(false);
+    await adapters.screenTime.unshield();
+  });
+  await pressControl('Confirm');
+  await cycleAppState(() => adapters.screenTime.setAccess(true));
+  expect(getButton('Confirm')).toBeEnabled();
+  expect(screen.queryByText(/needs screen-time access/)).toBeNull();
 });
 
 describe('the offer of notifications', () => {

@@ -93,6 +93,27 @@ describe('a purchase', () => {
     },
   );
 
+  describe('that is charged at the last moment', () => {
+    beforeEach(() => {
+      context.enqueueSystemTask(
+        () => new Promise((resolve) => setTimeout(resolve, 7.9 * SECOND_MS)),
+      );
+    });
+
+    test('succeeds with a slow unshield', async () => {
+      setTimeout(deferNextCall(context.adapters.screenTime, 'unshield'), 12 * SECOND_MS);
+      expect(await getOutcomeAfter(PURCHASE_LIMIT_MS, buyUnlock(context, 30))).toBe('fulfilled');
+    });
+
+    test('is refunded within 15 seconds with every later call hung', async () => {
+      for (const methodName of ['unshield', 'shield', 'getEnforcementStatus']) {
+        hangMethod(context.screenTime, methodName);
+      }
+      const outcome = await getOutcomeAfter(PURCHASE_LIMIT_MS, buyUnlock(context, 30));
+      expect(outcome).toBe('UNLOCK_REFUNDED');
+    });
+  });
+
   test('whose unshield takes effect without a reply succeeds', async () => {
     const { unshield } = context.adapters.screenTime;
     jest

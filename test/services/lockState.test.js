@@ -10,6 +10,7 @@ import { openServiceContext } from '../../src/services/system/serviceContext';
 import { loadSnapshot } from '../../src/services/system/snapshotService';
 import { syncSystemState } from '../../src/services/system/systemSyncService';
 import { saveBlockSet } from '../../src/services/unlock/blockSetService';
+import { cancelUnlock } from '../../src/services/unlock/unlockService';
 import { createSqlJsDatabaseFile } from '../support/sqlJsDatabaseFile';
 import { queryBalance } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
@@ -51,6 +52,14 @@ describe('with Clips and Feed locked', () => {
     state.screenTime.failsShield = true;
     await expect(handleAppOpen(context)).rejects.toMatchObject({ code: 'SHIELD_FAILED' });
     await expect(buyUnlock(context, 5)).rejects.toMatchObject({ code: 'SHIELD_FAILED' });
+  });
+
+  test('a successful cancellation clears an earlier failure of the shield', async () => {
+    await buyUnlock(context, 5);
+    jest.spyOn(context.screenTime, 'scheduleEnd').mockRejectedValueOnce(new Error('Failed'));
+    await expect(handleAppOpen(context)).rejects.toMatchObject({ code: 'SHIELD_FAILED' });
+    await cancelUnlock(context);
+    expect((await loadLockState()).status).toBe('enforced');
   });
 
   test('an uninstalled app is not counted', async () => {

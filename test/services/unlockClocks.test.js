@@ -55,6 +55,16 @@ describe('after the system ended 240 minutes, a clock set back and a reboot', ()
   });
 });
 
+test('an unlock with the same endAt as an ended one continues after a reboot', async () => {
+  await buyUnlock(context, 30);
+  measureOpenMinutes();
+  shiftWallClock(context, { minutes: -30 });
+  await buyUnlock(context, 30);
+  context.clock.reboot();
+  await relaunchApp(context);
+  expect(measureOpenMinutes()).toBe(30);
+});
+
 describe('a 240-minute unlock bought after an hour of uptime', () => {
   beforeEach(() => buyUnlock(context, 240));
 
