@@ -61,6 +61,13 @@ describe('for a free user', () => {
     expect(dumpTables(context).dailyMetric).toEqual([]);
   });
 
+  test('an open before onboarding does not query the health store', async () => {
+    await deleteAllData(context);
+    const getAccessStatus = jest.spyOn(context.adapters.healthSource, 'getAccessStatus');
+    await handleAppOpen(await openServiceContext(context.adapters));
+    expect(getAccessStatus).not.toHaveBeenCalled();
+  });
+
   test('hasRecentData is null while the source is unread', async () => {
     expect((await loadReading('steps')).hasRecentData).toBeNull();
   });

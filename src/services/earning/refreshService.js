@@ -1,5 +1,6 @@
 import { listEarningSources } from '../../domain/reading';
 import { findAccessError, isAppTimeSource, isHealthSource } from '../../domain/sources';
+import { getProfile } from '../../models/profileModel';
 import { settleAll } from '../../utils/async';
 import { commitWithEarnings } from './earningService';
 import { readSource } from './metricReadService';
@@ -14,12 +15,14 @@ const SOURCE_GROUPS = [
 
 /**
  * Checks the permissions, reads the sources that can earn, and pays what they earned. Before
- * onboarding ends it reads no source. `isAway` marks a run while Fairtime is not on screen.
+ * onboarding ends it does nothing. `isAway` marks a run while Fairtime is not on screen.
  * Resolves to the Credits earned.
  */
-export function refreshEarnings(context, { isAway = false } = {}) {
-  const selectSources = (plan) => (plan.profile.onboardingDone ? listEarningSources(plan) : []);
-  return runRefresh(context, { selectSources, isAway, isRequested: false });
+export async function refreshEarnings(context, { isAway = false } = {}) {
+  // HealthKit's permission check queries samples, so even that waits for onboarding.
+  const { onboardingDone } = await context.database.readCached(getProfile);
+  if (!onboardingDone) return 0;
+  return runRefresh(context, { selectSources: listEarningSources, isAway, isRequested: false });
 }
 
 /** Reads one source with its history, also one that cannot earn. Resolves to the Credits earned. */
