@@ -102,6 +102,11 @@ describe('the offer to turn Breathwork off', () => {
     expect(getHeading('Fairtime Pro')).toBeVisible();
   });
 
+  test('is not made while the other source has no data', async () => {
+    await launchSourceDetail('Steps', seedProUser, enableSteps);
+    expect(queryButton('Turn off Breathwork')).toBeNull();
+  });
+
   test('turns Breathwork off from Home', async () => {
     await launchApp(...TWO_SOURCE_SEEDS);
     await pressControl('Turn off Breathwork');

@@ -1,3 +1,4 @@
+import { getMinuteOfDay } from '../../src/domain/dates';
 import {
   areBreathworkOptionsOutdated,
   previewEnabledSource,
@@ -15,6 +16,7 @@ import {
   advanceMinutes,
   completeBreathworkSession,
   openAfterDays,
+  saveTestRule,
 } from '../support/userActions';
 import { createFreeUser, createProUser } from '../support/users';
 
@@ -112,6 +114,35 @@ describe('breathwork at 23:56, after 3 minutes that day', () => {
     expect(isOutdated()).toBe(false);
     advanceMinutes(context, 1);
     expect(isOutdated()).toBe(true);
+  });
+});
+
+describe('a 3-minute session that starts at 23:58', () => {
+  async function loadPreviewCredits() {
+    const { clock } = context;
+    advanceMinutes(context, 23 * 60 + 58 - getMinuteOfDay(clock.getNowMs()));
+    const { breathworkOptions } = await loadSnapshot(context);
+    return breathworkOptions.find(({ lengthMin }) => lengthMin === 3).credits;
+  }
+
+  beforeEach(async () => {
+    ({ context } = await createFreeUser());
+  });
+
+  test("uses tomorrow's baseline, which includes today", async () => {
+    for (let dayIndex = 0; dayIndex < 3; dayIndex += 1) {
+      await openAfterDays(context, 1);
+      await completeBreathworkSession(context, 5);
+    }
+    expect(await loadPreviewCredits()).toBe(12);
+    expect(await completeBreathworkSession(context, 3)).toBe(12);
+  });
+
+  test('includes a rule that has paid today and pays again tomorrow', async () => {
+    await saveTestRule(context, { sourceId: 'breathwork', threshold: 3 });
+    await completeBreathworkSession(context, 3);
+    expect(await loadPreviewCredits()).toBe(28 + 15);
+    expect(await completeBreathworkSession(context, 3)).toBe(28 + 15);
   });
 });
 
