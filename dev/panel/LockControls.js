@@ -53,7 +53,11 @@ export function LockControls({ device: { state, adapters }, applyChange }) {
         'scheduleEnd',
         'unshield',
       ])}
-      {renderOptionalSelect('coverFailure', 'no cover failure', ['backgroundStart', 'overlay'])}
+      {renderOptionalSelect('coverFailure', 'no cover failure', [
+        'backgroundStart',
+        'overlay',
+        'floatingWindow',
+      ])}
       {renderOptionalSelect('accessErrorCode', 'no access error', ACCESS_ERROR_CODES)}
       <button onClick={() => changeSystem({ interruptedAt: clock.getNowMs() - HOUR_MS })}>
         Interrupt locking

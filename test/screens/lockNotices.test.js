@@ -49,7 +49,7 @@ test('a Retry of the lock that fails again says so', async () => {
   expect(screen.getByText(/^Your phone still didn’t accept/)).toBeVisible();
 });
 
-test.each(['backgroundStart', 'overlay'])(
+test.each(['backgroundStart', 'overlay', 'floatingWindow'])(
   'a %s failure opens its setting',
   async (coverFailure) => {
     const { state } = await launchApp(seedFreeUser, setSystemState({ coverFailure }));
