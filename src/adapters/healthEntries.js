@@ -4,16 +4,17 @@
 // `value` (steps, calories, stand hours) or `activeIntervals` (workouts, sleep). An entry is
 // `{ recorder, value, endMs, exclusion }`, and counts if its `exclusion` is `null`.
 
-import { DAY_MS, HOUR_MS } from '../domain/dates';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/dates';
 import {
   clipIntervals,
   getEnclosingInterval,
   includesTimestamp,
   mergeIntervals,
+  splitInterval,
   subtractIntervals,
   sumDurationsMs,
 } from '../domain/intervals';
-import { selectNonOverlappingSamples } from './healthOverlap';
+import { measureSharedValue, selectNonOverlappingSamples } from './healthOverlap';
 
 const MAX_SLEEP_GAP_MS = HOUR_MS;
 
@@ -32,19 +33,38 @@ export function listQuantityEntries(samples) {
   }));
 }
 
+/** Excludes the part of each of `entries` that `previousEntries`, of the date before, have counted. */
+export function excludePreviousDate(entries, previousEntries) {
+  const { startMs } = getEnclosingInterval(entries);
+  const countedEntries = previousEntries.filter(
+    (entry) => isVerified(entry) && entry.endMs > startMs - MINUTE_MS,
+  );
+  return entries.flatMap((entry) => {
+    const sharedValue = isVerified(entry) ? measureSharedValue(entry, countedEntries) : 0;
+    if (sharedValue === 0) return [entry];
+    return [
+      { ...entry, value: entry.value - sharedValue },
+      { ...entry, value: sharedValue, exclusion: 'overlap' },
+    ];
+  });
+}
+
 /** Returns the active milliseconds inside `range`, so a workout is split at midnight. */
 export function listWorkoutEntries(samples, range) {
   return listDurationEntries(samples, (intervals) => clipIntervals(intervals, range));
 }
 
-/** Returns the milliseconds asleep in the sessions that end inside `range`. */
-export function listSleepEntries(samples, range) {
+/**
+ * Returns the milliseconds asleep in the sessions that end inside `range`. A session also ends at
+ * each of `paidAtTimes`, so sleep that an earlier date has paid for stays on that date.
+ */
+export function listSleepEntries(samples, range, { paidAtTimes = [] } = {}) {
   const verifiedSamples = samples.filter(isVerified);
-  const entries = listSessionEntries(verifiedSamples, range);
+  const entries = listSessionEntries(verifiedSamples, range, paidAtTimes);
   const excludedEntries = groupItems(
     samples.filter((sample) => !isVerified(sample)),
     (sample) => sample.exclusion,
-  ).flatMap((excludedSamples) => listSessionEntries(excludedSamples, range));
+  ).flatMap((excludedSamples) => listSessionEntries(excludedSamples, range, []));
 
   // A tracker stores time in bed beside its sleep stages, and nothing of that night is left out.
   const asleepRecorderKeys = new Set(entries.map(({ recorder }) => recorder.key));
@@ -70,9 +90,10 @@ export function sumValues(entries) {
 
 // Samples at most `MAX_SLEEP_GAP_MS` apart form one session, so waking before midnight does not
 // split a night.
-function listSessionEntries(samples, range) {
+function listSessionEntries(samples, range, paidAtTimes) {
   const sessions = mergeIntervals(samples.map((sample) => shiftEnd(sample, MAX_SLEEP_GAP_MS)))
     .map((session) => shiftEnd(session, -MAX_SLEEP_GAP_MS))
+    .flatMap((session) => splitInterval(session, paidAtTimes))
     .filter((session) => includesTimestamp(range, session.endMs));
   return listDurationEntries(samples, (intervals) =>
     sessions.flatMap((session) => clipIntervals(intervals, session)),

@@ -40,18 +40,43 @@ export function selectNonOverlappingSamples(samples) {
 }
 
 /**
+ * Returns how much of `sample.value` other recorders have measured in `countedSamples`. Each overlap
+ * takes the larger of the two samples' shares by duration, because a whole-day record does not tell
+ * when its activity took place.
+ */
+export function measureSharedValue(sample, countedSamples) {
+  const sharedValue = countedSamples
+    .filter(({ recorder }) => recorder.key !== sample.recorder.key)
+    .reduce((total, countedSample) => total + measureOverlapValue(sample, countedSample), 0);
+  return Math.min(sharedValue, sample.value);
+}
+
+function measureOverlapValue(first, second) {
+  const overlapMs =
+    Math.min(getPaddedEndMs(first), getPaddedEndMs(second)) -
+    Math.max(first.startMs, second.startMs);
+  if (overlapMs <= OVERLAP_TOLERANCE_MS) return 0;
+  const getShare = (sample) =>
+    (sample.value * overlapMs) / (getPaddedEndMs(sample) - sample.startMs);
+  return Math.max(getShare(first), getShare(second));
+}
+
+function getPaddedEndMs({ startMs, endMs }) {
+  return Math.max(endMs, startMs + MIN_DURATION_ACROSS_RECORDERS_MS);
+}
+
+/**
  * The two ends are the earliest start of a following sample, from the same recorder and from any.
  * Both are after `startMs`, so a duplicate always conflicts, however short it is.
  */
 function createNode(sample) {
   const { startMs, endMs } = sample;
   const ownToleranceMs = Math.min(OVERLAP_TOLERANCE_MS, (endMs - startMs) / 2);
-  const paddedEndMs = Math.max(endMs, startMs + MIN_DURATION_ACROSS_RECORDERS_MS);
   return {
     sample,
     startMs,
     ownRecorderEndMs: Math.max(endMs - ownToleranceMs, startMs + 1),
-    anyRecorderEndMs: paddedEndMs - OVERLAP_TOLERANCE_MS,
+    anyRecorderEndMs: getPaddedEndMs(sample) - OVERLAP_TOLERANCE_MS,
     previous: null,
     total: 0,
   };

@@ -23,6 +23,17 @@ export function clipIntervals(intervals, bounds) {
     .filter(({ startMs, endMs }) => endMs > startMs);
 }
 
+/** Returns the parts of `interval` between the `timestamps` that lie inside it. */
+export function splitInterval({ startMs, endMs }, timestamps) {
+  const innerTimestamps = timestamps
+    .filter((timestampMs) => timestampMs > startMs && timestampMs < endMs)
+    .sort((first, second) => first - second);
+  return [startMs, ...innerTimestamps].map((partStartMs, index) => ({
+    startMs: partStartMs,
+    endMs: innerTimestamps[index] ?? endMs,
+  }));
+}
+
 export function sumDurationsMs(intervals) {
   return intervals.reduce((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0);
 }

@@ -1,7 +1,8 @@
-import { DAY_MS, HOUR_MS, SECOND_MS } from '../../domain/dates';
+import { DAY_MS, HOUR_MS, SECOND_MS, shiftDate } from '../../domain/dates';
 import { getEnclosingInterval, includesTimestamp, subtractIntervals } from '../../domain/intervals';
 import { summarizeDays } from '../healthBreakdown';
 import {
+  excludePreviousDate,
   getSessionQueryRange,
   groupItems,
   listQuantityEntries,
@@ -51,7 +52,7 @@ export function getQueryRange(kind, dateRanges) {
 }
 
 /** Returns the result of `readDays`. `getAppLabel(packageName)` names the app of a record. */
-export function summarizeRecords(kind, records, dateRanges, getAppLabel) {
+export function summarizeRecords(kind, records, dateRanges, { getAppLabel, paidAtTimes }) {
   const { parseFields, listEntries } = READER_BY_KIND[kind];
   const recordersByKey = createRecorders(records, getAppLabel);
   const samples = records.map((record) => {
@@ -64,29 +65,41 @@ export function summarizeRecords(kind, records, dateRanges, getAppLabel) {
       exclusion: isManual ? 'manual' : exclusion,
     };
   });
-  return summarizeDays(kind, dateRanges, (range) => listEntries(samples, range));
+  return summarizeDays(kind, dateRanges, (range) => listEntries(samples, range, { paidAtTimes }));
 }
 
-// A record can belong to a date in any time zone.
+// A record can belong to a date in any time zone, and can overlap a record of the date before.
 function getQuantityQueryRange(dateRanges) {
   const rangesInAnyZone = dateRanges.map(({ date }) => ({
     startMs: getUtcMidnightMs(date) - MAX_UTC_OFFSET_MS,
     endMs: getUtcMidnightMs(date) + DAY_MS - MIN_UTC_OFFSET_MS,
   }));
-  return getEnclosingInterval([...dateRanges, ...rangesInAnyZone]);
+  const { startMs, endMs } = getEnclosingInterval([...dateRanges, ...rangesInAnyZone]);
+  return { startMs: startMs - DAY_MS, endMs };
+}
+
+// The date before may already have paid, so its records take precedence.
+function listDateEntries(samples, range) {
+  const previousRange = {
+    date: shiftDate(range.date, -1),
+    startMs: range.startMs - DAY_MS,
+    endMs: range.startMs,
+  };
+  return excludePreviousDate(
+    listQuantityEntries(selectDateSamples(samples, range)),
+    listQuantityEntries(selectDateSamples(samples, previousRange)),
+  );
 }
 
 // Some apps keep a single record for the whole day that ends in the future. A record therefore
 // counts in full on the date it starts, in its own time zone if it names one.
-function listDateEntries(samples, range) {
+function selectDateSamples(samples, range) {
   const midnightMs = getUtcMidnightMs(range.date);
   const wallTimeRange = { startMs: midnightMs, endMs: midnightMs + DAY_MS };
-  return listQuantityEntries(
-    samples.filter(({ startMs, utcOffsetMs }) =>
-      utcOffsetMs === null
-        ? includesTimestamp(range, startMs)
-        : includesTimestamp(wallTimeRange, startMs + utcOffsetMs),
-    ),
+  return samples.filter(({ startMs, utcOffsetMs }) =>
+    utcOffsetMs === null
+      ? includesTimestamp(range, startMs)
+      : includesTimestamp(wallTimeRange, startMs + utcOffsetMs),
   );
 }
 

@@ -82,7 +82,7 @@ export function createHealthConnectSource(
     return page;
   }
 
-  async function readDays(kind, dateRanges) {
+  async function readDays(kind, dateRanges, { paidAtTimes } = {}) {
     if (!(await getLastAccess()).isAvailable || !SUPPORTED_KINDS.includes(kind)) return 'denied';
     if (dateRanges.length === 0) return [];
     const timeRangeFilter = createTimeRangeFilter(getQueryRange(kind, dateRanges));
@@ -95,7 +95,10 @@ export function createHealthConnectSource(
       records = records.concat(page.records);
       pageToken = page.pageToken;
     } while (pageToken);
-    return summarizeRecords(kind, records, dateRanges, system.getAppLabel);
+    return summarizeRecords(kind, records, dateRanges, {
+      getAppLabel: system.getAppLabel,
+      paidAtTimes,
+    });
   }
 
   async function getBackgroundStatus() {

@@ -43,8 +43,8 @@ const READER_BY_KIND = {
 };
 
 /** Resolves to the result of `readDays`, from one query, or two for a quantity with history. */
-export async function readKind(healthKit, kind, dateRanges) {
-  const listEntries = await READER_BY_KIND[kind](healthKit, kind, dateRanges);
+export async function readKind(healthKit, kind, dateRanges, options) {
+  const listEntries = await READER_BY_KIND[kind](healthKit, kind, dateRanges, options);
   return summarizeDays(kind, dateRanges, listEntries);
 }
 
@@ -79,10 +79,10 @@ async function readWorkouts(healthKit, kind, dateRanges) {
   return (range) => listWorkoutEntries(samples, range);
 }
 
-async function readSleep(healthKit, kind, dateRanges) {
+async function readSleep(healthKit, kind, dateRanges, options) {
   const objects = await querySamples(healthKit, kind, getSessionQueryRange(dateRanges));
   const samples = objects.map(parseSleepSample);
-  return (range) => listSleepEntries(samples, range);
+  return (range) => listSleepEntries(samples, range, options);
 }
 
 async function readStandHours(healthKit, kind, dateRanges) {

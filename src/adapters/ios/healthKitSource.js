@@ -83,10 +83,10 @@ export function createHealthKitSource(
       await openUrl(HEALTH_APP_SOURCES_URL);
     },
 
-    async readDays(kind, dateRanges) {
+    async readDays(kind, dateRanges, options) {
       if (!(await wasAccessRequested())) return 'denied';
       if (dateRanges.length === 0) return [];
-      const days = await readKind(healthKit, kind, dateRanges);
+      const days = await readKind(healthKit, kind, dateRanges, options);
       const isEmpty = days.every((day) => day.value === null && day.breakdown.length === 0);
       return isEmpty && lastStatus === 'denied' ? 'denied' : days;
     },

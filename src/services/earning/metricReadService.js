@@ -1,4 +1,6 @@
+import { shiftDate } from '../../domain/dates';
 import { isAppTimeSource } from '../../domain/sources';
+import { listLastPaymentTimes } from '../../models/sourcePaymentModel';
 import { getToday } from '../system/clock';
 import { readUsageDays } from './usageReadService';
 
@@ -41,8 +43,20 @@ function narrowRange(range, clockSkewMs) {
   return { ...range, startMs: range.startMs + Math.max(0, clockSkewMs) };
 }
 
-async function readHealthDays({ healthSource }, { kind }, dateRanges) {
-  const days = await healthSource.readDays(kind, dateRanges);
+async function readHealthDays(context, { id, kind }, dateRanges) {
+  // Only sleep moves to a later date, when its night goes on after a payment.
+  const paidAtTimes = kind === 'sleep' ? await loadPaidAtTimes(context, id, dateRanges) : [];
+  const days = await context.healthSource.readDays(kind, dateRanges, { paidAtTimes });
   if (days === 'denied') throw new Error(`healthSource.readDays returned "denied" for ${kind}`);
   return days;
+}
+
+/** Resolves to the time of the source's last payment on the date before each of `dateRanges`. */
+function loadPaidAtTimes({ database }, sourceId, dateRanges) {
+  const [fromDate, toDate] = [dateRanges[0], dateRanges.at(-1)].map(({ date }) =>
+    shiftDate(date, -1),
+  );
+  return database.readCached((connection) =>
+    listLastPaymentTimes(connection, { sourceId, fromDate, toDate }),
+  );
 }
