@@ -78,7 +78,7 @@ export function BlockedPeriodFormPage({ route }) {
         title={t(storedPeriod ? 'limits.form.editTitle' : 'limits.form.newTitle')}
         description={t('limits.form.description')}
       />
-      {storedPeriod && strictMode.isHoldingChanges && (
+      {strictMode.isHoldingChanges && (
         <Banner tone="info" icon="shield-checkmark" message={t('limits.form.held')} />
       )}
       <Card>

@@ -35,7 +35,7 @@ export function DailyLimitSheet() {
       isPending={isPending}
       onSubmit={(onSaved) => runAction((context) => setDailyLimit(context, minutes), onSaved)}
     >
-      {strictMode.isHoldingChanges && profile.dailyLimitMin !== null && (
+      {strictMode.isHoldingChanges && (
         <Banner tone="info" icon="shield-checkmark" message={t('limits.daily.held')} />
       )}
       <SteppedSlider
