@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { getLocalDate, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/dates';
+import { DAY_MS, getLocalDate, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/dates';
 import { getTrustedNowMs } from '../../src/domain/trustedTime';
 import { getRemainingMs, readClocks } from '../../src/services/system/clock';
 import { handleAppOpen } from '../../src/services/system/lifecycleService';
@@ -35,6 +35,7 @@ const actionArbitrary = fc.oneof(
   createAction('cancel', 2),
   createAction('wait', 3, fc.integer({ min: SECOND_MS, max: 20 * MINUTE_MS })),
   createAction('wait', 3, fc.integer({ min: HOUR_MS, max: 14 * HOUR_MS })),
+  createAction('approachPeriod', 3, fc.integer({ min: 1, max: 40 })),
   createAction('relaunch', 1),
   createAction('reboot', 1),
   createAction('shiftClock', 2, fc.integer({ min: -30, max: 30 })),
@@ -112,6 +113,14 @@ function createSimulation(
       }
     },
     wait: (durationMs) => clock.advance(durationMs),
+    /** Waits until about `minutes` before the next period, which random waits rarely reach. */
+    async approachPeriod(minutes) {
+      const { nowMs } = await readState();
+      const startsAt = (timeMs) => isBlockedAt(periods, timeMs + minutes * MINUTE_MS);
+      let waitMs = 0;
+      while (waitMs < DAY_MS && !startsAt(nowMs + waitMs)) waitMs += 5 * MINUTE_MS;
+      clock.advance(waitMs);
+    },
     async relaunch() {
       context = await relaunchApp(context);
     },

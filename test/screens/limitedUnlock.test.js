@@ -60,6 +60,13 @@ describe('Home', () => {
     await pressControl('Lock now');
     expect(screen.getByText(/^You get 30 min back in today’s limit/)).toBeVisible();
   });
+
+  test('"Lock now" does not promise today’s limit the minutes bought yesterday', async () => {
+    const setLimit = (context) => setDailyLimit(context, 60);
+    await launchApp(seedFreeUser, setLimit, waitUntil(23, 58), startUnlock(10), waitUntil(0, 1));
+    await pressControl('Lock now');
+    expect(screen.getByText(/^You get 7 min back: it won’t count/)).toBeVisible();
+  });
 });
 
 describe('the offer of Limits', () => {

@@ -128,6 +128,13 @@ describe('turning strict mode on', () => {
     await expect(raiseLimit(context)).rejects.toMatchObject(HELD);
   });
 
+  test('cannot be undone under a clock set to an earlier time after a reboot', async () => {
+    const { context } = await createStrictUser();
+    shiftWallClock(context, { days: -1 });
+    context.clock.reboot();
+    await expect(setStrictModeOn(context, false)).rejects.toMatchObject(HELD);
+  });
+
   test('a second time does not allow another undo', async () => {
     const { context } = await createStrictUser();
     await setStrictModeOn(context, true);
@@ -222,6 +229,14 @@ describe('the notification', () => {
 
   test('is not scheduled while notifications are off', async () => {
     expect(await readNotification(await requestWithNotifications(false))).toBeUndefined();
+  });
+
+  test('is not scheduled anew once the window is open', async () => {
+    const user = await requestWithNotifications(true);
+    passTimeUntil(user.context.clock, 9);
+    const schedule = jest.spyOn(user.context.adapters.notifier, 'schedule');
+    await syncSystemState(await relaunchApp(user.context));
+    expect(schedule).not.toHaveBeenCalled();
   });
 
   test('is cancelled with the request', async () => {

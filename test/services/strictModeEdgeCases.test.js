@@ -15,6 +15,10 @@ const HELD = { code: 'STRICT_MODE' };
 
 const lockApps = (context, labels) => saveBlockSet(context, createToken(...labels));
 
+async function loadSource(context, sourceId) {
+  return (await loadSnapshot(context)).sources.find(({ id }) => id === sourceId);
+}
+
 test('a write that holds a stricter and an easing change is refused whole', async () => {
   const context = await createStrictUser();
   const goals = { dailyStepGoal: 9000, dailyUnlockTargetMin: 90 };
@@ -32,6 +36,16 @@ test('a source cannot gain an app by losing all of them first', async () => {
   await expect(setSourceApps(context, 'reading', createToken('Drafts'))).rejects.toMatchObject(
     HELD,
   );
+});
+
+test('a source can get other apps after the system has voided its selection', async () => {
+  const context = await createStrictUser();
+  const { appSelectionToken } = await loadSource(context, 'reading');
+  jest
+    .spyOn(context.adapters.screenTime, 'isSelectionValid')
+    .mockImplementation(async (token) => token !== appSelectionToken);
+  await setSourceApps(context, 'reading', createToken('Drafts'));
+  expect((await loadSource(context, 'reading')).appSelectionToken).toBe(createToken('Drafts'));
 });
 
 describe('the BlockSet', () => {
