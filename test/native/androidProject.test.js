@@ -136,10 +136,19 @@ describe('modules/fairtime-android', () => {
         'PACKAGE_USAGE_STATS',
         'POST_NOTIFICATIONS',
         'RECEIVE_BOOT_COMPLETED',
+        'SCHEDULE_EXACT_ALARM',
         'SYSTEM_ALERT_WINDOW',
         'WAKE_LOCK',
       ].map((name) => `android.permission.${name}`),
     );
+  });
+
+  test('requests exact alarms only where Android grants them by default', async () => {
+    const { manifest } = await readXml(`${MODULE_SOURCES}/main/AndroidManifest.xml`);
+    const permission = manifest['uses-permission'].find((element) =>
+      getName(element).endsWith('.SCHEDULE_EXACT_ALARM'),
+    );
+    assert.equal(permission.$['android:maxSdkVersion'], '33');
   });
 
   test('declares a special-use foreground service with its subtype', async () => {
