@@ -59,6 +59,21 @@ module.exports = [
       await changeDevice(page, ({ adapters }) => adapters.clock.advance(10_000));
     },
   },
+  {
+    name: 'limits-unlock-urgent-ready',
+    scenario: 'limits',
+    async open(page) {
+      await openAtNight(page, 'Quiet hours', 'Something urgent');
+      await advanceMinutes(page, 1);
+      await waitForText(page, 'Is it still urgent?');
+    },
+  },
+  {
+    name: 'unlock-voided',
+    scenario: 'free',
+    taps: ['Unlock'],
+    open: (page) => changeDevice(page, ({ adapters }) => adapters.screenTime.voidSelections()),
+  },
   { name: 'limits-off', scenario: 'free', taps: ['Limits'] },
   {
     name: 'limits-on',
