@@ -11,6 +11,19 @@ const START_HOST_SOURCE = `    // A background launch connects no scene, so the 
         launchOptions: launchOptions,
         bundleConfiguration: factory.bundleConfiguration,
         devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default())
+      // React Native reads the colour scheme from the key window once, and ignores trait changes in
+      // the background. Without this, a host that started with no window stays in light mode.
+      _ = NotificationCenter.default.addObserver(
+        forName: UIApplication.didBecomeActiveNotification, object: nil, queue: .main
+      ) { _ in
+        MainActor.assumeIsolated {
+          guard let traitCollection = self.window?.traitCollection else { return }
+          NotificationCenter.default.post(
+            name: Notification.Name("RCTUserInterfaceStyleDidChangeNotification"),
+            object: nil,
+            userInfo: ["traitCollection": traitCollection])
+        }
+      }
     }`;
 
 /** Loads the JavaScript bundle, without a view, when iOS launches the app in the background. */

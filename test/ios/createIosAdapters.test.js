@@ -2,11 +2,12 @@ import { waitFor } from '@testing-library/react-native';
 
 // This import replaces the library's native module, so it precedes the adapter's.
 import { createSimulatedIphone } from './support/simulatedIphone';
-import { excludeFromBackup } from '../../modules/fairtime-ios';
+import { clearTrialShield, excludeFromBackup } from '../../modules/fairtime-ios';
 import { createIosAdapters } from '../../src/adapters/ios/createIosAdapters';
 
 jest.mock('expo-sqlite', () => ({ defaultDatabaseDirectory: '/Documents/SQLite' }));
 jest.mock('../../modules/fairtime-ios', () => ({
+  clearTrialShield: jest.fn(),
   excludeFromBackup: jest.fn(),
   getUptimeMs: () => 4200,
   getBootSessionId: () => 'boot1',
@@ -38,4 +39,11 @@ test('logs a failed exclusion without stopping the launch', async () => {
 
 test('reads the uptime from the native module', () => {
   expect(createIosAdapters({ logger }).clock.getUptimeMs()).toBe(4200);
+});
+
+test('clears a trial shield that the previous process left', () => {
+  const { screenTime, createToken } = createSimulatedIphone(Date.now());
+  screenTime.trialShield.start(createToken('Clips'));
+  createIosAdapters({ logger });
+  expect(clearTrialShield).toHaveBeenCalled();
 });

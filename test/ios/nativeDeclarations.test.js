@@ -102,6 +102,7 @@ describe('authorization errors', () => {
 
 describe.each([
   ['ActivityMonitorExtension', ['persistToUserDefaults']],
+  ['ShieldAction', ['handle']],
   ['ShieldConfiguration', ['buildShield']],
 ])("Fairtime's %s", (targetName, libraryFunctionNames) => {
   const ownSource = readDirectory(`modules/fairtime-ios/targets/${targetName}`);
@@ -135,6 +136,26 @@ test("the shield extension reads Fairtime's own shield from the key that the ada
   const { screenTime, system, createToken } = createSimulatedIphone(0);
   await screenTime.shield(createToken('Clips'));
   const source = readDirectory('modules/fairtime-ios/targets/ShieldConfiguration');
-  const [storageKey] = listMatches(source, /forKey: "(\w+)"/g);
+  const storageKey = listMatches(source, /forKey: "(\w+)"/g).at(-1);
   expect(system.userDefaults.get(storageKey)).toHaveProperty('primaryButtonLabel');
+});
+
+describe('the trial shield', () => {
+  const readTarget = (name) => readDirectory(`modules/fairtime-ios/targets/${name}`);
+
+  test.each(['ShieldAction', 'ShieldConfiguration'])(
+    '%s uses the key that the adapter writes',
+    (targetName) => {
+      const { screenTime, system, createToken } = createSimulatedIphone(0);
+      screenTime.trialShield.start(createToken('Clips'));
+      const [storageKey] = listMatches(readTarget(targetName), /forKey: "(\w+)"/g);
+      expect(system.userDefaults.get(storageKey)).toHaveProperty('primaryButtonLabel', 'Undo');
+    },
+  );
+
+  test('ShieldAction clears the store that the module fills', () => {
+    const pattern = /ManagedSettingsStore\(named: \.init\("(\w+)"/g;
+    const [storeName] = listMatches(moduleSwiftSource, pattern);
+    expect(listMatches(readTarget('ShieldAction'), pattern)).toEqual([storeName]);
+  });
 });

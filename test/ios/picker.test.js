@@ -60,7 +60,7 @@ describe('the picker', () => {
   test('resolves to the draft on Done', async () => {
     openPicker({ token: savedToken, purpose: 'lock' });
     selectInList(createToken('Feed'));
-    fireEvent.press(getButton('Done'));
+    fireEvent.press(await screen.findByRole('button', { name: 'Done' }, { timeout: 5000 }));
     expect(await pickedToken).toBe(createToken('Feed'));
   });
 

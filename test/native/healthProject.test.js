@@ -36,6 +36,15 @@ describe('a background launch', () => {
     );
   });
 
+  test('reports the colour scheme under the names that React Native observes', () => {
+    const [, name, key] = readProjectFile('ios/Fairtime/AppDelegate.swift').match(
+      /Notification\.Name\("(\w+)"\),\s+object: nil,\s+userInfo: \["(\w+)"/,
+    );
+    const constants = readProjectFile('node_modules/react-native/React/Base/RCTConstants.m');
+    assert.ok(constants.includes(`${name} = @"${name}"`));
+    assert.ok(constants.includes(`${name}TraitCollectionKey = @"${key}"`));
+  });
+
   test('relies on a factory that creates its host only once', () => {
     assert.match(readProjectFile(`${ROOT_VIEW_FACTORY}.mm`), /if \(self\.reactHost\) \{\s+return;/);
   });

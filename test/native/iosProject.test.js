@@ -115,6 +115,7 @@ for (const name of EXTENSION_NAMES) {
 
 for (const [name, className] of [
   ['ActivityMonitorExtension', 'FairtimeMonitorExtension'],
+  ['ShieldAction', 'FairtimeShieldActionExtension'],
   ['ShieldConfiguration', 'FairtimeShieldExtension'],
 ]) {
   test(`${name} starts ${className} instead of the library's class`, () => {

@@ -9,7 +9,10 @@ import { createIosScreenTime } from './iosScreenTime';
 export function createIosAdapters({ logger }) {
   excludeDataFromBackup().catch((error) => logger.logError('backupExclusion', error));
   const clock = createIosClock({ deviceActivity, nativeModule, getNowMs: () => Date.now() });
-  return { screenTime: createIosScreenTime({ deviceActivity, nativeModule, clock }), clock };
+  const screenTime = createIosScreenTime({ deviceActivity, nativeModule, clock });
+  // The previous process can have ended with the picker open.
+  if (screenTime.trialShield.isRunning()) screenTime.trialShield.stop();
+  return { screenTime, clock };
 }
 
 // File operations can reset the exclusion flag, so it is set at every launch. AsyncStorage

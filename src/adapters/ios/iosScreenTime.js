@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { createPickerRequests } from '../pickerRequests';
 import { createAuthorization } from './authorization';
@@ -17,6 +17,7 @@ import {
 import { createSelectionValidity } from './selectionValidity';
 import { applyShield, assertLockable, removeShield } from './shield';
 import { updateOwnShieldAppearance, updateShieldAppearance } from './shieldAppearance';
+import { createTrialShield } from './trialShield';
 import { USAGE_STEP_MINUTES } from './usageCounter';
 import { createUsageMonitors } from './usageMonitors';
 
@@ -39,10 +40,23 @@ export function createIosScreenTime({ deviceActivity, nativeModule, clock }) {
   // the only asynchronous native call in the queue, and has a timeout.
   const enqueueOperation = pLimit(1);
 
+  /**
+   * A background launch can follow a reboot closely, before the system's state can be read. Voiding
+   * a selection is permanent, so there a suspected revocation rejects and waits for the next open.
+   */
+  function assertStateReliable(hasAccess) {
+    if (AppState.currentState === 'background' && validity.isRevocationSuspected(hasAccess)) {
+      throw new Error(
+        `Screen Time state is inconclusive in the background: hasAccess=${hasAccess}`,
+      );
+    }
+  }
+
   /** Runs `operation(hasAccess)` in the queue, after checking for a revocation. */
   function runOperation(operation) {
     return enqueueOperation(async () => {
       const hasAccess = await authorization.hasAccess();
+      assertStateReliable(hasAccess);
       validity.detectRevocation();
       return operation(hasAccess);
     });
@@ -73,11 +87,16 @@ export function createIosScreenTime({ deviceActivity, nativeModule, clock }) {
       reportsAppUsage: false,
     },
 
-    getAccessStatus: authorization.getAccessStatus,
+    async getAccessStatus() {
+      const access = await authorization.getAccessStatus();
+      assertStateReliable(access.isGranted);
+      return access;
+    },
     requestAccess: authorization.requestAccess,
     openSettings: () => Linking.openSettings(),
 
     pickerRequests,
+    trialShield: createTrialShield({ deviceActivity, nativeModule }),
     async pickApps({ token, purpose }) {
       // The system's list would keep voided items in the new selection without showing them.
       const draftToken = await runOperation(() =>
@@ -109,6 +128,7 @@ export function createIosScreenTime({ deviceActivity, nativeModule, clock }) {
       changeEnforcement(() => {
         assertLockable(deviceActivity, token);
         updateOwnShieldAppearance(deviceActivity);
+        validity.recordInactivity();
         applyShield(deviceActivity, token);
         relockMonitors.cancelRelock();
       }),

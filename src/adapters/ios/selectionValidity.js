@@ -19,6 +19,22 @@ export function createSelectionValidity({ deviceActivity, hasEnforcedBefore }) {
   const isActive = () =>
     deviceActivity.isShieldActive() || deviceActivity.getActivities().length > 0;
 
+  // The library keeps its first store and center, which can date from before the system was ready.
+  function isInactiveAfterReload() {
+    if (isActive()) return false;
+    deviceActivity.refreshManagedSettingsStore();
+    deviceActivity.reloadDeviceActivityCenter();
+    return !isActive();
+  }
+
+  /** Whether the state looks like a revocation that iOS has not reported as `denied`. */
+  function isRevocationSuspected(hasAccess) {
+    const state = readValue(deviceActivity, STORAGE_KEY);
+    const wasActive = state === null ? hasEnforcedBefore() : state.wasActive;
+    if (!wasActive || deviceActivity.getAuthorizationStatus() === denied) return false;
+    return !hasAccess || isInactiveAfterReload();
+  }
+
   /** Call before changing the shield or a monitor, which would hide the evidence. */
   function detectRevocation() {
     if (readValue(deviceActivity, STORAGE_KEY) === null && hasEnforcedBefore()) {
@@ -27,7 +43,13 @@ export function createSelectionValidity({ deviceActivity, hasEnforcedBefore }) {
     const status = deviceActivity.getAuthorizationStatus();
     // Until the status has loaded, an empty list of monitors proves nothing.
     if (status === notDetermined || !readState().wasActive) return;
-    if (status === denied || !isActive()) updateState({ wasActive: false, validTokenHashes: [] });
+    if (status === denied || isInactiveAfterReload())
+      updateState({ wasActive: false, validTokenHashes: [] });
+  }
+
+  /** Call before replacing the shield, so that a termination in between is not read as a revocation. */
+  function recordInactivity() {
+    updateState({ wasActive: false });
   }
 
   /** Call after changing the shield or a monitor. */
@@ -46,7 +68,14 @@ export function createSelectionValidity({ deviceActivity, hasEnforcedBefore }) {
     return validTokenHashes === null || validTokenHashes.includes(hashToken(token));
   }
 
-  return { detectRevocation, recordActivity, recordValidToken, isSelectionValid };
+  return {
+    isRevocationSuspected,
+    detectRevocation,
+    recordInactivity,
+    recordActivity,
+    recordValidToken,
+    isSelectionValid,
+  };
 }
 
 function hashToken(token) {

@@ -36,6 +36,16 @@ export function updateOwnShieldAppearance(deviceActivity) {
   });
 }
 
+/** Returns the shield that Fairtime shows while the trial shield covers it. */
+export function buildTrialShieldAppearance(deviceActivity) {
+  return {
+    ...buildShieldStyle(deviceActivity),
+    title: i18n.t('ios.trialShield.title'),
+    subtitle: i18n.t('ios.trialShield.message'),
+    primaryButtonLabel: i18n.t('ios.trialShield.undo'),
+  };
+}
+
 function buildShieldStyle(deviceActivity) {
   return {
     backgroundBlurStyle: deviceActivity.UIBlurEffectStyle.systemThickMaterialDark,

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,18 +10,21 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useActivityDraft } from './useActivityDraft';
 
 /** The system's app list, editing a draft of `token` that only Done hands to `onDone`. */
 export function ActivityPicker({ screenTime, ListView, token, purpose, onDone, onCancel }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [draftToken, setDraftToken] = useState(token);
-  // The native list owns the selection while mounted: passing each change back would undo a tap
-  // made in between. The list can crash, and a new `key` mounts another one from the draft.
-  const [list, setList] = useState({ key: 0, initialToken: token });
-  const { summary, error } = screenTime.inspectSelection(draftToken, purpose);
+  const draft = useActivityDraft({ trialShield: screenTime.trialShield, token, purpose });
+  const { summary, error } = screenTime.inspectSelection(draft.token, purpose);
   const { usageStepMinutes } = screenTime.capabilities;
+  const alertMessage = error
+    ? t(`ios.picker.errors.${error.code}`, { count: error.count, limit: error.limit })
+    : draft.hasUndoneChange && t('ios.picker.changeUndone');
+  const isTesting = draft.isTesting && error === null;
+  const finishPicking = () => onDone(draft.token ?? screenTime.createEmptyToken());
 
   // This is not a `Page`, because the native list avoids its search keyboard by itself.
   return (
@@ -32,11 +34,7 @@ export function ActivityPicker({ screenTime, ListView, token, purpose, onDone, o
         <Text role="heading" variant="subheading" style={styles.flexible}>
           {t(`ios.picker.${purpose}.title`)}
         </Text>
-        <IconButton
-          icon="refresh"
-          label={t('ios.picker.reload')}
-          onPress={() => setList({ key: list.key + 1, initialToken: draftToken })}
-        />
+        <IconButton icon="refresh" label={t('ios.picker.reload')} onPress={draft.reloadList} />
       </View>
 
       <View style={styles.flexible}>
@@ -47,28 +45,22 @@ export function ActivityPicker({ screenTime, ListView, token, purpose, onDone, o
           </Text>
         </View>
         <ListView
-          key={list.key}
+          key={draft.list.key}
           testID="activityList"
           // The native prop is not optional, so it is omitted for a new selection.
-          familyActivitySelection={list.initialToken ?? undefined}
+          familyActivitySelection={draft.list.initialToken ?? undefined}
           headerText={t(`ios.picker.${purpose}.hint`, { minutes: usageStepMinutes })}
           footerText={t(`ios.picker.${purpose}.footnote`)}
           onSelectionChange={({ nativeEvent }) =>
-            setDraftToken(nativeEvent.familyActivitySelection)
+            draft.changeToken(nativeEvent.familyActivitySelection)
           }
           style={styles.flexible}
         />
       </View>
 
-      {error && (
+      {alertMessage && (
         <ScrollView style={styles.errorArea} contentContainerStyle={styles.error}>
-          <Banner
-            role="alert"
-            message={t(`ios.picker.errors.${error.code}`, {
-              count: error.count,
-              limit: error.limit,
-            })}
-          />
+          <Banner role="alert" message={alertMessage} />
         </ScrollView>
       )}
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 16) }]}>
@@ -79,9 +71,10 @@ export function ActivityPicker({ screenTime, ListView, token, purpose, onDone, o
             : t('ios.picker.nothingSelected')}
         </Text>
         <Button
-          label={t('common.done')}
+          label={t(isTesting ? 'ios.picker.testing' : 'common.done')}
+          isBusy={isTesting}
           isDisabled={error !== null}
-          onPress={() => onDone(draftToken ?? screenTime.createEmptyToken())}
+          onPress={() => draft.acceptDraft(finishPicking)}
         />
       </View>
     </View>

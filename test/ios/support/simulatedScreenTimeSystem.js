@@ -37,6 +37,11 @@ export function createSimulatedScreenTimeSystem(clock) {
     isBootSessionIdReadable: true,
     waitBeforeRegistration: async () => {},
     shieldedSelection: decodeSelection(null),
+    trialSelection: decodeSelection(null),
+    // Each makes the store or the center read as empty. A stale one does so until it is reloaded.
+    isStateUnreadable: false,
+    isStoreStale: false,
+    isCenterStale: false,
     isCallbackLost: () => false,
     isRegistrationRejected: () => false,
     isRegistrationIgnored: () => false,
@@ -96,12 +101,17 @@ export function createSimulatedScreenTimeSystem(clock) {
     system.shieldedSelection = decodeSelection(null);
   }
 
+  function clearTrialShield() {
+    system.trialSelection = decodeSelection(null);
+  }
+
   const listEntries = (prefix) => [...userDefaults].filter(([key]) => key.startsWith(prefix));
 
   system.revokeAccess = () => {
     system.authorizationStatus = AUTHORIZATION_STATUS.denied;
     system.revocationCount += 1;
     center.removeAll();
+    clearTrialShield();
     clearShield();
   };
   system.grantAccess = () => {
@@ -109,15 +119,23 @@ export function createSimulatedScreenTimeSystem(clock) {
   };
   system.getItem = (label) => issueItem(label, system.revocationCount);
   system.isShielded = (appLabel) => {
-    const { apps, categories } = system.shieldedSelection;
+    const { apps, categories } = uniteSelections(system.shieldedSelection, system.trialSelection);
     const category = system.categoryByApp[appLabel];
     return apps.includes(system.getItem(appLabel)) || categories.includes(system.getItem(category));
+  };
+  system.pressShieldButton = () => {
+    userDefaults.delete('trialShieldConfiguration');
+    clearTrialShield();
   };
   system.sendCallback = runMonitorExtension;
   system.nativeModule = {
     getUptimeMs: clock.getUptimeMs,
     getUtcOffsetMs: clock.getUtcOffsetMs,
     getBootSessionId: () => (system.isBootSessionIdReadable ? clock.getBootId() : null),
+    applyTrialShield(token) {
+      system.trialSelection = decodeSelection(token);
+    },
+    clearTrialShield,
     async requestAuthorization() {
       if (system.authorizationResult === 'success') system.grantAccess();
       return system.authorizationResult;
@@ -155,10 +173,19 @@ export function createSimulatedScreenTimeSystem(clock) {
       userDefaults.delete(BLOCKLIST_KEY);
       applyBlocklist();
     },
-    isShieldActive: () => !isSelectionEmpty(system.shieldedSelection),
+    refreshManagedSettingsStore() {
+      system.isStoreStale = false;
+    },
+    isShieldActive: () =>
+      !system.isStateUnreadable &&
+      !system.isStoreStale &&
+      !isSelectionEmpty(system.shieldedSelection),
     clearAllManagedSettingsStoreSettings: clearShield,
 
-    activities: center.listNames,
+    reloadDeviceActivityCenter() {
+      system.isCenterStale = false;
+    },
+    activities: () => (system.isStateUnreadable || system.isCenterStale ? [] : center.listNames()),
     stopMonitoring: center.stopMonitoring,
     async startMonitoring(activityName, schedule, events, tokens) {
       await system.waitBeforeRegistration(activityName);
