@@ -117,7 +117,7 @@ test('a corrupt file is refused, not recreated', async () => {
   await expect(createNewUser({ databaseBytes })).rejects.toThrow('not a database');
 });
 
-describe.each([1])('the version %d fixture', (version) => {
+describe.each(MIGRATIONS.map((_, index) => index + 1))('the version %d fixture', (version) => {
   // The time at which createDatabaseFixture.js stops.
   const FIXTURE_TIME_MS = Date.parse('2027-01-13T14:05:00Z');
   const readFixture = () =>

@@ -22,6 +22,9 @@ export const HISTORY_SCHEMA = `
   INSERT INTO ledgerTotalByMonth (date, origin, type, amount)
   SELECT date(date, 'start of month'), origin, type, sum(amount) FROM ledgerTotal GROUP BY 1, 2;
 
+  -- The dates on which the lock was found off, both ends included. toDate is NULL while it still is.
+  CREATE TABLE lockOutage (id INTEGER PRIMARY KEY, fromDate TEXT NOT NULL, toDate TEXT);
+
   DROP TRIGGER updateLedgerSums;
   CREATE TRIGGER updateLedgerSums AFTER INSERT ON ledgerEntry
   BEGIN
