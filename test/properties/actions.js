@@ -11,7 +11,15 @@ import { refreshEarnings } from '../../src/services/earning/refreshService';
 import { saveBlockSet } from '../../src/services/unlock/blockSetService';
 import { setSourceApps } from '../../src/services/earning/sourceAppsService';
 import { setSourceEnabled } from '../../src/services/earning/sourceService';
+import {
+  deleteBlockedPeriod,
+  saveBlockedPeriod,
+  setDailyLimit,
+} from '../../src/services/unlock/limitService';
+import { requestChangeWindow, setStrictModeOn } from '../../src/services/unlock/strictModeService';
 import { cancelUnlock } from '../../src/services/unlock/unlockService';
+import { buyEmergencyUnlock } from '../support/limits';
+import { NIGHT } from '../support/unlockPolicy';
 import {
   addAppTime,
   addSteps,
@@ -29,10 +37,14 @@ const EARNING_APP_LABELS = ['Books', 'Lingo'];
 // The refusals that a user can meet without any fault.
 export const REFUSAL_CODES = [
   'APPS_REQUIRED',
+  'BLOCKED_PERIOD',
+  'DAILY_LIMIT',
+  'EMERGENCY_UNAVAILABLE',
   'INSUFFICIENT_CREDITS',
   'OVERLAPS_SOURCE',
   'PRO_REQUIRED',
   'SCREEN_TIME_DENIED',
+  'STRICT_MODE',
 ];
 
 const noArgument = fc.constant(null);
@@ -58,6 +70,14 @@ const ACTIONS = {
   saveBlockSet: defineAction(fc.subarray(['Feed', 'Forum']), (context, appLabels) =>
     saveBlockSet(context, createToken('Clips', ...appLabels)),
   ),
+
+  buyEmergencyUnlock: defineAction(noArgument, (context) => buyEmergencyUnlock(context)),
+  setDailyLimit: defineAction(fc.constantFrom(null, 15, 60), setDailyLimit),
+  setNightOn: defineAction(fc.boolean(), (context, isOn) =>
+    isOn ? saveBlockedPeriod(context, NIGHT) : deleteBlockedPeriod(context, NIGHT.id),
+  ),
+  setStrictModeOn: defineAction(fc.constantFrom(true, false, false), setStrictModeOn),
+  requestChangeWindow: defineAction(noArgument, (context) => requestChangeWindow(context)),
 
   wait: defineAction(fc.constantFrom(1, 4, 15, 60, 600, 1440), advanceMinutes),
   shiftClock: defineAction(fc.constantFrom(-1440, -90, -3, 3, 90, 1440), (context, minutes) =>
@@ -110,11 +130,13 @@ export function createActionArbitrary(weightsByName) {
   );
 }
 
-/** Applies an action. It rejects unless the error's code is one of `expectedCodes`. */
+/** Applies an action. Resolves to the code of its error, and rejects unless that is one of `expectedCodes`. */
 export async function applyAction(user, [name, argument], expectedCodes = REFUSAL_CODES) {
   try {
     await ACTIONS[name].apply(user, argument);
+    return null;
   } catch (error) {
     if (!expectedCodes.includes(error.code)) throw error;
+    return error.code;
   }
 }
