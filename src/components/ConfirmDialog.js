@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 
 import { layout } from '../styles/theme';
@@ -19,8 +21,11 @@ export function ConfirmDialog({
   children,
 }) {
   const styles = useStyles();
+  // A modal stays above every screen, so it would hide an Unlock sheet that the shield opens.
+  const isScreenFocused = useIsScreenFocused();
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -57,6 +62,19 @@ export function ConfirmDialog({
       </View>
     </Modal>
   );
+}
+
+/** Like `useIsFocused`, but also usable outside the navigator, where it returns `true`. */
+function useIsScreenFocused() {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (listener) => {
+      const removers = ['focus', 'blur'].map((event) => navigation?.addListener(event, listener));
+      return () => removers.forEach((removeListener) => removeListener?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -229,6 +229,15 @@ describe(UNLOCK_LINK, () => {
     expect(getButton('Choose apps to lock')).toBeVisible();
   });
 
+  test('hides an open dialog until the sheet closes', async () => {
+    const device = await launchApp(seedFreeUser, startUnlock(5));
+    await pressControl('Lock now');
+    await openLink(device, UNLOCK_LINK);
+    expect(screen.queryByText('Lock your apps now?', { includeHiddenElements: true })).toBeNull();
+    await pressControl('Not now');
+    expect(getHeading('Lock your apps now?')).toBeVisible();
+  });
+
   test('opens no second sheet', async () => {
     const device = await openSheet();
     await openLink(device, UNLOCK_LINK);
