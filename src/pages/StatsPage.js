@@ -33,7 +33,7 @@ export function StatsPage({ navigation }) {
     error,
     refetch,
   } = useServiceQuery(['stats', range, today], loadRange, {
-    topics: ['ledgerEntry', 'unusedUnlockTime'],
+    topics: ['ledgerEntry', 'unusedUnlockTime', 'lockOutage'],
     staleTime: Infinity,
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,
@@ -61,7 +61,7 @@ export function StatsPage({ navigation }) {
     return (
       <>
         <AverageCard stats={stats} />
-        <UsageBeforePrompt />
+        {stats.averageMinutes !== null && <UsageBeforePrompt />}
         <PeriodCards key={stats.range} stats={stats} />
         <OriginShares origins={stats.origins} />
       </>

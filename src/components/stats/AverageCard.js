@@ -21,12 +21,12 @@ function getDirection(changePercent) {
 export function AverageCard({ stats }) {
   const { t } = useTranslation();
   const { profile } = useSnapshot();
-  const { averageMinutes, trackedDayCount, periods } = stats;
+  const { averageMinutes, trackedDayCount, outageDayCount, startsBeforeInstallation } = stats;
+  if (averageMinutes === null) return <MissingAverageCard />;
   const { reference, referenceMinutes, changePercent } = compareAverage(averageMinutes, profile);
   const direction = getDirection(changePercent);
   const percent = formatPercent(Math.abs(changePercent) / 100);
   const duration = formatDuration(referenceMinutes);
-  const startsBeforeInstallation = periods[0].minutesPerDay === null;
 
   return (
     <GradientCard style={styles.card}>
@@ -57,9 +57,28 @@ export function AverageCard({ stats }) {
       </View>
       {startsBeforeInstallation && (
         <Text variant="caption" color={brandColors.onGradientMuted}>
-          {t('stats.average.firstDays', { count: trackedDayCount })}
+          {t('stats.average.firstDays', { count: trackedDayCount + outageDayCount })}
         </Text>
       )}
+      {outageDayCount > 0 && (
+        <Text variant="caption" color={brandColors.onGradientMuted}>
+          {t('stats.average.outageDays', { count: outageDayCount })}
+        </Text>
+      )}
+    </GradientCard>
+  );
+}
+
+function MissingAverageCard() {
+  const { t } = useTranslation();
+  return (
+    <GradientCard style={styles.card}>
+      <Text variant="heading" color={brandColors.onGradient}>
+        {t('stats.average.missing.title')}
+      </Text>
+      <Text variant="secondary" color={brandColors.onGradientMuted}>
+        {t('stats.average.missing.message')}
+      </Text>
     </GradientCard>
   );
 }

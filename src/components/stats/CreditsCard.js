@@ -33,7 +33,7 @@ export function CreditsCard({ selection }) {
         height={isMirrored ? 168 : 138}
         points={page.map((pagePeriod, index) => ({
           label: labels[index],
-          values: isEmptyUntracked(pagePeriod)
+          values: isBeforeInstallation(pagePeriod)
             ? [null, null]
             : [pagePeriod.earned, pagePeriod.spent],
         }))}
@@ -46,18 +46,21 @@ export function CreditsCard({ selection }) {
       />
       <PeriodStepper
         {...selection.getStepperProps('credits')}
-        detail={t(isEmptyUntracked(period) ? 'stats.beforeInstallation' : 'stats.periodCredits', {
-          earned: formatNumber(period.earned),
-          spent: formatNumber(period.spent),
-        })}
+        detail={t(
+          isBeforeInstallation(period) ? 'stats.beforeInstallation' : 'stats.periodCredits',
+          {
+            earned: formatNumber(period.earned),
+            spent: formatNumber(period.spent),
+          },
+        )}
       />
     </Card>
   );
 }
 
 /** A wrong clock can date entries before the installation, and those stay in the chart. */
-function isEmptyUntracked({ trackedDayCount, earned, spent }) {
-  return trackedDayCount === 0 && earned === 0 && spent === 0;
+function isBeforeInstallation({ trackedDayCount, outageDayCount, earned, spent }) {
+  return trackedDayCount + outageDayCount === 0 && earned === 0 && spent === 0;
 }
 
 function LegendItem({ color, label }) {

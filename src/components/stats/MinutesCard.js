@@ -19,14 +19,16 @@ export function MinutesCard({ selection }) {
   const { unit, page, labels, period } = selection;
   const stepperProps = selection.getStepperProps('minutes');
   const trackedPeriods = page.filter(({ minutesPerDay }) => minutesPerDay !== null);
-  const note = t(`stats.withinTarget.${unit}`, {
+  const note = t(trackedPeriods.length > 0 ? `stats.withinTarget.${unit}` : 'stats.noTrackedDays', {
     withinCount: trackedPeriods.filter(({ minutesPerDay }) => minutesPerDay <= target).length,
     count: trackedPeriods.length,
     target: formatDuration(target),
   });
 
-  function describeUnlocks({ minutesPerDay, minutes, unlockCount }) {
-    if (minutesPerDay === null) return t('stats.beforeInstallation');
+  function describeUnlocks({ minutesPerDay, minutes, unlockCount, outageDayCount }) {
+    if (minutesPerDay === null) {
+      return t(outageDayCount > 0 ? 'stats.lockOutage' : 'stats.beforeInstallation');
+    }
     if (minutes === 0 && unlockCount === 0) return t('stats.noUnlocks');
     return t(unit === 'day' ? 'stats.dayUnlocks' : 'stats.periodUnlocks', {
       duration: formatDuration(minutesPerDay),

@@ -5,6 +5,7 @@ import {
   listCreditTotals,
   listEarningsByOrigin,
 } from '../../models/ledgerTotalModel';
+import { listOutageDatesWithoutUnlock } from '../../models/lockOutageModel';
 import { getProfile } from '../../models/profileModel';
 import { listUnlockTotals } from '../../models/unlockUsageModel';
 
@@ -23,9 +24,11 @@ export async function readStats(connection, { fromDate, toDate, firstLedgerDate,
     unit: range.unit,
     // A whole day without an unlock is a result, even if the ledger holds only daily credits.
     hasActivity: startDate < toDate || (await hasActivityBeyondDailyCredits(connection)),
-    // The days of the range on which Fairtime was in use, and their mean minutes unlocked.
+    // The days of the range on which Fairtime was in use, and their mean minutes unlocked or `null`.
     trackedDayCount,
-    averageMinutes: Math.round(sumField(trackedPeriods, 'minutes') / trackedDayCount),
+    averageMinutes: calculateDailyMean(sumField(trackedPeriods, 'minutes'), trackedDayCount),
+    outageDayCount: sumField(periods, 'outageDayCount'),
+    startsBeforeInstallation: fromDate < startDate,
     totals: {
       earned,
       spent,
@@ -49,25 +52,40 @@ async function findTrackingStart(connection, firstLedgerDate, today) {
   return startDate < today ? startDate : today;
 }
 
-/** Adds the totals to each period. `minutesPerDay` is `null` in a period before `startDate`. */
+/**
+ * Adds the totals to each period. A day is tracked from `startDate` on, unless it has no unlock
+ * because the lock was off. `minutesPerDay` is `null` in a period without a tracked day.
+ */
 async function readPeriods(connection, range, startDate) {
   const periods = listPeriods(range);
   const creditTotals = await listCreditTotals(connection, range);
   const unlockTotals = await listUnlockTotals(connection, periods);
+  const outageDates = await listOutageDatesWithoutUnlock(connection, {
+    fromDate: startDate > range.fromDate ? startDate : range.fromDate,
+    toDate: range.toDate,
+  });
   return periods.map((period, index) => {
     const rows = creditTotals.filter(({ date }) => date >= period.key && date <= period.toDate);
     const { minutes, unlockCount } = unlockTotals[index];
-    const trackedDayCount = countDaysFrom(startDate, period);
+    const outageDayCount = outageDates.filter(
+      (date) => date >= period.fromDate && date <= period.toDate,
+    ).length;
+    const trackedDayCount = countDaysFrom(startDate, period) - outageDayCount;
     return {
       ...period,
       trackedDayCount,
+      outageDayCount,
       earned: sumField(rows, 'earned'),
       spent: sumField(rows, 'spent'),
       minutes,
       unlockCount,
-      minutesPerDay: trackedDayCount > 0 ? Math.round(minutes / trackedDayCount) : null,
+      minutesPerDay: calculateDailyMean(minutes, trackedDayCount),
     };
   });
+}
+
+function calculateDailyMean(minutes, dayCount) {
+  return dayCount > 0 ? Math.round(minutes / dayCount) : null;
 }
 
 function sumField(rows, field) {
