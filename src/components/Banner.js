@@ -31,18 +31,19 @@ export function Banner({
   const { t } = useTranslation();
   const colors = useColors();
   const tokens = TOKENS_BY_TONE[tone];
+  const firstTextStyle = onDismiss && styles.besideCloseButton;
   useAnnouncement(role === 'alert' && message);
   return (
     <View role={role} style={[styles.banner, { backgroundColor: colors[tokens.fill] }]}>
       <Icon name={icon ?? tokens.icon} color={tokens.accent} />
       <View style={styles.texts}>
         {title && (
-          <Text variant="secondaryLabel" color={tokens.text}>
+          <Text variant="secondaryLabel" color={tokens.text} style={firstTextStyle}>
             {title}
           </Text>
         )}
         {message && (
-          <Text variant="secondary" color={tokens.text}>
+          <Text variant="secondary" color={tokens.text} style={!title && firstTextStyle}>
             {message}
           </Text>
         )}
@@ -93,7 +94,8 @@ function WhileAccessIsOff({ children }) {
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: 10, padding: layout.cardPadding, borderRadius: 16 },
-  closeButton: { margin: -12, marginLeft: -6 },
+  closeButton: { position: 'absolute', top: 4, right: 4 },
+  besideCloseButton: { marginRight: 24 },
   texts: { flex: 1, gap: 2 },
   actions: {
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../styles/theme';
 import { createThemedStyles } from '../styles/useTheme';
+import { Footer } from './Footer';
 
 /**
  * A full screen that clears the system bars and the keyboard. `toolbar` and `footer` stay in place
@@ -41,7 +42,9 @@ export function Page({
         children
       )}
       {footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, 16) }]}>{footer}</View>
+        <Footer style={[styles.footer, { paddingBottom: Math.max(bottomInset, 16) }]}>
+          {footer}
+        </Footer>
       )}
     </KeyboardAvoidingView>
   );
@@ -50,5 +53,5 @@ export function Page({
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: 12, paddingHorizontal: layout.pageMargin },
-  footer: { gap: 8, paddingTop: 10, paddingHorizontal: layout.pageMargin },
+  footer: { gap: 8, paddingTop: 10 },
 }));

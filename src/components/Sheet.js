@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../styles/theme';
 import { createThemedStyles } from '../styles/useTheme';
 import { acceptPress } from './doubleTap';
+import { Footer } from './Footer';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 80;
@@ -71,7 +72,7 @@ export function Sheet({ title, subtitle, trailing, footer, children }) {
           )}
           {children}
         </ScrollView>
-        <View style={styles.footer}>{footer}</View>
+        <Footer style={styles.footer}>{footer}</Footer>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -103,5 +104,5 @@ const useStyles = createThemedStyles((colors) => ({
   content: { gap: 14, paddingHorizontal: layout.pageMargin, paddingTop: 6 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   titles: { flex: 1 },
-  footer: { gap: 12, paddingTop: 14, paddingHorizontal: layout.pageMargin },
+  footer: { gap: 12, paddingTop: 14 },
 }));

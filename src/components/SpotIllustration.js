@@ -1,7 +1,10 @@
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { useIsShortScreen } from '../styles/useIsShortScreen';
 import { useColors } from '../styles/useTheme';
+
+const SHORT_SCREEN_SCALE = 0.7;
 
 const DRAWINGS = {
   apps: ({ accentFill, border, chartSpent }) => (
@@ -40,9 +43,10 @@ const DRAWINGS = {
 /** The small picture of an empty or error state. `name` is a key of `DRAWINGS`. */
 export function SpotIllustration({ name }) {
   const colors = useColors();
+  const scale = useIsShortScreen() ? SHORT_SCREEN_SCALE : 1;
   return (
     <View aria-hidden>
-      <Svg width={200} height={152} viewBox="0 0 200 152">
+      <Svg width={200 * scale} height={152 * scale} viewBox="0 0 200 152">
         <Circle cx={100} cy={74} r={72} fill={colors.accentSurface} />
         <Circle cx={22} cy={112} r={6} fill={colors.accentFill} opacity={0.45} />
         <Circle cx={180} cy={34} r={9} fill={colors.accentFill} opacity={0.25} />

@@ -27,8 +27,8 @@ export function useAction({ isErrorInline = false } = {}) {
       setState({ isPending: false, error: null });
       onSuccess?.(result);
     } catch (error) {
-      context.logger.logError('action', error);
       const isHeld = error.code === 'STRICT_MODE';
+      if (!isHeld) context.logger.logError('action', error);
       setState({ isPending: false, error: isHeld ? null : error });
       if (isHeld) navigation.navigate('HeldChange', error.details);
       else if (!isErrorInline) showErrorToast(error);

@@ -2,18 +2,32 @@
 
 import { getLocalDate } from '../domain/dates';
 import { BREATHWORK_SOURCE_ID } from '../domain/sources';
+import { describeLockedApps } from './describeLock';
 import { getSourceName } from './describeSource';
 import { formatDate, formatTime } from './format';
 import { i18n } from './i18n';
 
-export function listLockChecks({ screenTimeAccess, enforcement, canNotify }, { session }) {
+export function listLockChecks(
+  { screenTimeAccess, enforcement, canNotify },
+  { session, lockState },
+) {
   const accessChecks = screenTimeAccess
     ? screenTimeAccess.steps.map(({ id, isGranted }) => createPermissionCheck(id, isGranted))
     : [createUnknownCheck('screenTime')];
   const enforcementChecks = enforcement
     ? listEnforcementChecks(enforcement, session)
     : [createUnknownCheck('enforcement')];
-  return [...accessChecks, ...enforcementChecks, createOptionalCheck('notifications', canNotify)];
+  const lockedAppsCheck = {
+    title: i18n.t('settings.lockedApps'),
+    detail: describeLockedApps(lockState),
+    result: lockState.status === 'enforced' ? 'passed' : 'failed',
+  };
+  return [
+    ...accessChecks,
+    lockedAppsCheck,
+    ...enforcementChecks,
+    createOptionalCheck('notifications', canNotify),
+  ];
 }
 
 export function listEarningChecks({ healthAccess, lastReadTimes }, snapshot) {

@@ -2,7 +2,7 @@ import { getLocalDate, getMinuteOfDay, shiftDate } from '../domain/dates';
 import { ALL_WEEKDAYS } from '../domain/rules';
 import { describeSchedule } from './describeRule';
 import { describeSelectionCounts, describeSelectionNames } from './describeSelection';
-import { formatDate, formatDuration, formatList, formatMinuteOfDay, formatTime } from './format';
+import { formatDate, formatDuration, formatMinuteOfDay, formatTime } from './format';
 import { i18n } from './i18n';
 
 /** Returns, for example, "6:30 PM", "midnight", "7:00 AM tomorrow" or "9:00 AM on Monday". */
@@ -53,7 +53,7 @@ export function describeHeldChange({ change, summary }) {
   return i18n.t(`strictMode.changes.${change}Items`, { items });
 }
 
-/** Names the limits that are on, or all of them while none is. */
+/** Names the limits that are on. */
 export function describeLimitsSummary({ profile, blockedPeriods, strictMode }) {
   const names = [
     profile.dailyLimitMin !== null &&
@@ -61,5 +61,5 @@ export function describeLimitsSummary({ profile, blockedPeriods, strictMode }) {
     blockedPeriods.length > 0 && i18n.t('limits.summary.blockedPeriods'),
     strictMode.isOn && i18n.t('strictMode.title'),
   ].filter(Boolean);
-  return names.length > 0 ? formatList(names) : i18n.t('limits.summary.off');
+  return names.length > 0 ? names.join(' · ') : i18n.t('limits.summary.off');
 }

@@ -17,3 +17,10 @@ export function describeEarningApps({ sourceId, appLabels }) {
     },
   );
 }
+
+/** Returns the subtitle of a "Locked apps" row: their count, or why none is locked. */
+export function describeLockedApps(lockState) {
+  return lockState.status === 'enforced'
+    ? describeSelectionCounts(lockState.counts)
+    : describeLockState(lockState);
+}

@@ -3,20 +3,19 @@
 
 import { DAILY_CREDITS } from '../domain/credits';
 import { describePeriod } from './describeLimits';
-import { formatCredits, formatDate, formatDuration } from './format';
+import { formatCredits, formatDate, formatDuration, formatSentences } from './format';
 import { i18n } from './i18n';
 
 const MAX_LISTED_PERIOD_COUNT = 2;
 
 export function describeShieldText(snapshot) {
   const { profile, blockedPeriods, unlockPolicy } = snapshot;
-  return [
+  const sentences = [
     describeCredits(snapshot),
     profile.dailyLimitMin !== null && describeDailyLimit(profile.dailyLimitMin, unlockPolicy),
     ...describePeriods(blockedPeriods),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ];
+  return formatSentences(sentences.filter(Boolean));
 }
 
 function describeCredits({ balance, profile, blockedPeriods, unlockPolicy }) {

@@ -2,19 +2,23 @@
 
 import { getDayBounds, getMinuteOfDay, HOUR_MS } from '../domain/dates';
 import { describeMoment } from './describeLimits';
-import { formatCredits, formatDuration, formatNumber } from './format';
+import { formatCredits, formatDuration, formatNumber, formatSentences } from './format';
 import { i18n } from './i18n';
 
 const MORNING_MINUTES = { min: 4 * 60, max: 10 * 60 };
 const LAST_NAMED_ORDINAL = 10;
 
 /** Returns the caption beside the balance on Home. */
-export function describeBalance(policy) {
-  const { affordableMinutes, dailyMinutesLeft, maxMinutes, minutes, cost } = policy;
+export function describeBalance(policy, lockState) {
+  const { affordableMinutes, dailyMinutesLeft, limitCode, maxMinutes, minutes, cost } = policy;
+  if (lockState.status !== 'enforced') return i18n.t('home.safe');
   if (maxMinutes === 0) return describeHeldBalance(policy);
   if (affordableMinutes === 0) {
     const price = { duration: formatDuration(minutes), cost: formatCredits(cost) };
     return i18n.t('home.minimumCost', price);
+  }
+  if (limitCode === 'BLOCKED_PERIOD' && maxMinutes < affordableMinutes) {
+    return i18n.t('home.leftBeforePeriod', { left: formatDuration(maxMinutes) });
   }
   const duration = formatDuration(affordableMinutes);
   if (dailyMinutesLeft === null) return i18n.t('home.buys', { duration });
@@ -41,7 +45,10 @@ export function describeRefusal(policy, { balance, dailyLimitMin }) {
         credits: formatCredits(balance),
       }),
   ];
-  return { title: i18n.t(`${key}.title`, values), message: sentences.filter(Boolean).join(' ') };
+  return {
+    title: i18n.t(`${key}.title`, values),
+    message: formatSentences(sentences.filter(Boolean)),
+  };
 }
 
 /** Says why the slider ends before 240 minutes, or returns `null` when it does not. */

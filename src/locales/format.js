@@ -104,6 +104,12 @@ export function formatMinuteOfDay(minuteOfDay) {
   return i18n.t(hour < 12 ? 'common.time.am' : 'common.time.pm', { hour: hour % 12 || 12, minute });
 }
 
+/** Formats a whole hour for a chart's axis, as "6 PM" or "18:00". */
+export function formatHour(hour) {
+  if (settings.uses24HourClock) return formatMinuteOfDay(hour * 60);
+  return i18n.t(hour < 12 ? 'common.hour.am' : 'common.hour.pm', { hour: hour % 12 || 12 });
+}
+
 /** Formats a yyyy-MM-dd `date` in one of `DATE_STYLES`. */
 export function formatDate(date, style) {
   const options = { ...DATE_STYLES[style], ...CALENDAR_OPTIONS };
@@ -129,6 +135,11 @@ export function formatList(names) {
   if (names.length <= 1) return names.join('');
   const head = names.slice(0, -1).join(', ');
   return i18n.t('common.list', { head, last: names[names.length - 1] });
+}
+
+/** Joins whole sentences into a paragraph. Not every language separates them with a space. */
+export function formatSentences(sentences) {
+  return sentences.reduce((head, last) => i18n.t('common.sentences', { head, last }));
 }
 
 /** The text is in English, so numbers have Latin digits, with the device's separators. */

@@ -13,6 +13,8 @@ import { useAction } from '../context/useAction';
 import { describeChangeWindow, describeHeldChange } from '../locales/describeLimits';
 import { requestChangeWindow } from '../services/unlock/strictModeService';
 
+const CLOSE_LABEL_KEYS = { blockSet: 'strictMode.held.keepLocked', request: 'limits.notNow' };
+
 /**
  * Explains a change that strict mode holds, and offers the change window. `route.params` are the
  * `details` of a `STRICT_MODE` error, or `{ change: 'request' }` when no change was attempted.
@@ -36,11 +38,9 @@ export function HeldChangeSheet({ navigation, route }) {
     );
   }
 
-  const windowText = describeChangeWindow(strictMode.changeWindow, unlockPolicy.date);
-
   function requestChanges() {
     runAction(requestChangeWindow, () => {
-      showToast(t('strictMode.requested', { window: windowText }), { icon: 'time' });
+      showToast(t('strictMode.requested'), { icon: 'time' });
       closeSheet();
     });
   }
@@ -48,7 +48,10 @@ export function HeldChangeSheet({ navigation, route }) {
   const footer = (
     <>
       <ErrorBanner error={error} />
-      <Button label={t('strictMode.held.keep')} onPress={closeSheet} />
+      <Button
+        label={t(CLOSE_LABEL_KEYS[route.params.change] ?? 'strictMode.held.keepSetting')}
+        onPress={closeSheet}
+      />
       {!isWaiting && (
         <Button
           variant="plain"
@@ -78,7 +81,7 @@ export function HeldChangeSheet({ navigation, route }) {
         <Row
           accessible
           icon="sunny"
-          title={windowText}
+          title={describeChangeWindow(strictMode.changeWindow, unlockPolicy.date)}
           subtitle={t('strictMode.held.windowSubtitle')}
         />
       </InsetCard>

@@ -14,13 +14,13 @@ import { SubscriptionSection } from '../components/settings/SubscriptionSection'
 import { Toolbar } from '../components/Toolbar';
 import { useSnapshot } from '../context/SnapshotContext';
 import { describeLimitsSummary } from '../locales/describeLimits';
-import { describeSelectionCounts } from '../locales/describeSelection';
+import { describeLockedApps } from '../locales/describeLock';
 import { formatDuration, formatQuantity } from '../locales/format';
 
 export function SettingsPage({ navigation }) {
   const { t } = useTranslation();
   const snapshot = useSnapshot();
-  const { profile, blockSet } = snapshot;
+  const { profile, lockState } = snapshot;
   return (
     <Page toolbar={<Toolbar />}>
       <PageTitle title={t('settings.title')} />
@@ -28,7 +28,7 @@ export function SettingsPage({ navigation }) {
         <Row
           icon="lock-closed"
           title={t('settings.lockedApps')}
-          subtitle={blockSet ? describeSelectionCounts(blockSet) : t('picker.emptyTitle')}
+          subtitle={describeLockedApps(lockState)}
           onPress={() => navigation.navigate('AppPicker')}
         />
         <Row

@@ -4,7 +4,13 @@ import { saveOnboardingStepIndex } from '../../src/services/system/onboardingSer
 import { toggleApps } from '../support/ui/flows';
 import { pressControl } from '../support/ui/gestures';
 import { launchApp, restartApp } from '../support/ui/renderApp';
-import { enableReading, seedFreeUser, seedProUser, skipDays } from '../support/ui/seeds';
+import {
+  enableReading,
+  seedFreeUser,
+  seedProUser,
+  skipDays,
+  startUnlock,
+} from '../support/ui/seeds';
 
 const APPS_STEP_INDEX = 6;
 
@@ -57,6 +63,28 @@ describe('after every app is deselected', () => {
     await pressControl('Go back to the saved list');
     expect(screen.getByText('2 apps selected')).toBeVisible();
   });
+});
+
+test('an emptied list is not said to lock when the unlock ends', async () => {
+  await launchApp(seedFreeUser, startUnlock(5));
+  await pressControl('Settings');
+  await pressControl(/^Locked apps/);
+  await pressControl('Change selection');
+  await toggleApps('Clips', 'Feed');
+  expect(screen.queryByText(/This list locks when it ends/)).toBeNull();
+});
+
+test.each([
+  ['voided', ({ screenTime }) => screenTime.voidSelections(), /^Your phone forgot/],
+  [
+    'uninstalled',
+    ({ screenTime }) => ['Clips', 'Feed'].forEach(screenTime.uninstallApp),
+    /no longer installed/,
+  ],
+])('the picker says why the %s apps are gone', async (_, seedFault, expectedText) => {
+  await launchApp(seedFreeUser, seedFault);
+  await pressControl('Choose apps to lock');
+  expect(screen.getByText(expectedText)).toBeVisible();
 });
 
 describe.each([

@@ -37,6 +37,14 @@ test('reports a shield that the system has dropped', async () => {
   expect(screen.getByText('Locking isn’t working')).toBeVisible();
 });
 
+test('has a row that explains a refused shield', async () => {
+  await openDiagnostics([
+    seedFreeUser,
+    (context, { state }) => (state.screenTime.failsShield = true),
+  ]);
+  expect(readGroup('Locked apps')).toContain('Lock not confirmed');
+});
+
 test('restores a dropped shield on Check again', async () => {
   await openDiagnostics([seedFreeUser], removeShield);
   await pressControl('Check again');

@@ -48,6 +48,11 @@ describe('Home', () => {
     expect(screen.getByText('buys 10 min of the 1 h left today')).toBeVisible();
   });
 
+  test('counts only the time that fits before quiet hours', async () => {
+    await launchLimitedApp(waitUntil(22, 42));
+    expect(screen.getByText('15 min left before quiet hours')).toBeVisible();
+  });
+
   test('follows the start of quiet hours while it is visible', async () => {
     const device = await launchLimitedApp(waitUntil(22, 50));
     await advanceClock(device, 10 * MINUTE_MS);
@@ -86,6 +91,12 @@ describe('the offer of Limits', () => {
       blockedPeriods: [{ name: 'Night', startMinute: 23 * 60 }],
     });
     expect(queryOffer()).toBeNull();
+  });
+
+  test('stops proposing Night once it is saved', async () => {
+    await launchApp(seedFreeUser, completeUnlock(5));
+    await pressControl('Night');
+    expect(screen.getByText('You can also cap the time you buy each day.')).toBeVisible();
   });
 
   test('does not return after it was dismissed', async () => {

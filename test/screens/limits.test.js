@@ -153,7 +153,7 @@ describe('the Commitment sheet', () => {
     await openStrictLimits();
     await pressControl('Daily limit', 'switch');
     expect(getHeading(HELD_TITLE)).toBeVisible();
-    await pressControl('Keep it locked');
+    await pressControl('Keep it as it is');
     expect(getSwitch('Daily limit')).toBeChecked();
   });
 
@@ -185,9 +185,16 @@ describe('the Commitment sheet', () => {
     await pressControl('Change daily limit');
     await pressControl('2 h', 'radio');
     await pressControl('Save');
-    await pressControl('Keep it locked');
+    await pressControl('Keep it as it is');
     expect(screen.getByRole('radio', { name: '2 h' })).toBeChecked();
     expect(screen.queryByText(/^Commitment is holding/)).toBeNull();
+  });
+
+  test('leaves no entry in the error log', async () => {
+    const { adapters } = await openStrictLimits();
+    const logError = jest.spyOn(adapters.logger, 'logError');
+    await pressControl('Daily limit', 'switch');
+    expect(logError).not.toHaveBeenCalled();
   });
 
   test('offers no second request while one waits', async () => {
@@ -216,6 +223,22 @@ describe('the change window', () => {
   test('opens while the page is visible', async () => {
     await advanceClock(await openStrictLimits(requestChangeWindow), 24 * HOUR_MS);
     expect(screen.getByText('Changes are open until 6:00 PM')).toBeVisible();
+  });
+
+  test('is announced on Home once it is open', async () => {
+    await launchApp(seedFreeUser, enableStrictMode, openChangeWindow);
+    expect(screen.getByText(/you have until 6:00 PM/)).toBeVisible();
+  });
+
+  test('is not announced on Home while it waits', async () => {
+    await launchApp(seedFreeUser, enableStrictMode, requestChangeWindow);
+    expect(screen.queryByText('You can make changes now')).toBeNull();
+  });
+
+  test('can have its announcement dismissed', async () => {
+    await launchApp(seedFreeUser, enableStrictMode, openChangeWindow);
+    await pressControl('Dismiss');
+    expect(screen.queryByText('You can make changes now')).toBeNull();
   });
 
   test('lets Commitment be turned off', async () => {

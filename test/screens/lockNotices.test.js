@@ -29,6 +29,10 @@ describe.each([
     expect(screen.queryByText('2 apps locked')).toBeNull();
   });
 
+  test('comes without a claim of what the balance buys', () => {
+    expect(screen.queryByText(/^buys /)).toBeNull();
+  });
+
   test('comes without an Unlock button', () => {
     expect(queryButton('Unlock')).toBeNull();
   });
@@ -36,7 +40,7 @@ describe.each([
 
 test('choosing the same apps after a voided selection locks them again', async () => {
   const { adapters } = await launchApp(seedFreeUser, voidSelections);
-  await pressControl('Choose apps');
+  await pressControl('Choose apps to lock');
   await pressControl('Choose apps');
   await toggleApps('Clips', 'Feed');
   await pressControl('Save');
@@ -132,6 +136,11 @@ describe('the offer of notifications', () => {
     const { state } = await launchApp(seedFreeUser, startUnlock(5));
     await pressControl('Turn on notifications');
     expect(state.notifier.scheduledById).toHaveProperty('unlockWarning');
+  });
+
+  test('names the evening reminder that comes with them', async () => {
+    await launchApp(seedFreeUser, startUnlock(5));
+    expect(screen.getByText(/You also get an evening reminder/)).toBeVisible();
   });
 
   test('ends when the permission is refused', async () => {

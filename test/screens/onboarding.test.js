@@ -104,7 +104,7 @@ describe('goals', () => {
     await pressControl('Continue');
     await pressControl('Skip for now');
     await pressControl('Settings');
-    expect(screen.getByText('9,000 steps · 45 min unlocked')).toBeVisible();
+    expect(screen.getByText('9,000 steps · 45 min unlock target')).toBeVisible();
   });
 });
 

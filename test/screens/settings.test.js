@@ -25,6 +25,16 @@ test('shows the version', async () => {
   expect(screen.getByText(`Fairtime ${version}`)).toBeVisible();
 });
 
+test('counts no locked apps after the phone has voided the selection', async () => {
+  await openSettings(seedFreeUser, ({ screenTime }) => screenTime.voidSelections());
+  expect(readGroup('Locked apps')).toContain('Nothing is locked');
+});
+
+test('says that no limit is set', async () => {
+  await openSettings(seedFreeUser);
+  expect(readGroup('Limits')).toContain('None set');
+});
+
 describe('goals', () => {
   async function editStepGoal(text) {
     await openSettings(seedFreeUser);
@@ -35,7 +45,7 @@ describe('goals', () => {
   test('show their new values after saving', async () => {
     await editStepGoal('8,500');
     await pressControl('Save');
-    expect(readGroup('Daily goals')).toContain('8,500 steps · 1 h unlocked');
+    expect(readGroup('Daily goals')).toContain('8,500 steps · 1 h unlock target');
   });
 
   test('refuse text that is not a number', async () => {
@@ -48,7 +58,7 @@ describe('goals', () => {
     await editStepGoal('8500');
     await pressSystemBack();
     await pressControl('Discard');
-    expect(readGroup('Daily goals')).toContain('7,000 steps · 1 h unlocked');
+    expect(readGroup('Daily goals')).toContain('7,000 steps · 1 h unlock target');
   });
 });
 
@@ -69,7 +79,7 @@ describe('the conversion rate', () => {
     await pressControl('Save');
     await pressControl('Back');
     await pressControl('Unlock');
-    expect(readGroup('Cost')).toContain('8 Credits');
+    expect(readGroup('Cost')).toContain('8 Credits · 2 left');
   });
 });
 
@@ -120,6 +130,17 @@ describe('notifications', () => {
   test('schedule the evening reminder when they are turned on', async () => {
     const { state } = await openSettings(seedProUser, enableReading);
     await pressControl('Notifications', 'switch');
+    expect(state.notifier.scheduledById).toHaveProperty('eveningReminder');
+  });
+
+  test('being off shows the evening reminder as off', async () => {
+    await openSettings(seedFreeUser);
+    expect(screen.getByRole('switch', { name: 'Evening reminder' })).not.toBeChecked();
+  });
+
+  test('are turned on with the evening reminder', async () => {
+    const { state } = await openSettings(seedFreeUser);
+    await pressControl('Evening reminder', 'switch');
     expect(state.notifier.scheduledById).toHaveProperty('eveningReminder');
   });
 

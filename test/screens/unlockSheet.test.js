@@ -86,7 +86,7 @@ describe.each([
   test('the sheet says so, and the apps and the Credits stay as they were', async () => {
     const { adapters } = await failPurchase();
     expect(screen.getByText(message)).toBeVisible();
-    expect(readGroup('Cost')).toContain('· 5 left');
+    expect(readGroup('Cost')).toContain('5 Credits · 5 left');
     expect(adapters.screenTime.isShielded('Clips')).toBe(true);
     expect(notificationAsync).not.toHaveBeenCalled();
   });

@@ -36,7 +36,7 @@ export function BalanceCard() {
       </MainCardHeader>
       <Figure
         value={formatNumber(balance)}
-        caption={describeBalance(unlockPolicy)}
+        caption={describeBalance(unlockPolicy, lockState)}
         color={brandColors.onGradient}
         captionColor={brandColors.onGradientMuted}
       />

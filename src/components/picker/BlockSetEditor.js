@@ -35,14 +35,14 @@ export function BlockSetEditor({ draft }) {
         <EmptyState
           illustration="apps"
           title={t('picker.emptyTitle')}
-          message={t(
-            draft.keepsStoredBlockSet ? 'lock.editor.emptyDraftMessage' : 'picker.emptyMessage',
-          )}
+          message={t(selectEmptyMessageKey(draft, lockState))}
         />
       ) : (
         <SelectionCard draft={draft} canEdit={!isScreenTimeOff} />
       )}
-      {session && <Banner tone="info" icon="time" message={t('picker.duringUnlock')} />}
+      {session && !draft.isEmpty && (
+        <Banner tone="info" icon="time" message={t('picker.duringUnlock')} />
+      )}
       <Banner tone="info" icon="bulb" message={t('picker.advice')} />
     </>
   );
@@ -74,6 +74,13 @@ export function BlockSetFooter({ draft }) {
       <Button label={t('common.save')} isBusy={draft.isSaving} onPress={() => draft.saveDraft()} />
     </>
   );
+}
+
+function selectEmptyMessageKey({ keepsStoredBlockSet }, { status }) {
+  if (keepsStoredBlockSet) return 'lock.editor.emptyDraftMessage';
+  if (status === 'selectionVoided') return 'lock.banner.reselectMessage';
+  if (status === 'appsUninstalled') return 'lock.editor.uninstalledMessage';
+  return 'picker.emptyMessage';
 }
 
 function SelectionCard({ draft, canEdit }) {

@@ -24,9 +24,11 @@ export function NotificationsCard({ children }) {
     topics: ['appOpen', 'profile'],
   });
   const wasDenied = error?.code === 'NOTIFICATIONS_DENIED';
-  const reminderHintKey = profile.notificationsOn
-    ? 'reading.reminder.switchHint'
-    : 'reading.reminder.switchNeedsNotifications';
+
+  async function switchReminder(context, isOn) {
+    if (isOn && !profile.notificationsOn) await setNotificationsOn(context, true);
+    await setReminderOn(context, isOn);
+  }
 
   return (
     <>
@@ -47,12 +49,14 @@ export function NotificationsCard({ children }) {
         <Row
           icon="moon"
           title={t('reading.reminder.switch')}
-          subtitle={t(reminderHintKey, { time: formatMinuteOfDay(REMINDER_HOUR * 60) })}
+          subtitle={t('reading.reminder.switchHint', {
+            time: formatMinuteOfDay(REMINDER_HOUR * 60),
+          })}
           trailing={
             <Toggle
               label={t('reading.reminder.switch')}
-              isOn={profile.reminderOn}
-              onChange={(isOn) => runAction((context) => setReminderOn(context, isOn))}
+              isOn={profile.notificationsOn && profile.reminderOn}
+              onChange={(isOn) => runAction((context) => switchReminder(context, isOn))}
             />
           }
         />

@@ -37,7 +37,7 @@ export function PermissionsSection() {
       <SectionHeader title={t('settings.permissions')} />
       <NotificationsCard>
         <Row
-          icon="hourglass"
+          icon="phone-portrait"
           title={t('settings.screenTime')}
           subtitle={
             failureMessage ??

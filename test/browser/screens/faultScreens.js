@@ -39,7 +39,7 @@ async function openErrorPage(page) {
 module.exports = [
   createNoticeScreen('fault-shield', { failsShield: true }, 'may be out of date'),
   createNoticeScreen('fault-uninstalled', { installedApps: [] }, 'are uninstalled'),
-  createNoticeScreen('fault-cover', { coverFailure: 'backgroundStart' }, 'blocked the lock screen'),
+  createNoticeScreen('fault-cover', { coverFailure: 'backgroundStart' }, 'kept a locked app open'),
   createNoticeScreen(
     'fault-battery',
     { interruptedAt: Date.UTC(2027, 0, 10, 8), isBatteryOptimized: true },

@@ -75,7 +75,12 @@ module.exports = [
   {
     name: 'home-six-digit-balance',
     scenario: 'free',
-    open: (page) => changeDevice(page, depositCredits, 123_446),
+    async open(page) {
+      await changeDevice(page, depositCredits, 123_446);
+      // The app's result cache does not see a write on another connection.
+      await page.reload();
+      await waitForText(page, '123,456');
+    },
   },
   {
     name: 'home-interrupted',

@@ -21,7 +21,7 @@ export function readGroup(text) {
 
 /** Returns the balance on Home while the apps are locked. */
 export function readBalance() {
-  return readGroup(/^buys |^5 min costs |^safe | left today$/)[0];
+  return readGroup(/^buys |^5 min costs |^safe | left (today|before quiet hours)$/)[0];
 }
 
 /** Returns the digits of the countdown on Home or in a breathwork session. */

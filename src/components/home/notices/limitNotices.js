@@ -7,7 +7,7 @@ import { showToast } from '../../../context/toasts';
 import { useAction } from '../../../context/useAction';
 import { PERIOD_PRESETS } from '../../../domain/blockedPeriods';
 import { proposeDailyLimit } from '../../../domain/unlockPolicy';
-import { formatDuration, formatMinuteOfDay } from '../../../locales/format';
+import { formatDuration, formatMinuteOfDay, formatTime } from '../../../locales/format';
 import { dismissNotice } from '../../../services/system/noticeService';
 import { saveBlockedPeriod, setDailyLimit } from '../../../services/unlock/limitService';
 import { Banner } from '../../Banner';
@@ -16,8 +16,32 @@ import { ChipGroup } from '../../ChipGroup';
 import { createPresetPeriod } from '../../limits/createPresetPeriod';
 
 const OFFER_ID = 'limitsOffer';
+const CHANGE_WINDOW_NOTICE_ID = 'changeWindow';
 
-export const LIMIT_NOTICES = [{ isDue: isOfferDue, Notice: LimitsOffer }];
+export const LIMIT_NOTICES = [
+  { isDue: isChangeWindowNoticeDue, Notice: ChangeWindowNotice },
+  { isDue: isOfferDue, Notice: LimitsOffer },
+];
+
+function isChangeWindowNoticeDue({ strictMode, dismissalDates, today }) {
+  return strictMode.windowState === 'open' && dismissalDates[CHANGE_WINDOW_NOTICE_ID] !== today;
+}
+
+/** Notifications are off by default, and the window would otherwise pass unnoticed. */
+function ChangeWindowNotice() {
+  const { t } = useTranslation();
+  const { changeWindow } = useSnapshot().strictMode;
+  const { runAction } = useAction();
+  return (
+    <Banner
+      tone="info"
+      icon="sunny"
+      title={t('strictMode.notification.title')}
+      message={t('strictMode.notification.body', { time: formatTime(changeWindow.endAt) })}
+      onDismiss={() => runAction((context) => dismissNotice(context, CHANGE_WINDOW_NOTICE_ID))}
+    />
+  );
+}
 
 function isOfferDue(snapshot) {
   const { hasFinishedUnlock, session, dismissalDates, profile, blockedPeriods } = snapshot;
@@ -37,12 +61,14 @@ function LimitsOffer() {
   const dailyLimitMin = proposeDailyLimit(profile);
   const choices = [
     profile.dailyLimitMin === null && {
+      key: 'dailyLimit',
       icon: 'hourglass',
       label: t('limits.offer.dailyLimit', { duration: formatDuration(dailyLimitMin) }),
       result: t('limits.daily.saved'),
       saveChoice: (context) => setDailyLimit(context, dailyLimitMin),
     },
     blockedPeriods.length === 0 && {
+      key: 'night',
       icon: 'moon',
       label: t('limits.periods.presets.night'),
       result: t('limits.form.saved'),
@@ -65,7 +91,7 @@ function LimitsOffer() {
       tone="info"
       icon="shield-checkmark"
       title={t('limits.offer.title')}
-      message={t('limits.offer.message', {
+      message={t(`limits.offer.message.${choices.length === 1 ? choices[0].key : 'both'}`, {
         start: formatMinuteOfDay(PERIOD_PRESETS.night.startMinute),
         end: formatMinuteOfDay(PERIOD_PRESETS.night.endMinute),
       })}
@@ -75,7 +101,7 @@ function LimitsOffer() {
       <ChipGroup role="group" label={t('limits.title')} style={styles.choices}>
         {choices.map((choice) => (
           <Chip
-            key={choice.icon}
+            key={choice.key}
             role="button"
             icon={choice.icon}
             label={choice.label}

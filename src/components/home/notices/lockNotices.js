@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useSnapshot } from '../../../context/SnapshotContext';
 import { useAction } from '../../../context/useAction';
 import { getLocalDate } from '../../../domain/dates';
-import { formatDate, formatTime } from '../../../locales/format';
+import { formatDate, formatSentences, formatTime } from '../../../locales/format';
 import { dismissNotice } from '../../../services/system/noticeService';
 import { setNotificationsOn } from '../../../services/system/notificationService';
 import { dismissInterruption, reconcileShield } from '../../../services/unlock/shieldService';
@@ -35,13 +34,8 @@ function isNotificationOfferDue({ isFirstUnlock, profile, dismissalDates }) {
 
 function ReselectionNotice() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
-    <Banner
-      title={t('lock.banner.reselectTitle')}
-      message={t('lock.banner.reselectMessage')}
-      actions={[{ label: t('picker.choose'), onPress: () => navigation.navigate('AppPicker') }]}
-    />
+    <Banner title={t('lock.banner.reselectTitle')} message={t('lock.banner.reselectMessage')} />
   );
 }
 
@@ -113,7 +107,10 @@ function InterruptionNotice() {
 
 function NotificationOffer() {
   const { t } = useTranslation();
+  const { reminderOn } = useSnapshot().profile;
   const { runAction } = useAction();
+  const sentences = [t('lock.notificationOffer.message')];
+  if (reminderOn) sentences.push(t('lock.notificationOffer.reminder'));
   const dismissOffer = (context) => dismissNotice(context, NOTIFICATION_OFFER_ID);
   const acceptOffer = (context) =>
     setNotificationsOn(context, true).finally(() => dismissOffer(context));
@@ -122,7 +119,7 @@ function NotificationOffer() {
       tone="info"
       icon="notifications"
       title={t('lock.notificationOffer.title')}
-      message={t('lock.notificationOffer.message')}
+      message={formatSentences(sentences)}
       actions={[
         { label: t('lock.notificationOffer.accept'), onPress: () => runAction(acceptOffer) },
       ]}
