@@ -8,7 +8,7 @@ export function calculateEnforcedRemainingMs(session, clocks, enforcement) {
   if (!enforcement || isSameBoot(session, clocks)) return remainingMs;
   const isScheduled = enforcement.scheduledEndAt === session.endAt;
   if (isScheduled && Number.isFinite(enforcement.remainingMs)) {
-    // Android saw the clock changes since `endAt` was set, so its remainder replaces that end.
+    // The system's remainder allows for the clock changes since `endAt` was set, so it replaces it.
     const endAt = clocks.nowMs + enforcement.remainingMs;
     return calculateRemainingMs({ ...session, endAt }, clocks);
   }

@@ -19,6 +19,7 @@ test('reports a running unlock', async () => {
     isRunning: true,
     isShieldUp: false,
     scheduledEndAt: endAt,
+    remainingMs: 240 * MINUTE_MS,
     lastEndedAt: null,
     lastLiftedEndAt: endAt,
     coverFailure: null,

@@ -101,7 +101,7 @@ describe('authorization errors', () => {
 });
 
 describe.each([
-  ['ActivityMonitorExtension', ['persistToUserDefaults']],
+  ['ActivityMonitorExtension', ['executeActionsForEvent', 'persistToUserDefaults']],
   ['ShieldAction', ['handle']],
   ['ShieldConfiguration', ['buildShield']],
 ])("Fairtime's %s", (targetName, libraryFunctionNames) => {

@@ -1,17 +1,22 @@
 import { MINUTE_MS } from '../../domain/dates';
+import { clamp } from '../../domain/rounding';
 import { readValue, writeValue } from './appGroupStorage';
 import { listLatestCallbacks, listLoggedCallbacks } from './callbackLog';
 import { buildThreshold } from './monitors';
+import { calculateUsedMs, listProgressSteps } from './relockProgress';
 import { buildRelockSchedules, FALLBACK_DURATION_MS } from './relockSchedules';
 
-// The value is `{ slotIndex, endAt, token, utcOffsetMs }`.
+// The value is `{ slotIndex, registeredAt, endAt, token, utcOffsetMs }`.
 const REGISTRATION_KEY = 'relockRegistration';
 const LAST_ENDED_KEY = 'lastEndedAt';
 const LAST_LIFTED_KEY = 'lastLiftedEndAt';
 const FIRST_USE_EVENT = 'lockedAppUsed';
+const FIRST_USE_THRESHOLD = { eventName: FIRST_USE_EVENT, minutes: 1 };
 const ALL_TIME_USED_EVENT = 'unlockTimeUsed';
 // Callbacks earlier than this before the end are ignored, as iOS also sends them on registration.
 const EARLY_CALLBACK_TOLERANCE_MS = MINUTE_MS;
+// FairtimeMonitorExtension.swift also runs the actions of a callback's name with this suffix.
+const UPTIME_CALLBACK_SUFFIX = 'ByUptime';
 
 // Registrations alternate between two slots, so a new one is complete before the old one stops.
 const SLOTS = ['A', 'B'].map((suffix) => ({
@@ -36,14 +41,15 @@ export function createRelockMonitors({ deviceActivity, monitors, clock }) {
     if (isUnchanged && isSlotRegistered(SLOTS[previous.slotIndex])) return;
 
     const slotIndex = previous?.slotIndex === 0 ? 1 : 0;
+    const registration = { slotIndex, registeredAt: clock.getNowMs(), endAt, token, utcOffsetMs };
     try {
-      await startSlot(SLOTS[slotIndex], endAt, token);
+      await startSlot(SLOTS[slotIndex], registration);
     } catch (error) {
       stopSlot(SLOTS[slotIndex]);
       throw error;
     }
     saveLastEndedAt();
-    writeValue(deviceActivity, REGISTRATION_KEY, { slotIndex, endAt, token, utcOffsetMs });
+    writeValue(deviceActivity, REGISTRATION_KEY, registration);
     stopSlot(SLOTS[1 - slotIndex]);
   }
 
@@ -57,16 +63,29 @@ export function createRelockMonitors({ deviceActivity, monitors, clock }) {
     return SLOTS.some(({ fallbackName }) => monitors.isMonitorRegistered(fallbackName));
   }
 
-  /** Returns the end that the extension has yet to run, the last that it ran, and the last lifted. */
+  /** Returns the pending end with its remainder, the last end that ran, and the last one lifted. */
   function getRelockStatus() {
     const registration = readRegistration();
     const hasEnded = registration !== null && hasRelocked(registration);
     const isPending = registration !== null && !hasEnded && isRelockScheduled();
     return {
       scheduledEndAt: isPending ? registration.endAt : null,
+      remainingMs: isPending ? calculateRemainingMs(registration) : null,
       lastEndedAt: hasEnded ? registration.endAt : readValue(deviceActivity, LAST_ENDED_KEY),
       lastLiftedEndAt: readValue(deviceActivity, LAST_LIFTED_KEY),
     };
+  }
+
+  /** Returns the time left by the wall clock, and at most the time that has not been used. */
+  function calculateRemainingMs(registration) {
+    const { slotIndex, registeredAt, endAt } = registration;
+    const callbacks = listLatestCallbacks(deviceActivity, SLOTS[slotIndex].primaryName);
+    const thresholdTimestamps = listPrimaryThresholds(registration)
+      .map(({ eventName }) => callbacks.find((callback) => callback.eventName === eventName))
+      .filter(Boolean)
+      .map(({ firedAt }) => firedAt);
+    const usedMs = calculateUsedMs([registeredAt, ...thresholdTimestamps]);
+    return Math.max(0, endAt - Math.max(clock.getNowMs(), registeredAt + usedMs));
   }
 
   function saveLastLiftedEndAt() {
@@ -91,7 +110,8 @@ export function createRelockMonitors({ deviceActivity, monitors, clock }) {
     return [primaryName, fallbackName].every(monitors.isMonitorRegistered);
   }
 
-  async function startSlot(slot, endAt, token) {
+  async function startSlot(slot, registration) {
+    const { registeredAt, endAt, token } = registration;
     // Stopping this slot earlier left a final callback, which must not count for the new end.
     stopSlot(slot);
     deviceActivity.setFamilyActivitySelectionId({
@@ -99,32 +119,42 @@ export function createRelockMonitors({ deviceActivity, monitors, clock }) {
       familyActivitySelection: token,
     });
     configureBlockActions(slot, endAt);
-    const nowMs = clock.getNowMs();
-    const schedules = buildRelockSchedules({ endAt, nowMs });
-    // Time in use does not depend on the zone, so it limits an unlock whose schedule has moved.
-    const remainingMs = Math.min(Math.max(endAt - nowMs, MINUTE_MS), FALLBACK_DURATION_MS);
-    const allTimeUsed = buildEvent(ALL_TIME_USED_EVENT, token, Math.ceil(remainingMs / MINUTE_MS));
+    const schedules = buildRelockSchedules({ endAt, nowMs: registeredAt });
+    const buildEvents = (thresholds) => thresholds.map((threshold) => buildEvent(threshold, token));
     await monitors.startMonitor({
       activityName: slot.primaryName,
       schedule: schedules.primary,
-      events: [allTimeUsed],
+      events: buildEvents(listPrimaryThresholds(registration)),
     });
     await monitors.startMonitor({
       activityName: slot.fallbackName,
       schedule: schedules.fallback,
-      events: [buildEvent(FIRST_USE_EVENT, token, 1), allTimeUsed],
+      events: buildEvents([FIRST_USE_THRESHOLD, getAllTimeThreshold(registration)]),
     });
   }
 
+  /** Each trigger restores the shield once the end has come by the wall clock or by uptime. */
   function configureBlockActions(slot, endAt) {
-    const blockAction = {
-      type: 'blockSelection',
-      familyActivitySelectionId: slot.selectionId,
-      neverTriggerBefore: new Date(endAt - EARLY_CALLBACK_TOLERANCE_MS),
-    };
+    const blockAction = { type: 'blockSelection', familyActivitySelectionId: slot.selectionId };
+    const earliestMs = endAt - EARLY_CALLBACK_TOLERANCE_MS;
+    const uptimeMs = clock.getUptimeMs();
+    const skipUntilUptimeMs = uptimeMs + earliestMs - clock.getNowMs();
     for (const [activityName, triggers] of Object.entries(getTriggersByActivity(slot))) {
-      for (const trigger of triggers) {
-        deviceActivity.configureActions({ activityName, ...trigger, actions: [blockAction] });
+      for (const { callbackName, eventName } of triggers) {
+        const configureAction = (name, condition) =>
+          deviceActivity.configureActions({
+            activityName,
+            callbackName: name,
+            eventName,
+            actions: [{ ...blockAction, ...condition }],
+          });
+        // A lower uptime means a reboot, after which only the time in use shows the end.
+        const skipFromUptimeMs = eventName === ALL_TIME_USED_EVENT ? uptimeMs : 0;
+        configureAction(callbackName, { neverTriggerBefore: new Date(earliestMs) });
+        configureAction(callbackName + UPTIME_CALLBACK_SUFFIX, {
+          skipFromUptimeMs,
+          skipUntilUptimeMs,
+        });
       }
     }
   }
@@ -154,7 +184,18 @@ function getTriggersByActivity({ primaryName, fallbackName }) {
   };
 }
 
-function buildEvent(eventName, token, minutes) {
+/** Time in use depends on neither the zone nor the clock, so it limits an unlock when they change. */
+function getAllTimeThreshold({ registeredAt, endAt }) {
+  const remainingMs = clamp(endAt - registeredAt, MINUTE_MS, FALLBACK_DURATION_MS);
+  return { eventName: ALL_TIME_USED_EVENT, minutes: Math.ceil(remainingMs / MINUTE_MS) };
+}
+
+function listPrimaryThresholds(registration) {
+  const allTimeThreshold = getAllTimeThreshold(registration);
+  return [...listProgressSteps(allTimeThreshold.minutes), allTimeThreshold];
+}
+
+function buildEvent({ eventName, minutes }, token) {
   return {
     eventName,
     familyActivitySelection: token,

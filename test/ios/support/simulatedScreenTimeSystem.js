@@ -58,17 +58,25 @@ export function createSimulatedScreenTimeSystem(clock) {
 
   function runMonitorExtension(activityName, callbackName, eventName) {
     if (system.isCallbackLost(activityName, callbackName)) return;
-    const keySuffix = [activityName, callbackName, eventName].filter(Boolean).join('_');
+    const getKeySuffix = (name) => [activityName, name, eventName].filter(Boolean).join('_');
+    const keySuffix = getKeySuffix(callbackName);
+    runActions(keySuffix);
+    runActions(getKeySuffix(`${callbackName}ByUptime`));
+    userDefaults.set(`events_${keySuffix}`, clock.getNowMs());
+    if (system.hasCallbackLog) logCallback(activityName, callbackName, eventName);
+  }
+
+  function runActions(keySuffix) {
+    const uptimeMs = clock.getUptimeMs();
     for (const action of userDefaults.get(`actions_for_${keySuffix}`) ?? []) {
       if (action.type !== 'blockSelection') throw new Error(`Unexpected action ${action.type}`);
       if (clock.getNowMs() < action.neverTriggerBefore) continue;
+      if (uptimeMs >= action.skipFromUptimeMs && uptimeMs < action.skipUntilUptimeMs) continue;
       const token = userDefaults.get('familyActivitySelectionIds')?.[
         action.familyActivitySelectionId
       ];
       if (token) addToBlocklist(decodeSelection(token));
     }
-    userDefaults.set(`events_${keySuffix}`, clock.getNowMs());
-    if (system.hasCallbackLog) logCallback(activityName, callbackName, eventName);
   }
 
   function logCallback(activityName, callbackName, eventName) {
