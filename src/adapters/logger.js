@@ -1,9 +1,12 @@
-import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
+
+import { coalesceCalls } from '../utils/async';
 
 const STORAGE_KEY = 'diagnosticsLog';
 const MAX_ENTRY_COUNT = 100;
 const MAX_MESSAGE_LENGTH = 400;
 const MAX_CAUSE_DEPTH = 4;
+const LOAD_WAIT_MS = 100;
 
 // A native error can quote a health value, an app's name or its package name.
 const REDACTIONS = [
@@ -14,44 +17,76 @@ const REDACTIONS = [
 ];
 
 /**
- * Implements `logger` as a bounded buffer in `storage`, which has AsyncStorage's interface. It does
- * not use the database, so it also records a failure to open that.
+ * Implements `logger` as a bounded buffer in memory, with a copy in `storage`, which has
+ * AsyncStorage's interface. It therefore works with the database or `storage` failing.
  */
 export function createLogger({ storage, clock }) {
-  const enqueue = pLimit(1);
+  let entries = [];
+  let wasCleared = false;
 
-  async function readEntries() {
-    return JSON.parse(await storage.getItem(STORAGE_KEY)) ?? [];
+  async function loadEntries() {
+    const storedEntries = JSON.parse(await storage.getItem(STORAGE_KEY)) ?? [];
+    if (!wasCleared) entries = mergeEntries([...entries, ...storedEntries]);
   }
 
-  /** A repeated entry replaces its predecessor, so that it cannot evict every other one. */
-  async function appendEntry({ at, scope, message }) {
-    const entries = await readEntries();
-    const previous = entries.find((entry) => entry.scope === scope && entry.message === message);
-    const entry = { at, scope, message, count: (previous?.count ?? 0) + 1 };
-    const newEntries = [entry, ...entries.filter((other) => other !== previous)];
-    await storage.setItem(STORAGE_KEY, JSON.stringify(newEntries.slice(0, MAX_ENTRY_COUNT)));
+  function addEntry(scope, error) {
+    // A closed database means that the data was deleted, which must leave the log empty.
+    if (error?.code === 'DATABASE_CLOSED') return;
+    const entry = { at: clock.getNowMs(), scope, message: serializeError(error), count: 1 };
+    entries = mergeEntries([entry, ...entries]);
   }
+
+  const addStorageError = (error) => addEntry('logger', error);
+  const loadPromise = loadEntries().catch(addStorageError);
+  const saveEntries = coalesceCalls(async () => {
+    await loadPromise;
+    if (entries.length > 0) await storage.setItem(STORAGE_KEY, JSON.stringify(entries));
+  });
 
   return {
     logError(scope, error) {
-      // A closed database means that the data was deleted, which must leave the log empty.
-      if (error?.code === 'DATABASE_CLOSED') return;
-      const entry = { at: clock.getNowMs(), scope, message: serializeError(error) };
-      // The log is the last resort, so its own storage failure has no destination.
-      enqueue(() => appendEntry(entry)).catch(() => {});
+      const suppressedErrors = listCauses(error).flatMap((cause) => cause.suppressedErrors ?? []);
+      for (const loggedError of [...suppressedErrors, error]) addEntry(scope, loggedError);
+      saveEntries().catch(addStorageError);
     },
-    listEntries: () => enqueue(readEntries),
-    clearEntries: () => enqueue(() => storage.removeItem(STORAGE_KEY)),
+    async listEntries() {
+      await pTimeout(loadPromise, { milliseconds: LOAD_WAIT_MS, message: false });
+      return entries;
+    },
+    clearEntries() {
+      entries = [];
+      wasCleared = true;
+      return storage.removeItem(STORAGE_KEY);
+    },
   };
 }
 
-function serializeError(error) {
-  const lines = [];
-  for (let cause = error; cause && lines.length < MAX_CAUSE_DEPTH; cause = cause.cause) {
-    const message = redactMessage(String(cause.message ?? cause)).slice(0, MAX_MESSAGE_LENGTH);
-    lines.push(`${cause.code ?? cause.name ?? 'Error'}: ${message}`);
+/** Counts repeated `entries` (newest first) in the newest, so that they cannot evict the others. */
+function mergeEntries(entries) {
+  const entriesByKey = new Map();
+  for (const entry of entries) {
+    const key = `${entry.scope}:${entry.message}`;
+    const newerEntry = entriesByKey.get(key);
+    const count = entry.count + (newerEntry?.count ?? 0);
+    entriesByKey.set(key, { ...(newerEntry ?? entry), count });
   }
+  return [...entriesByKey.values()].slice(0, MAX_ENTRY_COUNT);
+}
+
+/** Returns `error`, followed by its causes. */
+function listCauses(error) {
+  const causes = [];
+  for (let cause = error; cause && causes.length < MAX_CAUSE_DEPTH; cause = cause.cause) {
+    causes.push(cause);
+  }
+  return causes;
+}
+
+function serializeError(error) {
+  const lines = listCauses(error).map((cause) => {
+    const message = redactMessage(String(cause.message ?? cause)).slice(0, MAX_MESSAGE_LENGTH);
+    return `${cause.code ?? cause.name ?? 'Error'}: ${message}`;
+  });
   return lines.join('\n');
 }
 

@@ -6,6 +6,16 @@ import { MIGRATIONS } from './migrations';
 import { createResultCache } from './resultCache';
 import { trackConnection } from './trackedConnection';
 
+/** Resolves to the schema version of `databaseFile` without migrating it. A new file has 0. */
+export async function readStoredVersion(databaseFile) {
+  const connection = await databaseFile.open();
+  try {
+    return (await connection.getFirstAsync('PRAGMA user_version')).user_version;
+  } finally {
+    await connection.closeAsync();
+  }
+}
+
 /**
  * Opens and migrates the database. Every operation goes through one queue, because expo-sqlite
  * lets a concurrent query join an open transaction. A task may await nothing but its `connection`.

@@ -72,3 +72,18 @@ test('logs again after its storage has failed', async () => {
   logger.logError('test', new Error('Lost'));
   expect(await logMessage('Kept')).toBe('Error: Kept');
 });
+
+test('replaces a stored log that is damaged', async () => {
+  await storage.setItem('diagnosticsLog', '[{"at":');
+  logger = createLogger({ storage, clock });
+  await logMessage('Kept');
+  const entries = await createLogger({ storage, clock }).listEntries();
+  expect(entries.map(({ scope }) => scope).sort()).toEqual(['logger', 'test']);
+});
+
+test('does not restore entries that were cleared while they loaded', async () => {
+  await logMessage('Stored');
+  logger = createLogger({ storage, clock });
+  await logger.clearEntries();
+  expect(await logger.listEntries()).toEqual([]);
+});

@@ -5,7 +5,9 @@ import { HOUR_MS } from '../../src/domain/dates';
 import { handleAppOpen, runBackgroundRefresh } from '../../src/services/system/lifecycleService';
 import { openServiceContext } from '../../src/services/system/serviceContext';
 import { loadSnapshot } from '../../src/services/system/snapshotService';
+import { saveBlockedPeriod } from '../../src/services/unlock/limitService';
 import { createTestDevice } from '../support/testDevice';
+import { NIGHT } from '../support/unlockPolicy';
 import { addCredits, buyUnlock, relaunchApp } from '../support/userActions';
 import { createSimulatedPhone } from './simulatedPhone';
 
@@ -73,6 +75,14 @@ test('correcting a slow clock and then rebooting loses no paid time', async () =
   shiftClock(HOUR_MS);
   await rebootAndOpen();
   expect(await countUnlockedMinutes()).toBe(30);
+});
+
+test('an extension after a corrected clock and a reboot stops at quiet hours', async () => {
+  await saveBlockedPeriod(context, { ...NIGHT, startMinute: 11 * 60, endMinute: 12 * 60 });
+  await buyUnlock(context, 30);
+  shiftClock(HOUR_MS);
+  phone.reboot();
+  await expect(buyUnlock(context, 60)).rejects.toMatchObject({ code: 'BLOCKED_PERIOD' });
 });
 
 describe('after the service is stopped', () => {

@@ -1,5 +1,5 @@
 import { onboardFreeUser } from '../../dev/scenarios/setUpUser';
-import { handleAppOpen } from '../../src/services/system/lifecycleService';
+import { handleAppOpen, runBackgroundRefresh } from '../../src/services/system/lifecycleService';
 import { saveOnboardingStepIndex } from '../../src/services/system/onboardingService';
 import { setNotificationsOn } from '../../src/services/system/notificationService';
 import { deleteAllData, openServiceContext } from '../../src/services/system/serviceContext';
@@ -111,6 +111,21 @@ describe('deleting all data', () => {
     });
     await deleteAllData(await openServiceContext(adapters));
     expect(await loadOutcome(await restartProcess(context), state)).toEqual(DELETED);
+  });
+
+  test('works when the database fails to close', async () => {
+    jest.spyOn(context.database, 'close').mockRejectedValue(new Error('closeAsync failed'));
+    expect(await loadOutcome(await deleteAndReopen(context), state)).toEqual(DELETED);
+  });
+
+  test('stops a background run that starts during it', async () => {
+    const reply = deferNextCall(context.adapters.screenTime, 'clearAll');
+    const deletionPromise = deleteAllData(context);
+    const runPromise = runBackgroundRefresh(context.adapters);
+    await flushPromises();
+    reply();
+    await Promise.allSettled([deletionPromise, runPromise]);
+    expect(await loadOutcome(await openServiceContext(context.adapters), state)).toEqual(DELETED);
   });
 
   test('stops a sync in flight from writing the shield text', async () => {

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { INSTALLED_APPS } from '../../dev/fakes/installedApps';
 import { createToken } from '../../dev/fakes/fakeScreenTime';
 import { MINUTE_MS } from '../../src/domain/dates';
+import { AppError } from '../../src/domain/errors';
 import { listUnlockTotals } from '../../src/models/unlockUsageModel';
 import { handleAppOpen, runBackgroundRefresh } from '../../src/services/system/lifecycleService';
 import { setNotificationsOn } from '../../src/services/system/notificationService';
@@ -46,6 +47,15 @@ describe('with Clips and Feed locked', () => {
       await expect(buyUnlock(context, 5)).rejects.toThrow('refused');
       expect(queryBalance(context)).toBe(10);
     });
+  });
+
+  test('a voided selection that a full disk cannot record is not shown as locked', async () => {
+    context.screenTime.voidSelections();
+    jest
+      .spyOn(context.database, 'write')
+      .mockRejectedValue(new AppError('WRITE_FAILED', 'Disk full'));
+    await expect(handleAppOpen(context)).rejects.toMatchObject({ code: 'WRITE_FAILED' });
+    expect((await loadLockState()).status).toBe('shieldFailed');
   });
 
   test('no time is sold while the shield fails', async () => {

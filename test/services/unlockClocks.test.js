@@ -49,6 +49,21 @@ describe('after the system ended 240 minutes, a clock set back and a reboot', ()
     expect(isLocked()).toBe(true);
   });
 
+  test('an open that cannot read the record of the end keeps the apps locked', async () => {
+    jest
+      .spyOn(context.screenTime, 'getEnforcementStatus')
+      .mockRejectedValue(new Error('No status'));
+    await expect(relaunchApp(context)).rejects.toMatchObject({ code: 'SHIELD_FAILED' });
+    expect(isLocked()).toBe(true);
+  });
+
+  test('a purchase that cannot read the record of the end is refused', async () => {
+    jest
+      .spyOn(context.screenTime, 'getEnforcementStatus')
+      .mockRejectedValue(new Error('No status'));
+    await expect(buyUnlock(context, 5)).rejects.toMatchObject({ code: 'SHIELD_FAILED' });
+  });
+
   test('a purchase opens the apps for the minutes bought only', async () => {
     await buyUnlock(context, 5);
     expect(measureOpenMinutes()).toBe(5);

@@ -35,19 +35,21 @@ const TIMEOUTS_MS = {
 /**
  * Returns `adapters` with a timeout on every method that returns a promise. A call that exceeds it
  * rejects with `TIMEOUT`. If it succeeds afterwards, `onLateReply({ name, args })` runs, where
- * `name` is like `screenTime.shield`. Every other property access reaches the original adapter.
+ * `name` is like `screenTime.shield`; a late failure is logged. Every other property access reaches
+ * the original adapter.
  */
 export function applyAdapterTimeouts(adapters, onLateReply) {
+  const onLateFailure = (error) => adapters.logger.logError('lateReply', error);
   const entries = Object.entries(adapters).map(([adapterName, adapter]) => [
     adapterName,
     EXEMPT_ADAPTER_NAMES.includes(adapterName)
       ? adapter
-      : wrapAdapter(adapter, adapterName, onLateReply),
+      : wrapAdapter(adapter, adapterName, { onLateReply, onLateFailure }),
   ]);
   return Object.fromEntries(entries);
 }
 
-function wrapAdapter(adapter, adapterName, onLateReply) {
+function wrapAdapter(adapter, adapterName, handlers) {
   return new Proxy(adapter, {
     get(target, key) {
       const member = target[key];
@@ -56,22 +58,18 @@ function wrapAdapter(adapter, adapterName, onLateReply) {
       const timeoutMs = TIMEOUTS_MS[name] ?? TIMEOUTS_MS[adapterName] ?? DEFAULT_TIMEOUT_MS;
       return new Proxy(member, {
         apply: (method, thisArgument, args) =>
-          applyTimeout(method.apply(target, args), { name, args, timeoutMs, onLateReply }),
+          applyTimeout(method.apply(target, args), { name, args, timeoutMs, ...handlers }),
       });
     },
   });
 }
 
-function applyTimeout(result, { name, args, timeoutMs, onLateReply }) {
+function applyTimeout(result, { name, args, timeoutMs, onLateReply, onLateFailure }) {
   if (typeof result?.then !== 'function') return result;
   return pTimeout(result, {
     milliseconds: timeoutMs,
     fallback() {
-      // The caller has received `TIMEOUT`, so a late failure changes nothing.
-      result.then(
-        () => onLateReply({ name, args }),
-        () => {},
-      );
+      result.then(() => onLateReply({ name, args }), onLateFailure);
       throw new AppError('TIMEOUT', `${name} did not reply within timeoutMs=${timeoutMs}`);
     },
   });

@@ -1,10 +1,12 @@
 import { updateProfile } from '../../models/profileModel';
 import { grantDailyCredits } from '../earning/dailyGrantService';
+import { recordLockOutage } from '../history/lockOutageService';
+import { readFlag } from './flagService';
 
 const STEP_INDEX_FLAG = 'onboardingStepIndex';
 
-export async function loadOnboardingStepIndex({ flagStore }) {
-  return Number(await flagStore.getItem(STEP_INDEX_FLAG));
+export async function loadOnboardingStepIndex(context) {
+  return Number(await readFlag(context, STEP_INDEX_FLAG));
 }
 
 export function saveOnboardingStepIndex({ flagStore }, stepIndex) {
@@ -17,4 +19,5 @@ export async function completeOnboarding(context) {
     context.database.write((connection) => updateProfile(connection, { onboardingDone: true })),
     grantDailyCredits(context),
   ]);
+  await recordLockOutage(context);
 }

@@ -14,6 +14,7 @@ import {
   closeForDeletion,
   eraseFlagsAndLog,
   eraseStoredData,
+  finishVersion1Deletion,
   throwDeletionError,
 } from './deletionService';
 import { createQueryCache } from './queryCache';
@@ -86,6 +87,7 @@ function createTimedAdapters(adapters) {
 async function createServiceContext(adapters) {
   configureTimeZone(adapters.clock.getUtcOffsetMs);
   const timedAdapters = createTimedAdapters(adapters);
+  await finishVersion1Deletion(timedAdapters);
   const queryCache = createQueryCache(adapters.logger);
   const status = createStore({ ...INITIAL_LOCK_STATUS, ...createEarningStatus(adapters) });
   status.subscribe(() => queryCache.reportChanges(['status']));
@@ -118,7 +120,7 @@ async function createServiceContext(adapters) {
 
 async function ensureProfile(database, adapters) {
   if (await database.read(getProfile)) return;
-  await eraseFlagsAndLog(adapters);
+  eraseFlagsAndLog(adapters);
   const { clock } = adapters;
   await database.write((connection) =>
     insertProfile(connection, { createdAt: clock.getNowMs(), firstEarningDate: getToday(clock) }),

@@ -1,5 +1,4 @@
 import { QueryObserver } from '@tanstack/query-core';
-import pTimeout from 'p-timeout';
 
 import { SECOND_MS } from '../../domain/dates';
 import { describeShieldText } from '../../locales/describeShield';
@@ -9,6 +8,7 @@ import { syncReminder } from '../earning/reminderService';
 import { syncChangeWindowNotification } from '../unlock/changeWindowNotificationService';
 import { syncUnlockNotifications } from '../unlock/unlockNotificationService';
 import { createAppliedCalls } from './appliedCalls';
+import { resolveOrLog } from './loggedCalls';
 import { createSnapshotQuery, fetchSnapshot } from './snapshotService';
 
 const PERMISSION_WAIT_MS = SECOND_MS;
@@ -74,11 +74,10 @@ export function startSystemSync(context) {
   };
 }
 
-async function syncShieldText({ screenTime, notifier, logger }, snapshot) {
-  const permission = pTimeout(notifier.hasPermission(), { milliseconds: PERMISSION_WAIT_MS });
-  const canNotify = await permission.catch((error) => {
-    logger.logError('systemSync', error);
-    return snapshot.profile.notificationsOn;
-  });
+async function syncShieldText(context, snapshot) {
+  const { screenTime, notifier } = context;
+  const options = { scope: 'systemSync', timeoutMs: PERMISSION_WAIT_MS };
+  const hasPermission = await resolveOrLog(context, notifier.hasPermission(), options);
+  const canNotify = hasPermission ?? snapshot.profile.notificationsOn;
   await screenTime.updateShieldText({ message: describeShieldText(snapshot), canNotify });
 }

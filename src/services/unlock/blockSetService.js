@@ -4,6 +4,7 @@ import { getBlockSet, replaceBlockSet } from '../../models/blockSetModel';
 import { assertNoSourceOverlap, recordBlockSetChange } from '../earning/overlapService';
 import { removeAppsFromSources } from '../earning/sourceAppsService';
 import { measureUsageBeforeFairtime } from '../history/usageBeforeService';
+import { readFlag } from '../system/flagService';
 import { assertSelectionChangeAllowed } from './settingsService';
 import { reconcileShield } from './shieldService';
 
@@ -35,9 +36,9 @@ export async function saveBlockSet(context, token, { removesFromSources = false 
 }
 
 /** Resolves to the token that was picked during onboarding and not yet saved, or `null`. */
-export async function loadDraftToken({ flagStore, screenTime }) {
-  const token = await flagStore.getItem(DRAFT_TOKEN_FLAG);
-  return token && (await screenTime.isSelectionValid(token)) ? token : null;
+export async function loadDraftToken(context) {
+  const token = await readFlag(context, DRAFT_TOKEN_FLAG);
+  return token && (await context.screenTime.isSelectionValid(token)) ? token : null;
 }
 
 export function saveDraftToken({ flagStore }, token) {

@@ -5,16 +5,16 @@ import { loadLock } from './lockTransactions';
 import { loadUnlockInputs } from './policyTransactions';
 
 /**
- * Resolves to `{ cost, token, countedDate }` for the `request` of `purchaseUnlock`, or
- * rejects with the code of the policy's refusal. For an emergency unlock, `emergency` is the result
- * of `readClocks` at the start of the wait.
+ * Resolves to `{ cost, token, countedDate }` for `minutes` that follow the `remainingMs` of the
+ * running unlock, or rejects with the code of the policy's refusal. For an emergency unlock,
+ * `emergency` is the result of `readClocks` at the start of the wait.
  */
-export async function quotePurchase(connection, context, { minutes, emergency }) {
+export async function quotePurchase(connection, context, { minutes, emergency, remainingMs }) {
   if (!Number.isInteger(minutes)) {
     throw new AppError('INVALID_INPUT', `minutes is not an integer: ${minutes}`);
   }
   const lock = await loadLock(connection, context);
-  const inputs = await loadUnlockInputs(connection, context, lock);
+  const inputs = { ...(await loadUnlockInputs(connection, context, lock)), remainingMs };
   const wait = emergency && { waitedMs: measureWaitMs(emergency, readClocks(context.clock)) };
   const { cost, date, refusal } = evaluateUnlockPolicy(inputs, minutes, wait);
   if (refusal) throw new AppError(refusal.code, `The unlock policy refused minutes=${minutes}`);

@@ -1,18 +1,21 @@
 import pTimeout from 'p-timeout';
 
+import { getLocalDate } from '../../domain/dates';
 import { realignDeadline } from '../../domain/deadline';
 import { hasSystemLiftedShield } from '../../domain/enforcement';
 import { AppError } from '../../domain/errors';
 import { getBlockSet, setInterruptedAt } from '../../models/blockSetModel';
+import { insertOutage } from '../../models/lockOutageModel';
 import { updateSession } from '../../models/unlockSessionModel';
 import { settleAll } from '../../utils/async';
-import { getRemainingMs } from '../system/clock';
+import { recordLockOutage } from '../history/lockOutageService';
+import { getRemainingMs, getToday } from '../system/clock';
 import {
   catchAndLog,
   checkLockability,
-  inspectSession,
   readEnforcement,
   refreshBlockSetCounts,
+  verifySession,
 } from './enforcementService';
 import { closeSession, confirmPendingPurchase, refundPendingPurchase } from './sessionTransactions';
 
@@ -39,7 +42,9 @@ export function dismissInterruption({ database }) {
 export function reconcileShield(context) {
   return context
     .enqueueSystemTask(() => reconcileInsideQueue(context))
-    .finally(() => waitBriefly(context, readEnforcement(context)));
+    .finally(() =>
+      waitBriefly(context, Promise.all([readEnforcement(context), recordLockOutage(context)])),
+    );
 }
 
 /** Runs `operation` with no other shield change in progress, and reconciles if it fails. */
@@ -102,10 +107,16 @@ export function createLateReplyReconciler() {
   };
 }
 
-async function recordInterruption({ screenTime, database }) {
+async function recordInterruption({ screenTime, database, clock }) {
   const interruptedAt = await screenTime.consumeInterruption();
   if (interruptedAt === null) return;
-  await database.write((connection) => setInterruptedAt(connection, interruptedAt));
+  await database.write(async (connection) => {
+    await setInterruptedAt(connection, interruptedAt);
+    await insertOutage(connection, {
+      fromDate: getLocalDate(interruptedAt),
+      toDate: getToday(clock),
+    });
+  });
 }
 
 async function reconcileInsideQueue(context) {
@@ -129,7 +140,7 @@ async function applyStoredState(context) {
   const isLockable = await checkLockability(context, blockSet);
   if (!blockSet) return clearOrphanedShield(context);
   const token = blockSet.selectionToken;
-  const { session, remainingMs, clocks } = await inspectSession(context);
+  const { session, remainingMs, clocks } = await verifySession(context);
 
   if (remainingMs === 0) {
     // Neither step waits for the other: a full disk must not leave the apps open.

@@ -11,6 +11,7 @@ import {
   inspectSession,
   readEnforcement,
   refreshBlockSetCounts,
+  verifySession,
 } from './enforcementService';
 import { quotePurchase } from './purchaseTransactions';
 import { cancelSession, recordPurchase } from './sessionTransactions';
@@ -62,9 +63,9 @@ async function executePurchase(context, request, chargeTimer) {
   const idempotencyKey = `purchase:${purchaseId}`;
   if (await database.read((connection) => hasEntry(connection, idempotencyKey))) return false;
 
-  const { session, remainingMs, clocks } = await inspectSession(context);
+  const { session, remainingMs, clocks } = await verifySession(context);
   const { cost, token, countedDate } = await database.read((connection) =>
-    quotePurchase(connection, context, request),
+    quotePurchase(connection, context, { minutes, emergency, remainingMs }),
   );
   const deadline = createDeadline(clocks, remainingMs + minutes * MINUTE_MS);
   chargeTimer.assertNotExpired();
