@@ -1,6 +1,9 @@
+import { QueryObserver } from '@tanstack/query-core';
+
+import { HOUR_MS } from '../../src/domain/dates';
 import { getProfile, updateProfile } from '../../src/models/profileModel';
-import { fetchSnapshot } from '../../src/services/system/snapshotService';
-import { flushPromises } from '../support/faultInjection';
+import { fetchSnapshot, isSnapshotOutdated } from '../../src/services/system/snapshotService';
+import { createDeferred, flushPromises } from '../support/faultInjection';
 import { addCredits } from '../support/userActions';
 import { createFreeUser } from '../support/users';
 
@@ -47,4 +50,32 @@ test('a change reaches the shield text without a screen', async () => {
   await flushPromises();
   await flushPromises();
   expect(state.screenTime.shieldMessage).toContain('40 Credits');
+});
+
+test('a change during the first load of a query reloads it', async () => {
+  const reply = createDeferred();
+  const observer = new QueryObserver(context.queryCache.client, {
+    queryKey: ['target'],
+    meta: { topics: ['profile'] },
+    gcTime: Infinity,
+    async queryFn() {
+      const profile = await context.database.read(getProfile);
+      await reply.promise;
+      return profile.dailyUnlockTargetMin;
+    },
+  });
+  observer.subscribe(() => {});
+  await context.database.write((connection) =>
+    updateProfile(connection, { dailyUnlockTargetMin: 5 }),
+  );
+  await context.queryCache.flushChanges();
+  reply.resolve();
+  await flushPromises();
+  expect(observer.getCurrentResult().data).toBe(5);
+});
+
+test('a change of time zone outdates the snapshot', async () => {
+  const snapshot = await fetchSnapshot(context);
+  context.clock.setUtcOffset(snapshot.formats.utcOffsetMs + HOUR_MS);
+  expect(isSnapshotOutdated(context, snapshot)).toBe(true);
 });

@@ -21,6 +21,18 @@ export function createQueryCache(logger) {
   let flushTimer = null;
   let snapshotReload = Promise.resolve();
 
+  async function reloadQuery({ queryKey, state, promise }) {
+    // An invalidation restarts a running reload, but joins a first load, which predates the change.
+    if (state.data === undefined && state.fetchStatus === 'fetching') {
+      await Promise.allSettled([promise]);
+    }
+    await client.invalidateQueries({ queryKey, exact: true });
+  }
+
+  function reloadQueries(filters) {
+    return Promise.all(client.getQueryCache().findAll(filters).map(reloadQuery));
+  }
+
   /** Starts the reloads now. Resolves once the snapshot includes every reported change. */
   function flushChanges() {
     clearTimeout(flushTimer);
@@ -28,8 +40,8 @@ export function createQueryCache(logger) {
     if (changedTopics.size > 0) {
       const topics = [...changedTopics];
       changedTopics.clear();
-      snapshotReload = client.invalidateQueries({ queryKey: SNAPSHOT_QUERY_KEY });
-      client.invalidateQueries({
+      snapshotReload = reloadQueries({ queryKey: SNAPSHOT_QUERY_KEY });
+      reloadQueries({
         predicate: ({ meta }) => topics.some((topic) => meta?.topics?.includes(topic)),
       });
     }

@@ -1,3 +1,4 @@
+import { getWallTimeMs } from '../../domain/dates';
 import { areBreathworkOptionsOutdated } from '../../domain/earningPreview';
 import { evaluateProStatus } from '../../domain/entitlement';
 import { getTrustedNowMs } from '../../domain/trustedTime';
@@ -36,6 +37,7 @@ export function isSnapshotOutdated({ clock }, snapshot) {
   );
   return (
     getToday(clock) !== snapshot.today ||
+    getWallTimeMs(clocks.nowMs) - clocks.nowMs !== snapshot.formats.utcOffsetMs ||
     (snapshot.session !== null && getRemainingMs(clock, snapshot.session) === 0) ||
     proStatus.isRenewalPending !== snapshot.isRenewalPending ||
     (snapshot.earningResumesAt !== null && snapshot.earningResumesAt <= clocks.nowMs) ||

@@ -27,9 +27,11 @@ export async function readSnapshot(connection, context) {
     ...(await loadPolicySnapshot(connection, context, lock)),
     // When a date that cannot earn starts to, or `null`.
     earningResumesAt: await findEarningResumeTime(connection, context.clock),
+    // The Credits that can be spent.
     balance: await getBalance(connection),
     // `{ earned, spent }` on today's date.
     todayTotals: await getCreditTotals(connection, { fromDate: today, toDate: today }),
+    // The newest ledger entries, newest first.
     latestEntries: await listLatestEntries(connection, LATEST_ENTRY_COUNT),
     // The date on which each notice was last dismissed, by its id.
     dismissalDates: await getDismissalDates(connection),
@@ -37,6 +39,7 @@ export async function readSnapshot(connection, context) {
     formats: { ...getFormatSettings(), utcOffsetMs: getWallTimeMs(nowMs) - nowMs },
     // The state of `context.status`.
     deviceStatus: context.status.getState(),
+    // Whether screen-time access is known to be off.
     isScreenTimeOff: lock.lockState.status === 'noAccess',
   };
 }
