@@ -2,16 +2,29 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const FORBIDDEN_IMPORTS_BY_LAYER = {
-  components: ['pages', 'navigation', 'models', 'database', 'adapters'],
-  context: ['pages', 'navigation', 'components', 'models', 'database', 'adapters'],
-  pages: ['navigation', 'models', 'database', 'adapters'],
-  services: ['pages', 'navigation', 'components', 'context', 'adapters'],
-  models: ['pages', 'navigation', 'components', 'context', 'services', 'adapters'],
-  database: ['pages', 'navigation', 'components', 'context', 'services', 'models', 'adapters'],
-  adapters: ['pages', 'navigation', 'components', 'context', 'services', 'models', 'database'],
-  locales: ['pages', 'navigation', 'components', 'context', 'services', 'models', 'adapters'],
-  navigation: ['models', 'database', 'adapters'],
+// Each directory of src/ imports only itself and the directories listed here.
+const ALLOWED_IMPORTS_BY_LAYER = {
+  navigation: [
+    'pages',
+    'components',
+    'context',
+    'services',
+    'locales',
+    'styles',
+    'domain',
+    'utils',
+  ],
+  pages: ['components', 'context', 'services', 'locales', 'styles', 'domain', 'utils'],
+  components: ['context', 'services', 'locales', 'styles', 'domain', 'utils'],
+  context: ['services', 'locales', 'styles', 'domain', 'utils'],
+  services: ['models', 'database', 'locales', 'domain', 'utils'],
+  models: ['database', 'domain', 'utils'],
+  database: ['domain', 'utils'],
+  adapters: ['locales', 'styles', 'domain', 'utils'],
+  locales: ['domain', 'utils'],
+  styles: [],
+  domain: [],
+  utils: [],
 };
 
 const importZones = [
@@ -19,13 +32,15 @@ const importZones = [
     target: ['./src', './App.js', './index.js', './registerApp.js'],
     from: ['./dev', './test', './bench'],
   },
-  { target: './src/domain', from: './src', except: ['./domain'] },
-  { target: './src/utils', from: './src', except: ['./utils'] },
-  { target: './src/styles', from: './src', except: ['./styles'] },
   { target: './src/services/*/*Transactions.js', from: './src/services/*/*Service.js' },
-  ...Object.entries(FORBIDDEN_IMPORTS_BY_LAYER).map(([layer, forbiddenLayers]) => ({
+  {
+    target: './src/{navigation,pages,components,context}/**',
+    from: './src/services/*/*Transactions.js',
+  },
+  ...Object.entries(ALLOWED_IMPORTS_BY_LAYER).map(([layer, allowedLayers]) => ({
     target: `./src/${layer}`,
-    from: forbiddenLayers.map((forbiddenLayer) => `./src/${forbiddenLayer}`),
+    from: './src',
+    except: [layer, ...allowedLayers].map((allowedLayer) => `./${allowedLayer}`),
   })),
 ];
 
