@@ -1,5 +1,7 @@
 const WRITTEN_TABLE_PATTERN = /^\s*(?:INSERT INTO|REPLACE INTO|UPDATE|DELETE FROM)\s+(\w+)/;
-const TRIGGER_TABLES_BY_TABLE = { ledgerEntry: ['ledgerBalance', 'ledgerTotal'] };
+const TRIGGER_TABLES_BY_TABLE = {
+  ledgerEntry: ['ledgerBalance', 'ledgerTotal', 'ledgerTotalByMonth'],
+};
 
 /**
  * Wraps an expo-sqlite `connection` for one task. `changedTables` collects the tables in which the

@@ -17,12 +17,7 @@ async function buyHour(platform) {
 }
 
 function shiftClock(offsetMs) {
-  const { setWallTime } = user.phone.setWallTime ? user.phone : context.clock;
-  setWallTime(context.clock.getNowMs() + offsetMs);
-}
-
-function rebootPhone() {
-  (user.phone.reboot ?? context.clock.reboot)();
+  user.setWallTime(context.clock.getNowMs() + offsetMs);
 }
 
 async function openInNewProcess() {
@@ -52,13 +47,13 @@ describe.each(PLATFORMS)('on %s, 50 minutes into the use of a 60-minute unlock',
 
   test('setting the clock back and rebooting adds no time, without an open', async () => {
     shiftClock(-HOUR_MS);
-    rebootPhone();
+    user.reboot();
     expect(await measureUseMinutes()).toBe(10);
   });
 
   test('setting the clock back, rebooting and opening Fairtime adds no time', async () => {
     shiftClock(-HOUR_MS);
-    rebootPhone();
+    user.reboot();
     await openInNewProcess();
     expect(await measureUseMinutes()).toBe(10);
   });
@@ -71,7 +66,7 @@ describe.each(PLATFORMS)('on %s, 50 minutes into the use of a 60-minute unlock',
   });
 
   test('a reboot alone keeps the remaining time', async () => {
-    rebootPhone();
+    user.reboot();
     await openInNewProcess();
     expect(await measureUseMinutes()).toBe(10);
   });
@@ -88,7 +83,7 @@ describe.each(PLATFORMS)('on %s, at the start of a 60-minute unlock', (platform)
   test('a clock set back, full use and a reboot leave nothing for the next open', async () => {
     shiftClock(-8 * HOUR_MS);
     await measureUseMinutes();
-    rebootPhone();
+    user.reboot();
     await openInNewProcess();
     expect(await measureUseMinutes()).toBe(0);
   });
@@ -102,13 +97,13 @@ describe('on ios, a false burst of thresholds 2 minutes into a 60-minute unlock'
 
   test('costs no time after a reboot', async () => {
     user.phone.system.center.fireAllThresholds();
-    rebootPhone();
+    user.reboot();
     await openInNewProcess();
     expect(await measureUseMinutes()).toBe(58);
   });
 
   test('that follows a reboot costs no time once Fairtime is opened', async () => {
-    rebootPhone();
+    user.reboot();
     user.phone.system.center.fireAllThresholds();
     await openInNewProcess();
     expect(await measureUseMinutes()).toBe(58);

@@ -66,6 +66,8 @@ function createAndroidSystem(clock) {
     health,
     createToken,
     advanceTo: phone.advanceTo,
+    setWallTime: phone.setWallTime,
+    reboot: phone.reboot,
     showFairtime() {
       health.state.isInForeground = true;
       phone.openFairtime();
@@ -88,6 +90,8 @@ function createIosSystem(clock) {
     phone,
     health,
     createToken: phone.createToken,
+    setWallTime: clock.setWallTime,
+    reboot: clock.reboot,
     async advanceTo(timestampMs) {
       phone.advanceIdleMinutes((timestampMs - clock.getNowMs()) / MINUTE_MS);
       await health.runDueDeliveries();

@@ -3,7 +3,7 @@ import pTimeout from 'p-timeout';
 import { SECOND_MS } from '../../domain/dates';
 import { AppError } from '../../domain/errors';
 
-export const SHORT_TIMEOUT_MS = 5 * SECOND_MS;
+const SHORT_TIMEOUT_MS = 5 * SECOND_MS;
 export const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
 const FILE_TIMEOUT_MS = 30 * SECOND_MS;
 const WAITS_FOR_USER = Infinity;
