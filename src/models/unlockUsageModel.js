@@ -37,15 +37,6 @@ export function listUnlockTotals(connection, ranges) {
   );
 }
 
-/** Returns `{ date, minutes }` for each date of the range that has a spend, oldest first. */
-export function listDailyUnlockMinutes(connection, { fromDate, toDate }) {
-  return connection.getAllAsync(
-    `SELECT date, sum(minutes) AS minutes FROM (${COUNTED_SPENDS})
-     WHERE date BETWEEN ? AND ? GROUP BY date ORDER BY date`,
-    [fromDate, toDate],
-  );
-}
-
 /** Takes `minutes` off the latest spends, newest first, since those minutes come last. */
 export async function recordUnusedMinutes(connection, { minutes, isRefunded }) {
   let remainingMinutes = minutes;

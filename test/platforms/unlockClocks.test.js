@@ -80,6 +80,12 @@ describe.each(PLATFORMS)('on %s, at the start of a 60-minute unlock', (platform)
     expect(await measureUseMinutes()).toBe(60);
   });
 
+  test('a clock set back and a reboot do not lock early', async () => {
+    shiftClock(-20 * HOUR_MS);
+    user.reboot();
+    expect(await measureUseMinutes()).toBe(60);
+  });
+
   test('a clock set back, full use and a reboot leave nothing for the next open', async () => {
     shiftClock(-8 * HOUR_MS);
     await measureUseMinutes();

@@ -111,6 +111,17 @@ describe('a 240-minute unlock bought after an hour of uptime', () => {
     expect(await loadRemainingMinutes()).toBe(40);
   });
 
+  test('is locked after its end and a reboot, even with the status unreadable', async () => {
+    state.screenTime.schedule = null;
+    advanceMinutes(context, 240);
+    context.clock.reboot();
+    jest
+      .spyOn(context.screenTime, 'getEnforcementStatus')
+      .mockRejectedValue(new Error('No status'));
+    await relaunchApp(context);
+    expect(isLocked()).toBe(true);
+  });
+
   test('takes a smaller remainder from the system after a reboot', async () => {
     context.clock.reboot();
     const enforcement = await context.screenTime.getEnforcementStatus();
