@@ -95,6 +95,15 @@ describe.each(PLATFORMS)('on %s, at the start of a 60-minute unlock', (platform)
   });
 });
 
+test("on ios, a lower uptime shows a reboot when the boot's id is unreadable", async () => {
+  await buyHour('ios');
+  user.phone.system.isBootSessionIdReadable = false;
+  await user.runApp('Clips', 50);
+  shiftClock(-HOUR_MS);
+  user.reboot();
+  expect(await measureUseMinutes()).toBe(10);
+});
+
 describe('on ios, a false burst of thresholds 2 minutes into a 60-minute unlock', () => {
   beforeEach(async () => {
     await buyHour('ios');

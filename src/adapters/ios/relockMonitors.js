@@ -139,6 +139,9 @@ export function createRelockMonitors({ deviceActivity, monitors, clock }) {
     const earliestMs = endAt - EARLY_CALLBACK_TOLERANCE_MS;
     const uptimeMs = clock.getUptimeMs();
     const skipUntilUptimeMs = uptimeMs + earliestMs - clock.getNowMs();
+    const uptimeCondition = { skipFromUptimeMs: 0, skipUntilUptimeMs };
+    // After a reboot, only the time in use shows the end. Another id or a lower uptime proves one.
+    const sameBootCondition = { skipFromUptimeMs: uptimeMs, skipInBootId: clock.getBootId() };
     for (const [activityName, triggers] of Object.entries(getTriggersByActivity(slot))) {
       for (const { callbackName, eventName } of triggers) {
         const configureAction = (name, condition) =>
@@ -148,12 +151,10 @@ export function createRelockMonitors({ deviceActivity, monitors, clock }) {
             eventName,
             actions: [{ ...blockAction, ...condition }],
           });
-        // A lower uptime means a reboot, after which only the time in use shows the end.
-        const skipFromUptimeMs = eventName === ALL_TIME_USED_EVENT ? uptimeMs : 0;
         configureAction(callbackName, { neverTriggerBefore: new Date(earliestMs) });
         configureAction(callbackName + UPTIME_CALLBACK_SUFFIX, {
-          skipFromUptimeMs,
-          skipUntilUptimeMs,
+          ...uptimeCondition,
+          ...(eventName === ALL_TIME_USED_EVENT && sameBootCondition),
         });
       }
     }

@@ -71,12 +71,17 @@ export function createSimulatedScreenTimeSystem(clock) {
     for (const action of userDefaults.get(`actions_for_${keySuffix}`) ?? []) {
       if (action.type !== 'blockSelection') throw new Error(`Unexpected action ${action.type}`);
       if (clock.getNowMs() < action.neverTriggerBefore) continue;
-      if (uptimeMs >= action.skipFromUptimeMs && uptimeMs < action.skipUntilUptimeMs) continue;
+      const isInRange = uptimeMs >= action.skipFromUptimeMs && uptimeMs < action.skipUntilUptimeMs;
+      if (isInRange && !hasRebootedSince(action.skipInBootId)) continue;
       const token = userDefaults.get('familyActivitySelectionIds')?.[
         action.familyActivitySelectionId
       ];
       if (token) addToBlocklist(decodeSelection(token));
     }
+  }
+
+  function hasRebootedSince(bootId) {
+    return bootId !== undefined && system.isBootSessionIdReadable && bootId !== clock.getBootId();
   }
 
   function logCallback(activityName, callbackName, eventName) {
