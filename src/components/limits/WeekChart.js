@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { isNightPeriod, listPeriodParts, MINUTES_PER_DAY } from '../../domain/blockedPeriods';
 import { describePeriod } from '../../locales/describeLimits';
 import {
+  formatHour,
   formatList,
-  formatMinuteOfDay,
   formatWeekday,
   listWeekdaysInLocaleOrder,
 } from '../../locales/format';
@@ -54,7 +54,7 @@ export function WeekChart({ periods }) {
       <View style={[styles.axis, { marginLeft: dayLabelsWidth }]}>
         {AXIS_HOURS.map((hour) => (
           <ChartLabel key={hour} isCentered style={styles.axisLabel}>
-            {formatMinuteOfDay(hour * 60)}
+            {formatHour(hour)}
           </ChartLabel>
         ))}
       </View>
