@@ -1,8 +1,11 @@
 import { HOUR_MS } from '../../src/domain/dates';
-import { INSTALLED_APPS } from '../fakes/installedApps';
 import { filterSelectedApps } from '../../src/domain/selectionToken';
-import { Checkbox, Select } from './inputs';
+import { INSTALLED_APPS } from '../fakes/installedApps';
+import { Checkbox, Section, Select } from './inputs';
 
+const NONE_OPTION = 'none';
+const HUNG_METHOD_NAMES = ['shield', 'scheduleEnd', 'unshield'];
+const COVER_FAILURES = ['backgroundStart', 'overlay', 'floatingWindow'];
 const ACCESS_ERROR_CODES = [
   'PASSCODE_REQUIRED',
   'NETWORK_REQUIRED',
@@ -17,13 +20,13 @@ export function LockControls({ device: { state, adapters }, applyChange }) {
   const system = state.screenTime;
   const changeSystem = (changes) => applyChange(() => Object.assign(system, changes));
 
-  function renderOptionalSelect(key, noneLabel, options) {
+  function renderOptionalSelect(label, key, options) {
     return (
       <Select
-        label={key}
-        value={system[key] ?? noneLabel}
-        options={[noneLabel, ...options]}
-        onChange={(value) => changeSystem({ [key]: value === noneLabel ? null : value })}
+        label={label}
+        value={system[key] ?? NONE_OPTION}
+        options={[NONE_OPTION, ...options]}
+        onChange={(value) => changeSystem({ [key]: value === NONE_OPTION ? null : value })}
       />
     );
   }
@@ -36,8 +39,7 @@ export function LockControls({ device: { state, adapters }, applyChange }) {
   }
 
   return (
-    <fieldset>
-      <legend>Lock faults</legend>
+    <Section title="Lock faults">
       <Checkbox
         label="Shield fails"
         isChecked={system.failsShield}
@@ -48,17 +50,9 @@ export function LockControls({ device: { state, adapters }, applyChange }) {
         isChecked={system.isBatteryOptimized === true}
         onChange={(isBatteryOptimized) => changeSystem({ isBatteryOptimized })}
       />
-      {renderOptionalSelect('hungMethodName', 'no hung call', [
-        'shield',
-        'scheduleEnd',
-        'unshield',
-      ])}
-      {renderOptionalSelect('coverFailure', 'no cover failure', [
-        'backgroundStart',
-        'overlay',
-        'floatingWindow',
-      ])}
-      {renderOptionalSelect('accessErrorCode', 'no access error', ACCESS_ERROR_CODES)}
+      {renderOptionalSelect('Hung call', 'hungMethodName', HUNG_METHOD_NAMES)}
+      {renderOptionalSelect('Cover failure', 'coverFailure', COVER_FAILURES)}
+      {renderOptionalSelect('Access error', 'accessErrorCode', ACCESS_ERROR_CODES)}
       <button onClick={() => changeSystem({ interruptedAt: clock.getNowMs() - HOUR_MS })}>
         Interrupt locking
       </button>
@@ -67,6 +61,6 @@ export function LockControls({ device: { state, adapters }, applyChange }) {
       <button onClick={() => changeSystem({ installedApps: INSTALLED_APPS })}>
         Reinstall apps
       </button>
-    </fieldset>
+    </Section>
   );
 }

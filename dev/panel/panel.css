@@ -35,48 +35,58 @@
   margin: 0;
   font-size: 15px;
 }
-#dev-panel fieldset {
+#dev-panel header {
+  margin-bottom: 12px;
+}
+#dev-panel details {
+  border-top: 1px solid #e5e8ee;
+}
+#dev-panel summary {
+  padding: 8px 0;
+  font-weight: 700;
+  cursor: pointer;
+}
+#dev-panel .section {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 6px;
-  min-width: 0;
-  margin: 12px 0 0;
-  padding: 0;
-  border: 0;
+  gap: 6px 4px;
+  padding-bottom: 12px;
 }
-#dev-panel legend {
-  padding: 0 0 4px;
-  font-weight: 700;
+#dev-panel .field {
+  display: flex;
+  flex-basis: 100%;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
 }
-#dev-panel button,
-#dev-panel select,
-#dev-panel input[type='number'] {
-  max-width: 110px;
-  padding: 5px 8px;
+#dev-panel :where(a, button, select, input:not([type='checkbox'])) {
+  padding: 5px 6px;
   border: 1px solid #c5ccd6;
   border-radius: 8px;
   background: #f5f7fa;
   color: inherit;
   font: inherit;
+  text-decoration: none;
 }
-#dev-panel input[type='number'] {
-  width: 56px;
+#dev-panel :is(a, button):hover {
+  background: #e5e8ee;
+  cursor: pointer;
+}
+#dev-panel :is(select, input[type='number']) {
+  box-sizing: border-box;
+  width: 150px;
 }
 #dev-panel output {
   flex-basis: 100%;
   color: #566070;
 }
-#dev-panel a {
-  color: #047857;
-}
 
 @media (min-width: 760px) {
   #dev-panel {
-    top: 50%;
+    top: max(2vh, 50vh - 422px);
     right: auto;
     left: calc(50% + 50px);
-    transform: translateY(-50%);
   }
   #dev-panel .toggle {
     display: none;
@@ -84,7 +94,7 @@
   #dev-panel .controls {
     display: block;
     height: auto;
-    max-height: 96vh;
+    max-height: min(844px, 96vh);
     border-radius: 20px;
     box-shadow: none;
   }
