@@ -1,4 +1,5 @@
 const assert = require('node:assert/strict');
+const { describe } = require('node:test');
 
 const axe = require('axe-core');
 
@@ -9,6 +10,8 @@ const { setUpPhoneTests } = require('./support/phoneTests');
 const testOnPhone = setUpPhoneTests();
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
+// A screen spends much of its time waiting for transitions and for the database to be idle.
+const CONCURRENT_SCREEN_COUNT = 3;
 const MIN_TOUCH_TARGET = 44;
 // The rules that VoiceOver and TalkBack users meet too. The others concern HTML and keyboards.
 const PHONE_AXE_RULES = [
@@ -63,13 +66,15 @@ function findTextOutsideViewport(page) {
   );
 }
 
-for (const screen of SCREENS) {
-  const openPhone = (preview) => openScreen(preview, screen, { viewport: NARROW_VIEWPORT });
+describe('every screen', { concurrency: CONCURRENT_SCREEN_COUNT }, () => {
+  for (const screen of SCREENS) {
+    const openPhone = (preview) => openScreen(preview, screen, { viewport: NARROW_VIEWPORT });
 
-  testOnPhone(`${screen.name} is accessible on a narrow phone`, openPhone, async (page) => {
-    const findings = [...(await findAxeViolations(page)), ...(await findSmallTouchTargets(page))];
-    await enlargeText(page);
-    findings.push(...(await findTextOutsideViewport(page)));
-    assert.deepEqual(findings, []);
-  });
-}
+    testOnPhone(`${screen.name} is accessible on a narrow phone`, openPhone, async (page) => {
+      const findings = [...(await findAxeViolations(page)), ...(await findSmallTouchTargets(page))];
+      await enlargeText(page);
+      findings.push(...(await findTextOutsideViewport(page)));
+      assert.deepEqual(findings, []);
+    });
+  }
+});

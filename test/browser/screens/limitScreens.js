@@ -105,6 +105,17 @@ module.exports = [
   },
   { name: 'limits-commitment-waiting', scenario: 'limits', taps: REQUEST_TAPS },
   {
+    name: 'limits-home-window',
+    scenario: 'limits',
+    taps: REQUEST_TAPS,
+    async open(page) {
+      await waitForText(page, 'Withdraw request');
+      await pressControl(page, 'Back');
+      await advanceMinutes(page, MINUTES_TO_WINDOW);
+      await waitForText(page, 'You can make changes now');
+    },
+  },
+  {
     name: 'limits-commitment-open',
     scenario: 'limits',
     taps: REQUEST_TAPS,

@@ -1,6 +1,7 @@
 const IDLE_DURATION_MS = 600;
 // Longer than the interval within which the app treats two taps as a double tap.
 const TAP_INTERVAL_MS = 420;
+const DOUBLE_TAP_DISTANCE = 48;
 const TAPPABLE_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
 /** Locates the app's control whose accessible name starts with `name`. */
@@ -13,17 +14,31 @@ function findControl(page, name) {
 }
 
 /** Taps each named control in order. */
-async function pressControl(page, ...names) {
-  for (const name of names) await clickOnce(page, findControl(page, name));
+function pressControl(page, ...names) {
+  return clickInOrder(
+    page,
+    names.map((name) => findControl(page, name)),
+  );
 }
 
 function openTab(page, name) {
-  return clickOnce(page, page.getByRole('tab', { name, exact: true }));
+  return clickInOrder(page, [page.getByRole('tab', { name, exact: true })]);
 }
 
-async function clickOnce(page, locator) {
-  await locator.click();
-  await page.waitForTimeout(TAP_INTERVAL_MS);
+/** Pauses only before a click that would count as a double tap, and after the last click. */
+async function clickInOrder(page, locators) {
+  let lastClick = null;
+  for (const locator of locators) {
+    await locator.hover();
+    const box = await locator.boundingBox();
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    if (lastClick && Math.hypot(x - lastClick.x, y - lastClick.y) <= DOUBLE_TAP_DISTANCE) {
+      await page.waitForTimeout(Math.max(0, lastClick.atMs + TAP_INTERVAL_MS - Date.now()));
+    }
+    await locator.click();
+    lastClick = { x, y, atMs: Date.now() };
+  }
+  if (lastClick) await page.waitForTimeout(TAP_INTERVAL_MS);
 }
 
 /** Drags from the centre of `locator` by `offset`, in points. */
