@@ -4,15 +4,23 @@ import { subDays } from 'date-fns/subDays';
 import { PERIOD_PRESETS } from '../../src/domain/blockedPeriods';
 import { MINUTE_MS } from '../../src/domain/dates';
 import { STRICT_MODE_UNDO_MINUTES } from '../../src/domain/strictMode';
+import { handleAppOpen } from '../../src/services/system/lifecycleService';
+import { dismissNotice } from '../../src/services/system/noticeService';
 import { openServiceContext } from '../../src/services/system/serviceContext';
 import { saveBlockedPeriod, setDailyLimit } from '../../src/services/unlock/limitService';
 import { setStrictModeOn } from '../../src/services/unlock/strictModeService';
 import { insertHistory } from './insertHistory';
 import { onboardFreeUser } from './setUpUser';
-import { advanceClockTo, recordActivity, configureProUser, simulateDays } from './simulateUse';
+import {
+  addActivity,
+  advanceClockTo,
+  configureProUser,
+  simulateDays,
+  simulateToday,
+} from './simulateUse';
 
 const TODAY_ACTIVITY = {
-  stepCount: 6500,
+  stepCount: 6482,
   readingMinutes: 25,
   languageMinutes: 3,
   sleepHours: 7.25,
@@ -42,9 +50,9 @@ async function seedSimulatedUse({ adapters }, { productId, dayCount }) {
   clock.setWallTime(startOfDay(subDays(nowMs, dayCount)).getTime());
   const context = await openServiceContext(adapters);
   await configureProUser(context, productId);
+  await dismissNotice(context, 'limitsOffer');
   await simulateDays(context, dayCount);
-  advanceClockTo(clock, nowMs);
-  await recordActivity(context, TODAY_ACTIVITY);
+  await simulateToday(context, { nowMs, activity: TODAY_ACTIVITY });
 }
 
 /** The `pro` user with a 60-minute limit, Night and strict mode, which can no longer be undone. */
@@ -65,5 +73,6 @@ async function seedInsertedHistory({ adapters }, dayCount) {
   await insertHistory(await openServiceContext({ ...adapters }), dayCount);
   const context = await openServiceContext(adapters);
   await configureProUser(context, 'pro.yearly');
-  await recordActivity(context, TODAY_ACTIVITY);
+  addActivity(context, TODAY_ACTIVITY);
+  await handleAppOpen(context);
 }

@@ -52,6 +52,11 @@ test('"pro" has six weeks of earning, rule rewards and unlocks', async () => {
   expect(queryEntries(context, 'ruleId IS NOT NULL')).not.toEqual([]);
 });
 
+test('"pro" opens on what a background refresh earned', async () => {
+  const { snapshot } = await openScenario('pro');
+  expect(snapshot.awayEarnings.map(({ origin }) => origin)).toEqual(['reading', 'steps']);
+});
+
 test('"lapsed" has lost Pro, and its rules are paused', async () => {
   const { snapshot } = await openScenario('lapsed');
   expect(snapshot).toMatchObject({
