@@ -45,6 +45,12 @@ export function describeFirstDay(key, rule, today) {
   });
 }
 
+/** Returns how to resume a rule that the free plan has paused. */
+export function describeProRemedy({ isOverFreeLimit, source }) {
+  if (!isOverFreeLimit) return i18n.t('rules.remedy.needsPro');
+  return i18n.t(source.needsPro ? 'rules.remedy.freeLimitAndNeedsPro' : 'rules.remedy.freeLimit');
+}
+
 export function describeSchedule(weekdays) {
   const isSameSet = (candidate) =>
     candidate.length === weekdays.length && candidate.every((day) => weekdays.includes(day));

@@ -9,6 +9,7 @@ import { FormGuard } from '../components/LeaveGuard';
 import { NumberField } from '../components/NumberField';
 import { Page } from '../components/Page';
 import { PageTitle } from '../components/PageTitle';
+import { DeferralNotice } from '../components/rules/DeferralNotice';
 import { RuleFormNotice } from '../components/rules/RuleFormNotice';
 import { SourcePicker } from '../components/rules/SourcePicker';
 import { useDeleteRule } from '../components/rules/useDeleteRule';
@@ -98,12 +99,7 @@ export function RuleFormPage({ route }) {
         title={t(storedRule ? 'rules.form.editTitle' : 'rules.form.newTitle')}
         description={draft ? describeRule(draft) : t('rules.form.incomplete')}
       />
-      <RuleFormNotice
-        ruleId={initialRule.id}
-        draft={draft}
-        source={source}
-        proRequirement={proRequirement}
-      />
+      <RuleFormNotice ruleId={initialRule.id} source={source} proRequirement={proRequirement} />
       <SourcePicker
         sources={snapshot.sources}
         selectedId={source.id}
@@ -121,6 +117,8 @@ export function RuleFormPage({ route }) {
           field={form.reward}
         />
       </Card>
+      {/* Below the fields, so that typing an amount does not move them. */}
+      {draft && <DeferralNotice draft={draft} source={source} />}
       <WeekdayPicker weekdays={form.weekdays} onChange={form.setWeekdays} />
       {dialog}
       <FormGuard isDirty={form.isDirty} isSaved={isFinished} />

@@ -68,6 +68,17 @@ describe('the list', () => {
     expect(readGroup('Paid today')).toEqual(['Paid today']);
   });
 
+  test('shows no progress for a rule that cannot pay today', async () => {
+    await openRules(seedFreeUser, addRule({ weekdays: [1] }));
+    expect(readGroup('Not active today')).toEqual(['Not active today']);
+  });
+
+  test('after a lapse, names both changes that a newer rule on a Pro source needs', async () => {
+    const addStepsRule = addRule({ id: 'secondRule', sourceId: 'steps', threshold: 2000 });
+    await openRules(seedProUser, addRule(), addStepsRule, skipDays(32));
+    expect(screen.getByText(/^Change the rule to Breathwork and delete the older/)).toBeVisible();
+  });
+
   test('turns a rule off', async () => {
     await openRules(seedFreeUser, addRule());
     await pressControl(`Use rule: ${STORED_RULE}`, 'switch');

@@ -5,7 +5,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useAction } from '../../context/useAction';
 import { isThresholdMet, PRO_PAUSE_REASONS } from '../../domain/rules';
-import { describeFirstDay, describeRule } from '../../locales/describeRule';
+import { describeFirstDay, describeProRemedy, describeRule } from '../../locales/describeRule';
 import { describeProgress } from '../../locales/describeSource';
 import { setRuleEnabled } from '../../services/earning/ruleService';
 import { layout } from '../../styles/theme';
@@ -33,7 +33,7 @@ export function RuleCard({ rule, today, onEdit, onDelete }) {
   const isEffective = state === 'active' || state === 'paid';
   const needsPro = state === 'paused' && PRO_PAUSE_REASONS.includes(pauseReason);
   // An edit after the payment leaves a goal that today's value has nothing to do with.
-  const hasProgress = state !== 'paid' || isThresholdMet(rule, source);
+  const hasProgress = state === 'active' || (state === 'paid' && isThresholdMet(rule, source));
 
   function describeState() {
     if (state === 'deferred') return describeFirstDay('rules.state.deferred', rule, today);
@@ -86,7 +86,7 @@ export function RuleCard({ rule, today, onEdit, onDelete }) {
             }
           />
         </View>
-        {isEffective && hasProgress && <ProgressBar progress={(source.value ?? 0) / threshold} />}
+        {hasProgress && <ProgressBar progress={(source.value ?? 0) / threshold} />}
         <View accessible style={styles.status}>
           <Text
             variant="captionLabel"
@@ -95,7 +95,7 @@ export function RuleCard({ rule, today, onEdit, onDelete }) {
           >
             {describeState()}
           </Text>
-          {hasProgress && !needsPro && (
+          {hasProgress && (
             <Text variant="caption" color="textMuted" isTabular>
               {describeProgress({ value: source.value, goal: threshold, unit })}
             </Text>
@@ -103,7 +103,7 @@ export function RuleCard({ rule, today, onEdit, onDelete }) {
         </View>
         {needsPro && (
           <Text variant="caption" color="textMuted">
-            {t(`rules.pausedHint.${pauseReason}`)}
+            {describeProRemedy({ isOverFreeLimit: pauseReason === 'freeLimit', source })}
           </Text>
         )}
       </View>

@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenPaywall } from '../../context/ProGateContext';
 import { useSnapshot } from '../../context/SnapshotContext';
-import { chooseMinStartDate, findDeferralReason } from '../../domain/rules';
-import { describeFirstDay } from '../../locales/describeRule';
+import { describeProRemedy } from '../../locales/describeRule';
 import { Banner } from '../Banner';
 
-/** Says what will keep the rule in the form from paying today, if anything. */
-export function RuleFormNotice({ ruleId, draft, source, proRequirement }) {
+/** Says why the rule in the form needs Pro or is paused. */
+export function RuleFormNotice({ ruleId, source, proRequirement }) {
   const { t } = useTranslation();
   const openPaywall = useOpenPaywall();
-  const { today, rules, earningInputs } = useSnapshot();
+  const { rules } = useSnapshot();
   const storedRule = rules.find(({ id }) => id === ruleId);
 
   if (proRequirement)
@@ -18,21 +17,15 @@ export function RuleFormNotice({ ruleId, draft, source, proRequirement }) {
 
   const isOverFreeLimit = storedRule?.pauseReason === 'freeLimit';
   if (isOverFreeLimit || source.needsPro) {
-    const message = t(`rules.pausedHint.${isOverFreeLimit ? 'freeLimit' : 'needsPro'}`);
+    const title = t(`rules.paused.${isOverFreeLimit ? 'freeLimit' : 'needsPro'}`);
+    const message = describeProRemedy({ isOverFreeLimit, source });
     const actions = [{ label: t('paywall.banner.renew'), onPress: () => openPaywall('rules') }];
-    return <Banner title={t('rules.form.paused')} message={message} actions={actions} />;
+    return <Banner title={title} message={message} actions={actions} />;
   }
 
   if (source.accessError || source.needsApps) {
     const message = t(`rules.form.willPause.${source.accessError ? 'access' : 'needsApps'}`);
     return <Banner tone="info" message={message} />;
   }
-
-  if (!draft || ['off', 'paid'].includes(storedRule?.state)) return null;
-  const minStartDate = storedRule ? storedRule.minStartDate : chooseMinStartDate(earningInputs);
-  const reason = findDeferralReason({ ...draft, minStartDate }, source, today);
-  if (!reason) return null;
-  return (
-    <Banner tone="info" message={describeFirstDay(`rules.form.deferral.${reason}`, draft, today)} />
-  );
+  return null;
 }
