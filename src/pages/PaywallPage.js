@@ -11,6 +11,7 @@ import { Page } from '../components/Page';
 import { FeatureCard } from '../components/paywall/FeatureCard';
 import { LegalLinks } from '../components/paywall/LegalLinks';
 import { PlanOption } from '../components/paywall/PlanOption';
+import { RenewalNotice } from '../components/paywall/RenewalNotice';
 import { SourcePotential } from '../components/paywall/SourcePotential';
 import { useInterruptedAction } from '../components/paywall/useInterruptedAction';
 import { useReconnection } from '../components/paywall/useReconnection';
@@ -91,8 +92,9 @@ export function PaywallPage({ navigation, route }) {
 
   return (
     <Page toolbar={toolbar} footer={footer}>
-      <FeatureCard reason={route.params.reason} />
+      <RenewalNotice />
       {route.params.sourceId && <SourcePotential sourceId={route.params.sourceId} />}
+      <FeatureCard reason={route.params.reason} />
       {!plansQuery.data && !plansError && <LoadingView />}
       {plans.length > 0 && (
         <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.plans}>

@@ -6,7 +6,7 @@ import { openSource, pressSubscribe, toggleApps } from '../support/ui/flows';
 import { pressControl } from '../support/ui/gestures';
 import { getButton, getHeading } from '../support/ui/queries';
 import { launchApp } from '../support/ui/renderApp';
-import { recordSteps, seedFreeUser } from '../support/ui/seeds';
+import { recordSteps, seedFreeUser, seedProUser, skipDays } from '../support/ui/seeds';
 import { advanceTimers, finishTransitions, cycleAppState } from '../support/ui/systemEvents';
 
 const getSourceSwitch = (name) => screen.getByRole('switch', { name: `Earn from ${name}` });
@@ -170,5 +170,22 @@ describe('Paywall', () => {
 
     await pressControl('Back');
     expect(getSourceSwitch('Steps')).toBeChecked();
+  });
+});
+
+describe('the Paywall after an expiry', () => {
+  const WARNING_TEXT = /^If your subscription renewed, don’t subscribe again/;
+  const failStore = (context, { state }) => (state.billing.outcome = 'unavailable');
+
+  test('warns against subscribing again while the renewal is unconfirmed', async () => {
+    await launchSourceDetail('Steps', seedProUser, skipDays(32), failStore);
+    await pressControl('Turn on');
+    expect(screen.getByText(WARNING_TEXT)).toBeVisible();
+  });
+
+  test('has no such warning once the store has confirmed the lapse', async () => {
+    await launchSourceDetail('Steps', seedProUser, skipDays(32));
+    await pressControl('Turn on');
+    expect(screen.queryByText(WARNING_TEXT)).toBeNull();
   });
 });
