@@ -32,7 +32,8 @@ export function describeEnablingPreview(source, snapshot) {
     target: formatCredits(snapshot.dailyTarget),
     share: formatCredits(source.goalCredits),
   });
-  return { share, today: describeTodayPreview(source, snapshot) };
+  // The apps that the user has yet to choose decide the baseline, and so today's amount.
+  return { share, today: source.needsApps ? null : describeTodayPreview(source, snapshot) };
 }
 
 function describeTodayPreview(source, { earningInputs, hasLapsed }) {

@@ -5,6 +5,7 @@ import { ListCard } from '../components/Card';
 import { AccessErrorBanner } from '../components/earn/AccessErrorBanner';
 import { BreathworkCard } from '../components/earn/BreathworkCard';
 import { SourceRow } from '../components/earn/SourceRow';
+import { TodayCard } from '../components/earn/TodayCard';
 import { useReadWhileShown } from '../components/earn/useReadWhileShown';
 import { Page } from '../components/Page';
 import { PageTitle } from '../components/PageTitle';
@@ -20,7 +21,7 @@ import {
 } from '../domain/sources';
 import { formatCredits } from '../locales/format';
 
-export function EarnPage() {
+export function EarnPage({ navigation }) {
   const { t } = useTranslation();
   const { sources, earningSources, isPro, isAtDailyMaximum, dailyMaximum } = useSnapshot();
   const openPaywall = useOpenPaywall();
@@ -29,6 +30,9 @@ export function EarnPage() {
     (source) => isReadableSource(source) && !earningSources.some(({ id }) => id === source.id),
   );
   useReadWhileShown(unreadSources.map(({ id }) => id));
+  const breathwork = sources.find(({ id }) => id === BREATHWORK_SOURCE_ID);
+  // The page leads with what earns, so breathwork goes last once other sources have replaced it.
+  const isBreathworkReplaced = !breathwork.enabled && sources.some((source) => source.enabled);
 
   return (
     <Page isTab>
@@ -40,7 +44,7 @@ export function EarnPage() {
           message={t('earn.dailyMaximum', { credits: formatCredits(dailyMaximum) })}
         />
       )}
-      <BreathworkCard source={sources.find(({ id }) => id === BREATHWORK_SOURCE_ID)} />
+      {isBreathworkReplaced ? <TodayCard /> : <BreathworkCard source={breathwork} />}
       {!isPro && (
         <ListCard>
           <Row
@@ -53,6 +57,19 @@ export function EarnPage() {
       )}
       <SourceGroup title={t('earn.appTimeGroup')} sources={sources.filter(isAppTimeSource)} />
       <SourceGroup title={t('earn.healthGroup')} sources={sources.filter(isHealthSource)} />
+      {isBreathworkReplaced && (
+        <>
+          <SectionHeader title={t('earn.breathworkGroup')} />
+          <ListCard>
+            <SourceRow source={breathwork} />
+            <Row
+              icon="play"
+              title={t('earn.breathwork.start')}
+              onPress={() => navigation.navigate('Breathwork')}
+            />
+          </ListCard>
+        </>
+      )}
     </Page>
   );
 }

@@ -44,7 +44,11 @@ describe('set-up', () => {
   test('says when the source is off', async () => {
     await openSetup(disableBreathwork);
     expect(screen.getByText(/^Breathwork is off as a source/)).toBeVisible();
-    expect(readGroup('5 min')).toContain('+0 cr');
+  });
+
+  test('does not promise a reward when no length pays', async () => {
+    await openSetup(disableBreathwork);
+    expect(screen.queryByText(/Stay until the end to earn|^\+0 cr$/)).toBeNull();
   });
 
   test('turns a disabled source on', async () => {

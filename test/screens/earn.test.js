@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { setSourceGoal } from '../../src/services/earning/sourceService';
+import { setSourceEnabled, setSourceGoal } from '../../src/services/earning/sourceService';
 import { pressControl } from '../support/ui/gestures';
 import { getButton, getHeading, queryButton, readGroup } from '../support/ui/queries';
 import { launchApp } from '../support/ui/renderApp';
@@ -83,6 +83,40 @@ describe('Earn for a Pro user', () => {
     await pressControl('Allow health access');
     expect(screen.getByText(/^Access is still off/)).toBeVisible();
   });
+});
+
+describe('Earn with breathwork replaced by other sources', () => {
+  const disableBreathwork = (context) => setSourceEnabled(context, 'breathwork', false);
+  // Breathwork pays 30 as one of two sources, and Steps then 60 as the only one.
+  const SEEDS = [
+    seedProUser,
+    enableSteps,
+    finishBreathwork(5),
+    disableBreathwork,
+    recordSteps(7000),
+  ];
+
+  test('leads with the sum that the sources have paid', async () => {
+    await launchEarn(...SEEDS);
+    expect(readGroup('of 60 Credits')).toEqual(['90', 'of 60 Credits']);
+  });
+
+  test('shows what a source paid before it was turned off', async () => {
+    await launchEarn(...SEEDS);
+    expect(readGroup('Breathwork')).toContain('30 cr · Off');
+  });
+
+  test('still starts a breathwork session', async () => {
+    await launchEarn(...SEEDS);
+    await pressControl('Start breathwork');
+    expect(getButton('Start')).toBeVisible();
+  });
+});
+
+test("Home's breathwork row opens the session", async () => {
+  await launchApp(seedFreeUser);
+  await pressControl(/^Breathwork/);
+  expect(getButton('Start')).toBeVisible();
 });
 
 describe('the breathwork card', () => {

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { createToken } from '../../dev/fakes/fakeScreenTime';
+import { removeAppsFromSources } from '../../src/services/earning/sourceAppsService';
 import { setSourceGoal } from '../../src/services/earning/sourceService';
 import { saveConversionRate } from '../../src/services/earning/targetService';
+import { handleAppOpen } from '../../src/services/system/lifecycleService';
 import { dragSlider, pressControl, typeText } from '../support/ui/gestures';
 import { getHeading, readGroup } from '../support/ui/queries';
 import { launchApp } from '../support/ui/renderApp';
@@ -80,8 +83,15 @@ describe('the preview of turning a source on', () => {
   test('names the share of the target', async () => {
     await launchSourceDetail('Reading', seedProUser);
     expect(
-      screen.getByText(/2 sources share .* 60 Credits, which is 30 Credits for each/),
+      screen.getByText(/2 sources share .* 60 Credits. Each earns 30 Credits at its goal/),
     ).toBeVisible();
+  });
+
+  test('promises no amount for today before the apps are chosen', async () => {
+    const removeApps = (context) => removeAppsFromSources(context, createToken('Books'));
+    const seeds = [seedProUser, enableReading, recordReading(12), handleAppOpen, removeApps];
+    await launchSourceDetail('Reading', ...seeds);
+    expect(screen.queryByText(/^Today.* adds/)).toBeNull();
   });
 
   test('after a lapse, says what a renewal pays from all sources', async () => {

@@ -7,11 +7,14 @@ const parseNumber = (text) => Number(text.replaceAll(',', ''));
 
 test.each([
   ['steps', 7000, 3500, 30, '175 steps earn 1 Credit'],
-  ['steps', 7000, 3500, 60, '87.5 steps earn 1 Credit'],
+  ['steps', 7000, 3500, 60, '175 steps earn 2 Credits'],
   ['steps', 7000, 6000, 30, '133 steps earn 1 Credit'],
   ['min', 5, 2.5, 60, '1 min earns 16 Credits'],
   ['min', 20, 10, 15, '1 min earns 1 Credit'],
   ['min', 60, 30, 15, '3 min earn 1 Credit'],
+  ['min', 15, 7.5, 30, '3 min earn 8 Credits'],
+  ['min', 60, 30, 30, '3 min earn 2 Credits'],
+  ['min', 20, 14, 20, '1 min earns 1.54 Credits'],
   ['h', 7, 7, 30, '1 hour earns 8.6 Credits'],
 ])(
   'a goal in %s of %d, baseline %d and target %d read "%s"',

@@ -23,19 +23,21 @@ export function BreathworkSetup({ initialLengthMin, onStart }) {
   const { breathworkOptions } = useSnapshot();
   const [selectedLengthMin, setSelectedLengthMin] = useState(initialLengthMin);
   const selectedOption = breathworkOptions.find(({ lengthMin }) => lengthMin === selectedLengthMin);
+  const hasReward = breathworkOptions.some(({ credits }) => credits > 0);
 
   return (
     <BreathworkLayout
       orb={<BreathOrb />}
       title={t('sources.breathwork.name')}
-      message={t('breathwork.intro')}
+      message={t(hasReward ? 'breathwork.intro' : 'breathwork.introWithoutReward')}
     >
-      <RewardNotice option={selectedOption} />
+      <RewardNotice option={selectedOption} hasReward={hasReward} />
       <ChipGroup label={t('breathwork.length')}>
         {breathworkOptions.map((option) => (
           <LengthOption
             key={option.lengthMin}
             option={option}
+            showsCredits={hasReward}
             isSelected={option === selectedOption}
             onPress={() => setSelectedLengthMin(option.lengthMin)}
           />
@@ -51,7 +53,7 @@ export function BreathworkSetup({ initialLengthMin, onStart }) {
 }
 
 /** Explains why `option` pays nothing, or pays on another date. */
-function RewardNotice({ option }) {
+function RewardNotice({ option, hasReward }) {
   const { t } = useTranslation();
   const snapshot = useSnapshot();
   const { runAction } = useAction();
@@ -62,6 +64,7 @@ function RewardNotice({ option }) {
   if (!source.enabled) {
     return (
       <Banner
+        tone="info"
         message={t('breathwork.sourceOff', { count: source.shareCount })}
         actions={[{ label: t('source.turnOn'), onPress: enableBreathwork }]}
       />
@@ -70,13 +73,13 @@ function RewardNotice({ option }) {
   if (option.endDate !== snapshot.today) {
     return <Banner tone="info" icon="moon" message={t('breathwork.endsTomorrow')} />;
   }
-  if (snapshot.breathworkOptions.some(({ credits }) => credits > 0)) return null;
+  if (hasReward) return null;
   const quantity = formatDuration(source.valueToNextCredit);
   const key = canEarnMore(source, snapshot) ? 'breathwork.laterReward' : 'breathwork.maximum';
   return <Banner tone="info" message={t(key, { quantity })} />;
 }
 
-function LengthOption({ option, isSelected, onPress }) {
+function LengthOption({ option, showsCredits, isSelected, onPress }) {
   const { t } = useTranslation();
   const color = isSelected ? brandColors.navy : brandColors.onGradient;
   return (
@@ -89,9 +92,11 @@ function LengthOption({ option, isSelected, onPress }) {
       <Text variant="subheading" color={color} isCentered>
         {formatDuration(option.lengthMin)}
       </Text>
-      <Text variant="secondary" color={color} isCentered>
-        {t('common.shortCredits', { amount: formatSignedNumber(option.credits) })}
-      </Text>
+      {showsCredits && (
+        <Text variant="secondary" color={color} isCentered>
+          {t('common.shortCredits', { amount: formatSignedNumber(option.credits) })}
+        </Text>
+      )}
     </Touchable>
   );
 }

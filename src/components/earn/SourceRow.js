@@ -34,7 +34,7 @@ export function SourceRow({ source }) {
       icon={ORIGIN_ICONS[id]}
       title={getSourceName(id)}
       subtitle={warning ?? describeToday()}
-      subtitleColor={warning ? 'warning' : 'textMuted'}
+      subtitleColor={warning && enabled ? 'warning' : 'textMuted'}
       trailing={
         <View style={styles.trailing}>
           <SourceBadge source={source} />
@@ -45,7 +45,11 @@ export function SourceRow({ source }) {
       onPress={() => navigation.navigate('SourceDetail', { sourceId: id })}
     >
       {enabled && <ProgressBar progress={(value ?? 0) / goal} markPosition={startValue / goal} />}
-      <Text variant="captionLabel" color={enabled || needsPro ? 'accentText' : 'textMuted'}>
+      <Text
+        variant="captionLabel"
+        color={enabled || needsPro ? 'accentText' : 'textMuted'}
+        style={!enabled && styles.rateWithoutBar}
+      >
         {describeRate(source)}
       </Text>
     </Row>
@@ -56,13 +60,16 @@ function SourceBadge({ source }) {
   const { t } = useTranslation();
   if (source.needsPro) return <Pill icon="lock-closed" label={t('common.pro')} />;
   const credits = t('common.shortCredits', { amount: formatNumber(source.paidCredits) });
+  const offLabel =
+    source.paidCredits > 0 ? t('earn.offAfterPayment', { credits }) : t('common.off');
   return (
     <Text variant="secondaryLabel" color={source.enabled ? 'accentText' : 'textMuted'} isTabular>
-      {source.enabled ? credits : t('common.off')}
+      {source.enabled ? credits : offLabel}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: 'auto' },
+  rateWithoutBar: { marginTop: -5 },
 });

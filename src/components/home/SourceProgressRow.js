@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { BREATHWORK_SOURCE_ID } from '../../domain/sources';
 import {
   describeProgress,
   describeSourceWarning,
@@ -18,6 +19,12 @@ export function SourceProgressRow({ source, snapshot }) {
   const navigation = useNavigation();
   const { id, value, goal, startValue, paidCredits } = source;
   const warning = describeSourceWarning(source, snapshot);
+
+  function openSource() {
+    if (id === BREATHWORK_SOURCE_ID) navigation.navigate('Breathwork');
+    else navigation.navigate('SourceDetail', { sourceId: id });
+  }
+
   return (
     <Row
       icon={ORIGIN_ICONS[id]}
@@ -35,7 +42,7 @@ export function SourceProgressRow({ source, snapshot }) {
         </Text>
       }
       hasChevron={false}
-      onPress={() => navigation.navigate('SourceDetail', { sourceId: id })}
+      onPress={openSource}
     >
       <ProgressBar progress={(value ?? 0) / goal} markPosition={startValue / goal} />
       <Text variant="caption" color={warning ? 'warning' : 'textMuted'}>

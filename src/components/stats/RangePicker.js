@@ -26,5 +26,5 @@ export function RangePicker({ range, isPro, onChange }) {
 
 const useStyles = createThemedStyles((colors) => ({
   group: { gap: 0, padding: 4, borderRadius: 27, backgroundColor: colors.surface },
-  chip: { flexBasis: 0, paddingHorizontal: 4 },
+  chip: { minWidth: '26%', paddingHorizontal: 4 },
 }));

@@ -8,6 +8,7 @@ const {
   waitForText,
 } = require('../support/actions');
 
+const MINUTES_TO_MIDNIGHT = 5 * 60 + 45;
 const ONBOARDING_TAPS = ['Continue', 'Continue', 'Continue', 'Allow screen-time access'];
 
 /** Runs in the page. Records 14 days of 14,000 steps, and three recorders today. */
@@ -139,6 +140,13 @@ module.exports = [
   },
   { name: 'breathwork-setup', scenario: 'free', tab: 'Earn', taps: ['Start breathwork'] },
   { name: 'breathwork-source-off', scenario: 'pro', tab: 'Earn', taps: ['Start breathwork'] },
+  {
+    name: 'breathwork-before-midnight',
+    scenario: 'free',
+    tab: 'Earn',
+    taps: ['Start breathwork'],
+    open: (page) => advanceMinutes(page, MINUTES_TO_MIDNIGHT - 2),
+  },
   {
     name: 'breathwork-guide',
     scenario: 'free',

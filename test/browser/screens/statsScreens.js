@@ -1,4 +1,5 @@
 const {
+  advanceMinutes,
   changeDevice,
   fillField,
   openTab,
@@ -7,6 +8,7 @@ const {
 } = require('../support/actions');
 
 const DAY_MS = 86_400_000;
+const MINUTES_TO_NIGHT = 5 * 60 + 15;
 const APP_LIST_TAPS = ['2 apps locked', 'Change selection'];
 
 function advanceDays(page, dayCount) {
@@ -71,6 +73,23 @@ module.exports = [
       await pressControl(page, 'See all');
       await waitForText(page, 'Carried from earlier days');
     },
+  },
+  {
+    name: 'activity-added-and-urgent',
+    scenario: 'limits',
+    async open(page) {
+      await advanceMinutes(page, MINUTES_TO_NIGHT);
+      await pressControl(page, 'Quiet hours', 'Something urgent');
+      await advanceMinutes(page, 1);
+      await pressControl(page, 'Unlock 5 min', 'See all');
+      await waitForText(page, 'Urgent unlock');
+    },
+  },
+  {
+    name: 'picker-list-source',
+    scenario: 'pro',
+    tab: 'Earn',
+    taps: ['Reading', '2 apps count'],
   },
   {
     name: 'picker-list-search',
