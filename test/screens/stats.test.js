@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { insertHistory } from '../../dev/scenarios/insertHistory';
 import { saveUsageBeforeFairtime } from '../../src/services/history/usageBeforeService';
+import { handleAppOpen } from '../../src/services/system/lifecycleService';
 import { confirmUnlock, pressSubscribe } from '../support/ui/flows';
 import { pressControl, sendEvent, typeText } from '../support/ui/gestures';
 import { getHeading, queryButton, readGroup } from '../support/ui/queries';
@@ -40,6 +41,28 @@ function readAxis(chartIndex) {
     .getAllByText(/\d/, HIDDEN)
     .map((label) => label.props.children);
 }
+
+function revokeAccess(context) {
+  context.screenTime.setAccess(false);
+  return handleAppOpen(context);
+}
+
+describe('a day on which the lock was off', () => {
+  test('is named on the average card', async () => {
+    await openStats(...ACTIVE_YESTERDAY, revokeAccess);
+    expect(screen.getByText('Leaves out 1 day when the lock was off')).toBeVisible();
+  });
+
+  test('is not shown as a day without unlocks', async () => {
+    await openStats(...ACTIVE_YESTERDAY, revokeAccess);
+    expect(screen.getByText('Not counted: the lock was off')).toBeVisible();
+  });
+
+  test('gives no average when the range has no other day', async () => {
+    await openStats(seedFreeUser, revokeAccess, skipDays(2));
+    expect(screen.getByText('No average yet')).toBeVisible();
+  });
+});
 
 describe('the average day', () => {
   test.each([

@@ -37,6 +37,26 @@ module.exports = [
       await waitForText(page, 'Use before Fairtime');
     },
   },
+  {
+    name: 'stats-lock-off',
+    scenario: 'pro',
+    tab: 'Stats',
+    async open(page) {
+      await advanceDays(page, 1);
+      await changeDevice(page, ({ adapters }) => adapters.screenTime.setAccess(false));
+      await advanceDays(page, 1);
+      await waitForText(page, 'Leaves out 2 days');
+    },
+  },
+  {
+    name: 'stats-no-average',
+    scenario: 'denied',
+    tab: 'Stats',
+    async open(page) {
+      await advanceDays(page, 2);
+      await waitForText(page, 'No average yet');
+    },
+  },
   { name: 'stats-free', scenario: 'lapsed', tab: 'Stats' },
   { name: 'stats-week', scenario: 'pro', tab: 'Stats' },
   {
