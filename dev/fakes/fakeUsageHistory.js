@@ -9,6 +9,7 @@ const DAILY_MINUTES_BY_LABEL = {
   'Word Grid': [9, 11, 7, 8, 12, 6, 10],
   Mail: [12, 10, 14, 9, 8, 1, 2],
   Headlines: [6, 7, 4, 8, 5, 3, 9],
+  Longform: [5, 7, 0, 6, 4, 3, 3],
   Maps: [0, 14, 0, 0, 3, 18, 0],
   Snapshots: [2, 0, 5, 3, 6, 8, 4],
   Bank: [0, 0, 4, 0, 3, 0, 0],

@@ -22,11 +22,13 @@ import { SearchableAppList } from './SearchableAppList';
 /**
  * The searchable list of installed apps. `appsQuery` is the query result that loads them. The list
  * also waits for `dailyAverages`, so that "Most used" never moves a row that is about to be tapped.
+ * "Most used" leaves out the apps of `ineligibleToken`, which the caller would refuse.
  */
 export function AppListPicker({
   appsQuery,
   dailyAverages,
   initialSelection,
+  ineligibleToken,
   purpose,
   onDone,
   onCancel,
@@ -35,8 +37,11 @@ export function AppListPicker({
   const [selection, setSelection] = useState(initialSelection);
   const { data: installedApps, error, refetch } = appsQuery;
   const apps = useMemo(
-    () => (installedApps && dailyAverages ? indexApps(installedApps, dailyAverages) : null),
-    [installedApps, dailyAverages],
+    () =>
+      installedApps && dailyAverages
+        ? indexApps(installedApps, dailyAverages, ineligibleToken)
+        : null,
+    [installedApps, dailyAverages, ineligibleToken],
   );
 
   function describeSelection() {

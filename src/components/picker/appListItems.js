@@ -1,4 +1,9 @@
-import { getDailyMinutes, normalizeSearchText } from '../../domain/appSelection';
+import {
+  createSelectionPredicate,
+  getDailyMinutes,
+  normalizeSearchText,
+} from '../../domain/appSelection';
+import { parseSelection } from '../../domain/selectionToken';
 
 export const OTHER_CATEGORY = 'other';
 
@@ -17,12 +22,14 @@ const CATEGORY_ORDER = [
   OTHER_CATEGORY,
 ];
 
-/** Adds each app's `searchText` and `dailyMinutes`. */
-export function indexApps(apps, dailyAverages) {
+/** Adds each app's `searchText`, `dailyMinutes`, and `isEligible`: false in `ineligibleToken`. */
+export function indexApps(apps, dailyAverages, ineligibleToken) {
+  const isIneligible = createSelectionPredicate(parseSelection(ineligibleToken));
   return apps.map((app) => ({
     ...app,
     searchText: normalizeSearchText(app.label),
     dailyMinutes: getDailyMinutes(app, dailyAverages),
+    isEligible: !isIneligible(app),
   }));
 }
 
@@ -48,7 +55,7 @@ export function searchApps(indexedApps, searchText) {
 
 function listMostUsedItems(indexedApps) {
   const apps = indexedApps
-    .filter((app) => app.dailyMinutes > 0)
+    .filter((app) => app.isEligible && app.dailyMinutes > 0)
     .sort((first, second) => second.dailyMinutes - first.dailyMinutes)
     .slice(0, MOST_USED_COUNT);
   if (apps.length === 0) return [];

@@ -1,3 +1,4 @@
+import { useSnapshot } from '../../context/SnapshotContext';
 import { useServiceQuery } from '../../context/useServiceQuery';
 import {
   filterSelectedApps,
@@ -19,11 +20,13 @@ function useInstalledApps() {
 
 function PickerView({ token, purpose, onDone, onCancel }) {
   const { data: dailyAverages } = useServiceQuery(['dailyAverages'], loadDailyAverages);
+  const { blockSet } = useSnapshot();
   return (
     <AppListPicker
       appsQuery={useInstalledApps()}
       dailyAverages={dailyAverages}
       initialSelection={parseSelection(token)}
+      ineligibleToken={purpose === 'earn' ? blockSet?.selectionToken : null}
       purpose={purpose}
       onDone={(selection) => onDone(serializeSelection(selection))}
       onCancel={onCancel}

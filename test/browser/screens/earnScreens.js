@@ -122,7 +122,11 @@ module.exports = [
     name: 'source-conflict',
     scenario: 'pro',
     tab: 'Earn',
-    taps: ['Deep work', 'Choose apps and turn on', 'Clips', 'Done'],
+    taps: ['Deep work', 'Choose apps and turn on'],
+    async open(page) {
+      await fillField(page, 'Search apps', 'Clips');
+      await pressControl(page, 'Clips', 'Done');
+    },
   },
   {
     name: 'source-stale',
