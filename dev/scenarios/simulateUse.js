@@ -20,8 +20,8 @@ const READING_MINUTES = [12, 18, 0, 16, 22, 14, 9, 20, 30, 11, 17];
 const LANGUAGE_MINUTES = [15, 8, 12, 18, 5];
 const SLEEP_HOURS = [6.5, 7.25, 7.5];
 const MINUTE_OFFSETS = [12, 41, 5, 27, 53, 19, 34, 8];
-// The minutes of a day's two unlocks, where 0 is none. Use falls after the first weeks.
-const HEAVY_USE_DAY_COUNT = 36;
+// The minutes of a day's two unlocks, where 0 is none. Use falls in the last days.
+const LIGHT_USE_DAY_COUNT = 6;
 const HEAVY_UNLOCK_MINUTES = [
   [30, 25],
   [20, 35],
@@ -92,7 +92,7 @@ export async function simulateDays(context, dayCount) {
     const advanceToHour = (hour) =>
       advanceClockTo(context.clock, startMs + hour * HOUR_MS + offsetMs);
     const unlockMinutes =
-      dayIndex < HEAVY_USE_DAY_COUNT ? HEAVY_UNLOCK_MINUTES : LIGHT_UNLOCK_MINUTES;
+      dayIndex < dayCount - LIGHT_USE_DAY_COUNT ? HEAVY_UNLOCK_MINUTES : LIGHT_UNLOCK_MINUTES;
     const [firstMinutes, secondMinutes] = pickValue(unlockMinutes, dayIndex);
 
     advanceToHour(7);
