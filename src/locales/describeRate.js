@@ -27,6 +27,14 @@ export function describeRate({ ratePerUnit, unit, maxCredits }) {
   return i18n.t(`earn.rate.${unit}`, { ...createCountValues(unitCount), credits });
 }
 
+/** Returns, for example, "1 min earns 2 Credits after 5 min". */
+export function describeRateWithStart(source) {
+  return i18n.t('earn.rateWithStart', {
+    rate: describeRate(source),
+    start: formatFormulaQuantity(source.startValue, source.unit),
+  });
+}
+
 function createCountValues(count) {
   return { count, amount: formatNumber(count, MAX_RATE_DECIMAL_COUNT) };
 }

@@ -69,7 +69,7 @@ describe('Earn for a Pro user', () => {
       'Reading',
       '12 / 20 min today',
       '14 cr',
-      '1 min earns 2 Credits',
+      '1 min earns 2 Credits after 5 min',
     ]);
   });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSnapshot } from '../../context/SnapshotContext';
-import { describeRate } from '../../locales/describeRate';
+import { describeRate, describeRateWithStart } from '../../locales/describeRate';
 import {
   describeProgress,
   describeSourceWarning,
@@ -50,7 +50,7 @@ export function SourceRow({ source }) {
         color={enabled || needsPro ? 'accentText' : 'textMuted'}
         style={!enabled && styles.rateWithoutBar}
       >
-        {describeRate(source)}
+        {enabled ? describeRateWithStart(source) : describeRate(source)}
       </Text>
     </Row>
   );

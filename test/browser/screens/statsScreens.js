@@ -44,6 +44,7 @@ module.exports = [
     async open(page) {
       await advanceDays(page, 1);
       await changeDevice(page, ({ adapters }) => adapters.screenTime.setAccess(false));
+      await waitForText(page, 'Leaves out 1 day');
       await advanceDays(page, 1);
       await waitForText(page, 'Leaves out 2 days');
     },
