@@ -13,7 +13,9 @@ export function describePaymentDifference(source, day) {
   if (!day.isTodayOpen) return i18n.t('source.payment.dateClosed', amounts);
   if (!day.isAtDailyMaximum) return null;
   const maximum = formatCredits(day.dailyMaximum);
-  return i18n.t('source.payment.dailyMaximum', { ...amounts, maximum });
+  const totalCredits = day.sources.reduce((total, other) => total + other.paidCredits, 0);
+  const others = formatCredits(totalCredits - paidCredits);
+  return i18n.t('source.payment.dailyMaximum', { ...amounts, maximum, others });
 }
 
 /** Returns when the profile's daily target applies, or `null` if `day` already uses it. */

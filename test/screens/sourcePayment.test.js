@@ -77,6 +77,12 @@ describe('a paid amount', () => {
     await launchSourceDetail('Steps', ...seeds);
     expect(screen.getByText(/worth 30 Credits, but .* at most 90 Credits a day/)).toBeVisible();
   });
+
+  test('below the formula names what the other sources have paid', async () => {
+    const seeds = [seedProUser, finishBreathwork(5), recordSteps(9000), enableSteps];
+    await launchSourceDetail('Steps', ...seeds);
+    expect(screen.getByText(/and the others have paid 60 Credits\.$/)).toBeVisible();
+  });
 });
 
 describe('the preview of turning a source on', () => {
