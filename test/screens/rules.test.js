@@ -112,6 +112,13 @@ describe('the form', () => {
     expect(screen.queryByText(/so the rule starts/)).toBeNull();
   });
 
+  test('names no first day for a rule that is paused', async () => {
+    const addSecondRule = addRule({ id: 'secondRule', rewardCredits: 20 });
+    await openRules(seedProUser, addRule(), addSecondRule, skipDays(32), finishBreathwork(10));
+    await pressControl('Breathe 10 min any day, earn 20 Credits');
+    expect(screen.queryByText(/so the rule starts/)).toBeNull();
+  });
+
   test('says after a lapse how to get a working rule', async () => {
     await openRules(seedProUser, addRule({ sourceId: 'steps', threshold: 2000 }), skipDays(32));
     await pressControl(/^Walk 2,000 steps/);

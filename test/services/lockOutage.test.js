@@ -87,6 +87,14 @@ describe('after onboarding', () => {
     expect(await listDailyMinutes(context, 2)).toEqual([0, 0]);
   });
 
+  test('an outage stays open while the access status is unread', async () => {
+    await revokeAccess(context);
+    context.status.update({ screenTimeAccess: null });
+    await recordLockOutage(context);
+    advanceDays(context, 1);
+    expect(await listDailyMinutes(context, 1)).toEqual([null]);
+  });
+
   test('concurrent calls record one outage', async () => {
     context.status.update({ screenTimeAccess: { isGranted: false, steps: [] } });
     await Promise.all([recordLockOutage(context), recordLockOutage(context)]);

@@ -94,7 +94,9 @@ module.exports = [
       await changeDevice(page, ({ adapters: { screenTime, clock } }) =>
         screenTime.addUsage('Drafts', new Date(clock.getNowMs()).toLocaleDateString('sv'), 18),
       );
-      await pressControl(page, 'Reading', '2 apps count', 'Drafts', 'Done');
+      await pressControl(page, 'Reading', '2 apps count');
+      await fillField(page, 'Search apps', 'Drafts');
+      await pressControl(page, 'Drafts', 'Done');
     },
   },
   {
