@@ -44,6 +44,9 @@ function AppFrame({ adapters }) {
   const styles = useStyles();
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const startup = useServiceStartup(adapters);
+  useEffect(() => {
+    if (fontError) adapters.logger.logError('fonts', fontError);
+  }, [adapters, fontError]);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -7,6 +7,7 @@ import {
   formatCredits,
   formatDate,
   formatDuration,
+  formatHour,
   formatList,
   formatMinuteOfDay,
   formatNumber,
@@ -117,4 +118,15 @@ test('a rule reads as a sentence', () => {
 test("a rule lists its weekdays in the locale's order", () => {
   configureFormats({ ...DEFAULT_SETTINGS, firstWeekday: 1 });
   expect(describeRule({ ...READING_RULE, weekdays: [0, 1, 3] })).toContain('Mon, Wed and Sun');
+});
+
+describe('formatHour', () => {
+  test('omits the minutes on a 12-hour clock', () => {
+    expect([6, 12, 18].map(formatHour)).toEqual(['6 AM', '12 PM', '6 PM']);
+  });
+
+  test('keeps the minutes on a 24-hour clock', () => {
+    configureFormats(GERMAN_SETTINGS);
+    expect(formatHour(18)).toBe('18:00');
+  });
 });
