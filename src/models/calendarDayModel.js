@@ -29,6 +29,15 @@ export function saveOpenDate(connection, { date, endMs }) {
   ]);
 }
 
+/** Stores `endMs` unless `date` already has one. A date that was never seen is stored as closed. */
+export function saveMissingDateEnd(connection, { date, endMs }) {
+  return connection.runAsync(
+    `INSERT INTO calendarDay (date, isClosed, endMs) VALUES (?, 1, ?)
+     ON CONFLICT (date) DO UPDATE SET endMs = excluded.endMs WHERE endMs IS NULL`,
+    [date, endMs],
+  );
+}
+
 export function closeDatesBefore(connection, date) {
   return connection.runAsync(
     'UPDATE calendarDay SET isClosed = 1 WHERE isClosed = 0 AND date < ?',

@@ -100,6 +100,15 @@ export function createSimulatedPhone(
 
   const advanceMinutes = (minutes) => advanceTo(clock.getNowMs() + Math.round(minutes * MINUTE_MS));
 
+  function restartAdapter() {
+    return createAndroidScreenTime({
+      nativeModule,
+      clock,
+      appRegistry: refresh.appRegistry,
+      logger: { logError: (scope, error) => system.loggedErrors.push({ scope, error }) },
+    });
+  }
+
   function handleTimeChange() {
     blocking.anchorDeadline();
     if (blocking.isRunning()) refresh.updateAlarm();
@@ -111,12 +120,8 @@ export function createSimulatedPhone(
     nativeModule,
     advanceTo,
     advanceMinutes,
-    screenTime: createAndroidScreenTime({
-      nativeModule,
-      clock,
-      appRegistry: refresh.appRegistry,
-      logger: { logError: (scope, error) => system.loggedErrors.push({ scope, error }) },
-    }),
+    screenTime: restartAdapter(),
+    restartAdapter,
 
     isShielded(appLabel) {
       blocking.applyDueSchedule();

@@ -162,3 +162,9 @@ describe('travel', () => {
     expect(queryGrantDates(context)).toEqual(['2027-01-10']);
   });
 });
+
+test('travel west into a date without a run does not reopen it', async () => {
+  await openAfterHours(40);
+  context.clock.setUtcOffset(-10 * HOUR_MS);
+  expect(await completeBreathworkSession(context, 5)).toBe(0);
+});

@@ -34,7 +34,8 @@ const DAILY_SAMPLE_COUNT = 500;
 
 /**
  * Returns the source and rule Credits that four weeks of `sourceId` (`reading` or `steps`) earn
- * with two opens a week at noon, with a nightly open as well, and the `share` between them.
+ * with two opens a week at noon, with a nightly open as well, and the `share` between them. Every
+ * open and every evening starts in a new process.
  */
 export async function measureEarnedShare(platform, sourceId) {
   const credits = await simulateFourWeeks(platform, { sourceId, opensNightly: false });
@@ -104,6 +105,7 @@ async function simulateFourWeeks(platform, { sourceId, opensNightly }) {
 
   async function openAt(date, minuteOfDay) {
     await user.advanceTo(getTimestampMs(date, minuteOfDay));
+    await user.restartProcess();
     await user.openFairtime();
     await user.lockPhone();
   }
@@ -113,6 +115,7 @@ async function simulateFourWeeks(platform, { sourceId, opensNightly }) {
     if (OPEN_DAYS_OF_WEEK.includes(dayIndex % 7)) await openAt(date, NOON);
     await recordWalk(user, date, STEP_COUNTS[dayIndex % STEP_COUNTS.length]);
     await user.advanceTo(getTimestampMs(date, 22 * 60 + 30));
+    await user.restartProcess();
     await user.runApp('Books', READING_MINUTES[dayIndex % READING_MINUTES.length]);
     await user.lockPhone();
     if (opensNightly) await openAt(date, 23 * 60 + 55);

@@ -28,14 +28,11 @@ export async function createSimulatedUser(platform, nowMs) {
   const { state, adapters: fakeAdapters } = await createTestDevice({ nowMs });
   const system = CREATORS_BY_PLATFORM[platform](fakeAdapters.clock);
   const { phone, health } = system;
-  const adapters = {
+  let context = await startProcess({
     ...fakeAdapters,
     screenTime: phone.screenTime,
     healthSource: health.healthSource,
-  };
-  const context = await openServiceContext(adapters);
-  adapters.screenTime.subscribeBackgroundRefresh(() => runBackgroundRefresh(adapters));
-  await adapters.healthSource.subscribeBackgroundDelivery(() => runBackgroundRefresh(adapters));
+  });
 
   await requestHealthAccess(context);
   await saveBlockSet(context, system.createToken('Clips', 'Feed'));
@@ -46,7 +43,20 @@ export async function createSimulatedUser(platform, nowMs) {
 
   return {
     ...system,
-    context,
+    state,
+    get context() {
+      return context;
+    },
+
+    /** Replaces `context` with that of a new process, which has new adapters and no open. */
+    async restartProcess() {
+      context.systemSync.stop();
+      context = await startProcess({
+        ...fakeAdapters,
+        screenTime: phone.restartAdapter(),
+        healthSource: health.createSource(),
+      });
+    },
 
     /** Resolves to the Credits earned. Fairtime stays on screen. */
     async openFairtime() {
@@ -56,6 +66,13 @@ export async function createSimulatedUser(platform, nowMs) {
       return credits;
     },
   };
+}
+
+async function startProcess(adapters) {
+  const context = await openServiceContext(adapters);
+  adapters.screenTime.subscribeBackgroundRefresh(() => runBackgroundRefresh(adapters));
+  await adapters.healthSource.subscribeBackgroundDelivery(() => runBackgroundRefresh(adapters));
+  return context;
 }
 
 function createAndroidSystem(clock) {
@@ -68,6 +85,7 @@ function createAndroidSystem(clock) {
     advanceTo: phone.advanceTo,
     setWallTime: phone.setWallTime,
     reboot: phone.reboot,
+    setUtcOffset: phone.setUtcOffset,
     showFairtime() {
       health.state.isInForeground = true;
       phone.openFairtime();
@@ -92,6 +110,7 @@ function createIosSystem(clock) {
     createToken: phone.createToken,
     setWallTime: clock.setWallTime,
     reboot: clock.reboot,
+    setUtcOffset: clock.setUtcOffset,
     async advanceTo(timestampMs) {
       phone.advanceIdleMinutes((timestampMs - clock.getNowMs()) / MINUTE_MS);
       await health.runDueDeliveries();

@@ -13,6 +13,7 @@ import {
   findLastReadingTime,
   getCalendar,
   listDateEnds,
+  saveMissingDateEnd,
   saveOpenDate,
 } from '../../models/calendarDayModel';
 import { getClockAnchor, updateClockAnchor } from '../../models/clockAnchorModel';
@@ -34,12 +35,14 @@ export async function recordDate(connection, clock) {
   const trustedNowMs = getTrustedNowMs(calendar.clockAnchor, clocks);
   const date = getLocalDate(trustedNowMs);
   const { currentDate, currentEndMs } = calendar;
-  const { endMs } = getDayBounds(date);
+  const { startMs, endMs } = getDayBounds(date);
   if (date < currentDate && !isAccepted) return;
   if (date === currentDate && endMs === currentEndMs) return;
   if (date > currentDate && currentEndMs > trustedNowMs) {
     await shortenDate(connection, currentDate, trustedNowMs);
   }
+  // Without a stored end of the previous date, this one's start would move with the time zone.
+  await saveMissingDateEnd(connection, { date: shiftDate(date, -1), endMs: startMs });
   await saveOpenDate(connection, { date, endMs });
   await closeDatesBefore(connection, date);
 }
