@@ -33,6 +33,11 @@ export function previewEnabledSource(inputs, sourceId) {
   };
 }
 
+/** Returns today's evaluated day with Pro, and with the sources that a lapse has suspended. */
+export function previewProDay(inputs) {
+  return evaluateEarningDay(applyProPurchase(inputs));
+}
+
 /**
  * Returns `{ lengthMin, endDate, credits }` for each breathwork session that could start at
  * `nowMs`, rule rewards included. A session earns on the date it ends.

@@ -60,6 +60,7 @@ export function evaluateRule(rule, { index, source, isPro, today, weekday, isPai
     if (isPaid) return 'paid';
     // A later start date can only come from a wrong clock, and must not suspend the rule.
     if (rule.startDate > today && rule.startDate === shiftDate(today, 1)) return 'deferred';
+    if (rule.skippedDates.includes(today)) return 'deferred';
     return rule.weekdays.includes(weekday) ? 'active' : 'notToday';
   }
 

@@ -17,6 +17,15 @@ export function countMetricDays(connection, { sourceIds, fromDate, toDate }) {
   );
 }
 
+/** Returns the dates from `fromDate` on which the source's value has reached `threshold`. */
+export async function listThresholdDates(connection, { sourceId, threshold }, fromDate) {
+  const rows = await connection.getAllAsync(
+    'SELECT date FROM dailyMetric WHERE sourceId = ? AND date >= ? AND value >= ?',
+    [sourceId, fromDate, threshold],
+  );
+  return rows.map(({ date }) => date);
+}
+
 /**
  * Stores `{ source, date, value, fetchedAt }` readings in one statement. A `null` value keeps the
  * stored one, and app time never decreases.

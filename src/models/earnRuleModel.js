@@ -5,12 +5,12 @@ export async function listRules(connection) {
   return rows.map((row) => ({
     ...parseBooleans(row, ['enabled']),
     weekdays: JSON.parse(row.weekdays),
+    skippedDates: JSON.parse(row.skippedDates),
   }));
 }
 
 export function insertRule(connection, rule) {
-  const { id, createdAt, minStartDate } = rule;
-  const row = { id, createdAt, minStartDate, ...serializeRule(rule) };
+  const row = { id: rule.id, createdAt: rule.createdAt, ...serializeRule(rule) };
   return insertRow(connection, 'earnRule', row, 'ON CONFLICT (id) DO NOTHING');
 }
 
@@ -23,7 +23,17 @@ export function removeRule(connection, id) {
 }
 
 function serializeRule(rule) {
-  const { sourceId, sourceKind, threshold, unit, rewardCredits, enabled, startDate } = rule;
-  const weekdays = JSON.stringify(rule.weekdays);
-  return { sourceId, sourceKind, threshold, unit, rewardCredits, weekdays, enabled, startDate };
+  const { sourceId, sourceKind, threshold, unit, rewardCredits, enabled } = rule;
+  return {
+    sourceId,
+    sourceKind,
+    threshold,
+    unit,
+    rewardCredits,
+    enabled,
+    weekdays: JSON.stringify(rule.weekdays),
+    startDate: rule.startDate,
+    minStartDate: rule.minStartDate,
+    skippedDates: JSON.stringify(rule.skippedDates),
+  };
 }

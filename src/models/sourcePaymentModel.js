@@ -8,3 +8,12 @@ export async function listLastPaymentTimes(connection, { sourceId, fromDate, toD
   );
   return rows.map(({ paidAt }) => paidAt);
 }
+
+/** Returns the dates from `fromDate` on which a source or a rule has paid. */
+export async function listPaymentDates(connection, fromDate) {
+  const rows = await connection.getAllAsync(
+    'SELECT DISTINCT date FROM ledgerEntry WHERE date >= ? AND sourceId IS NOT NULL',
+    [fromDate],
+  );
+  return rows.map(({ date }) => date);
+}

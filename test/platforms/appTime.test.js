@@ -163,3 +163,32 @@ describe('on ios, after access was turned off and on while Fairtime was closed',
     expect(await runAppAndOpen('Books', 20)).toBe(60);
   });
 });
+
+describe.each(PLATFORMS)(
+  'on %s, after 10 minutes and an open under a clock a day ahead',
+  (platform) => {
+    const shiftWallTime = (shiftMs) => user.setWallTime(context.clock.getNowMs() + shiftMs);
+
+    beforeEach(async () => {
+      await setUpReader(platform);
+      await runAppAndOpen('Books', 10);
+      shiftWallTime(DAY_MS);
+      await user.openFairtime();
+    });
+
+    test('10 more minutes after the correction add to them', async () => {
+      shiftWallTime(-DAY_MS);
+      await user.openFairtime();
+      await runAppAndOpen('Books', 10);
+      expect(await loadMinutes('reading')).toBe(20);
+    });
+
+    test('replacing the app and choosing it again does not count them twice', async () => {
+      await selectApps('reading', 'Longform');
+      await selectApps('reading', 'Books');
+      await user.restartProcess();
+      await user.openFairtime();
+      expect(queryEarnedCredits()).toBe(20);
+    });
+  },
+);

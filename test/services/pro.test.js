@@ -9,7 +9,7 @@ import { handleAppOpen, runBackgroundRefresh } from '../../src/services/system/l
 import { isSnapshotOutdated, loadSnapshot } from '../../src/services/system/snapshotService';
 import { setSourceApps } from '../../src/services/earning/sourceAppsService';
 import { setSourceEnabled } from '../../src/services/earning/sourceService';
-import { createDeferred, flushPromises } from '../support/faultInjection';
+import { createDeferred, deferNextCall, flushPromises } from '../support/faultInjection';
 import {
   dumpTables,
   loadEnabledSourceIds,
@@ -72,6 +72,18 @@ describe('a free user', () => {
     state.isConnected = false;
     await expect(callStore(context)).rejects.toMatchObject({ code: 'STORE_UNAVAILABLE' });
     expect(dumpTables(context)).toEqual(tables);
+  });
+
+  test('keeps a purchase without an expiry when a stale check responds late', async () => {
+    const releaseCheck = deferNextCall(context.billing, 'getEntitlement');
+    const entitlement = { isPro: true, productId: MONTHLY_PLAN, expiresAt: null };
+    jest.spyOn(context.billing, 'purchase').mockResolvedValue(entitlement);
+    const check = refreshEntitlement(context);
+    await flushPromises();
+    await purchasePlan(context, MONTHLY_PLAN);
+    releaseCheck();
+    await check;
+    expect(await loadIsPro()).toBe(true);
   });
 
   test('keeps a purchase when a stale check responds late', async () => {

@@ -1,13 +1,16 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createToken } from '../../dev/fakes/fakeScreenTime';
 import { purchasePlan } from '../../src/services/billing/entitlementService';
 import { refreshEarnings, refreshSource } from '../../src/services/earning/refreshService';
+import { setSourceApps } from '../../src/services/earning/sourceAppsService';
 import { setSourceEnabled } from '../../src/services/earning/sourceService';
 import { handleAppOpen } from '../../src/services/system/lifecycleService';
 import { requestHealthAccess } from '../../src/services/system/permissionService';
 import { deleteAllData, openServiceContext } from '../../src/services/system/serviceContext';
 import { loadSnapshot } from '../../src/services/system/snapshotService';
+import { createSqlJsDatabaseFile } from '../support/sqlJsDatabaseFile';
 import { dumpTables, loadSourceState, queryBalance } from '../support/storedData';
 import { addAppTime, addSteps, advanceMinutes, openAfterDays } from '../support/userActions';
 import { createFreeUser, createNewUser, createProUser } from '../support/users';
@@ -211,6 +214,19 @@ describe('the first open of a version 1 database', () => {
   test('pays new activity', async () => {
     addAppTime(context, 'Lingo', 30);
     expect(await handleAppOpen(context)).toBeGreaterThan(0);
+  });
+
+  test('a first selection does not count earlier use, which version 1 may have paid', async () => {
+    addAppTime(context, 'Stillness', 30);
+    await setSourceApps(context, 'mindfulness', createToken('Stillness'));
+    expect((await loadSourceState(context, 'mindfulness')).value).toBe(0);
+  });
+
+  test('a lapse that version 1 has applied stays applied', async () => {
+    const databaseFile = await createSqlJsDatabaseFile(readFileSync(FIXTURE_PATH));
+    databaseFile.query('UPDATE earnSource SET enabledBeforeLapse = enabled, enabled = NOT proOnly');
+    ({ context } = await createNewUser({ databaseBytes: databaseFile.exportBytes() }));
+    expect((await loadSnapshot(context)).hasLapsed).toBe(true);
   });
 
   test("keeps the offset of that date's change of apps", async () => {

@@ -1,13 +1,16 @@
 import { createToken } from '../../dev/fakes/fakeScreenTime';
 import { enableAppTimeSource, onboardProUser } from '../../dev/scenarios/setUpUser';
 import { DAY_MS, getTimestampMs, shiftDate } from '../../src/domain/dates';
+import { restorePurchases } from '../../src/services/billing/entitlementService';
+import { deleteRule } from '../../src/services/earning/ruleService';
 import { setSourceApps } from '../../src/services/earning/sourceAppsService';
 import { setSourceEnabled } from '../../src/services/earning/sourceService';
 import { saveGoals } from '../../src/services/earning/targetService';
 import { handleAppOpen } from '../../src/services/system/lifecycleService';
 import { openServiceContext } from '../../src/services/system/serviceContext';
 import { loadSnapshot } from '../../src/services/system/snapshotService';
-import { queryAmounts, queryEntries } from '../support/storedData';
+import { hangMethod } from '../support/faultInjection';
+import { queryAmounts, queryEntries, queryGrantDates } from '../support/storedData';
 import { createTestDevice } from '../support/testDevice';
 import {
   addAppTime,
@@ -168,5 +171,106 @@ describe('with the subscription expiring on 10 February', () => {
     state.billing.expiresAt += 28 * DAY_MS;
     await openAfterDays(context, 33);
     expect(queryPaidDates()).toEqual(['2027-02-09', '2027-02-11']);
+  });
+
+  test('the daily credits do not wait for a hung store', async () => {
+    jest.useFakeTimers();
+    hangMethod(context.billing, 'getEntitlement');
+    openAfterDays(context, 33);
+    await jest.advanceTimersByTimeAsync(100);
+    expect(queryGrantDates(context)).toContain('2027-02-12');
+  });
+
+  test('a new subscription does not cover the readings of a confirmed lapse', async () => {
+    await openAfterDays(context, 33);
+    storeReading(34, 20);
+    advanceDays(context, 2);
+    await context.billing.purchase('pro.monthly');
+    await handleAppOpen(context);
+    expect(queryPaidDates()).toEqual(['2027-02-09']);
+  });
+
+  describe('and the store unreachable at two opens', () => {
+    beforeEach(async () => {
+      state.isConnected = false;
+      await openAfterDays(context, 33);
+      storeReading(33, 20);
+      await openAfterDays(context, 1);
+      state.isConnected = true;
+    });
+
+    test('the later readings wait', () => {
+      expect(queryPaidDates()).toEqual(['2027-02-09']);
+    });
+
+    test.each([
+      ['a return', handleAppOpen],
+      ['a launch', relaunchApp],
+      ['a restore', restorePurchases],
+    ])('%s that confirms a renewal pays them once', async (_, checkStore) => {
+      state.billing.expiresAt += 28 * DAY_MS;
+      await checkStore(context);
+      expect(queryPaidDates()).toEqual(['2027-02-09', '2027-02-11', '2027-02-12']);
+    });
+
+    test('a confirmed lapse discards them', async () => {
+      await handleAppOpen(context);
+      await context.billing.purchase('pro.monthly');
+      await handleAppOpen(context);
+      expect(queryPaidDates()).toEqual(['2027-02-09']);
+    });
+  });
+});
+
+describe('after an open at which the readings could not be listed', () => {
+  beforeEach(async () => {
+    await saveTestRule(context, { sourceId: 'reading', threshold: 15 });
+    for (let dayIndex = 0; dayIndex < 7; dayIndex += 1) storeReading(dayIndex, 20);
+    const listing = jest.spyOn(context.screenTime, 'listStoredReadings');
+    listing.mockRejectedValue(new Error('Failed'));
+    await openAfterDays(context, 7);
+    listing.mockRestore();
+  });
+
+  const WEEK_CREDITS = 7 * (60 + 15);
+  const sumEarnings = () => queryEarnings().reduce((total, amount) => total + amount, 0);
+
+  test.each([
+    ['return', handleAppOpen],
+    ['launch', relaunchApp],
+  ])('the next %s pays them', async (_, openApp) => {
+    await openApp(context);
+    expect(sumEarnings()).toBe(WEEK_CREDITS);
+  });
+
+  test('they are paid at the settings, apps and rules of their dates', async () => {
+    await saveGoals(context, { dailyStepGoal: 7000, dailyUnlockTargetMin: 600 });
+    await deleteRule(context, 'testRule');
+    await saveTestRule(context, {
+      id: 'later',
+      sourceId: 'reading',
+      threshold: 5,
+      rewardCredits: 200,
+    });
+    await setSourceApps(context, 'reading', createToken());
+    await openAfterDays(context, 1);
+    expect(sumEarnings()).toBe(WEEK_CREDITS);
+  });
+
+  test('the preload is granted once they are paid', async () => {
+    await handleAppOpen(context);
+    expect(queryAmounts(context, "type = 'preload'")).toEqual([12]);
+  });
+
+  test("today's baseline includes them", async () => {
+    await handleAppOpen(context);
+    expect((await loadSnapshot(context)).earningSources[0].baseline).toBe(20);
+  });
+
+  test('their dates are closed once they are paid', async () => {
+    await handleAppOpen(context);
+    storeReading(6, 60);
+    await relaunchApp(context);
+    expect(sumEarnings()).toBe(WEEK_CREDITS);
   });
 });

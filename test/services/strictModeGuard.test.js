@@ -83,7 +83,13 @@ const ALLOWED_CALLS = [
 
 // The other functions that write to a table of settings, by the reason that they need no row.
 const OTHER_WRITERS_BY_REASON = {
-  'runs inside a service above': ['writeRule', 'writeSourceApps', 'writeSourceGoal'],
+  'runs inside a service above': [
+    'writeRule',
+    'writeRuleDeletion',
+    'writeRuleEnabled',
+    'writeSourceApps',
+    'writeSourceGoal',
+  ],
   'writes a setting that no earning or price depends on': [
     'saveUsageBeforeFairtime',
     'setNotificationsOn',
@@ -96,7 +102,6 @@ const OTHER_WRITERS_BY_REASON = {
     'requestChangeWindow',
   ],
   'writes state that the user does not choose': [
-    'appendStoredReadings',
     'recordVoidedSelection',
     'completeOnboarding',
     'dismissInterruption',
@@ -104,6 +109,7 @@ const OTHER_WRITERS_BY_REASON = {
     'recomputeOutdatedBaselines',
     'recordInterruption',
     'refreshBlockSetCounts',
+    'saveReading',
     'storeChangedRates',
     'storeReadings',
   ],

@@ -5,4 +5,8 @@ export const RULES_SCHEMA = `
 
   -- Set for a rule created on a date when a deleted rule had paid. No edit starts it earlier.
   ALTER TABLE earnRule ADD COLUMN minStartDate TEXT;
+
+  -- A JSON list of the dates on which the rule never pays, because it was saved on another date
+  -- while they were open.
+  ALTER TABLE earnRule ADD COLUMN skippedDates TEXT NOT NULL DEFAULT '[]';
 `;

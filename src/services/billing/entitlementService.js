@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../domain/dates';
 import { getEntitlement, updateEntitlement } from '../../models/entitlementModel';
 import { commitWithEarnings } from '../earning/earningService';
+import { enterDeferredReadings, enterStoredReadings } from '../earning/storedReadingService';
 import { callStore, checkEntitlement, storeEntitlement } from './storeService';
 
 // The store can ask the user to sign in first. The next check picks up a later response.
@@ -21,8 +22,12 @@ export function restorePurchases(context) {
 }
 
 /** Applies a renewal, a refund or a lapse. Resolves to the Credits earned. */
-export async function refreshEntitlement(context) {
-  return (await checkEntitlement(context)) ? commitWithEarnings(context) : 0;
+export async function refreshEntitlement(context, { isAway = false } = {}) {
+  // Stored readings are judged by the entitlement of their dates, which the check replaces.
+  await enterStoredReadings(context);
+  const hasChanged = await checkEntitlement(context);
+  const hasNewReadings = await enterDeferredReadings(context);
+  return hasChanged || hasNewReadings ? commitWithEarnings(context, undefined, { isAway }) : 0;
 }
 
 export function acknowledgeLapse({ database }) {
@@ -33,6 +38,7 @@ export function acknowledgeLapse({ database }) {
 
 async function applyStoreRequest(context, request, timeoutMs) {
   await storeEntitlement(context, () => callStore(context, request, timeoutMs));
+  await enterDeferredReadings(context);
   await commitWithEarnings(context);
   return (await context.database.read(getEntitlement)).isPro;
 }

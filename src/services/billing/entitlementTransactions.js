@@ -7,16 +7,9 @@ import { getEntitlement } from '../../models/entitlementModel';
 import { readClocks } from '../system/clock';
 import { loadTrustedTime } from '../system/trustedTimeTransactions';
 
-/**
- * Loads the `entitlement`, the `clockAnchor` and the result of `evaluateProStatus`. With `atMs`,
- * `isPro` tells whether the subscription covered that earlier time.
- */
-export async function loadProStatus(connection, { clock }, atMs) {
+/** Loads the `entitlement`, the `clockAnchor` and the result of `evaluateProStatus`. */
+export async function loadProStatus(connection, { clock }) {
   const entitlement = await getEntitlement(connection);
-  if (atMs !== undefined) {
-    const isPro = entitlement.productId !== null && !hasExpired(entitlement, atMs);
-    return { entitlement, isPro, isRenewalPending: false };
-  }
   const { clockAnchor, nowMs } = await loadTrustedTime(connection, clock);
   return { entitlement, clockAnchor, ...evaluateProStatus(entitlement, nowMs) };
 }

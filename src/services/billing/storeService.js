@@ -3,7 +3,7 @@ import pTimeout from 'p-timeout';
 import { HOUR_MS, SECOND_MS } from '../../domain/dates';
 import { AppError } from '../../domain/errors';
 import { getEntitlement, updateEntitlement } from '../../models/entitlementModel';
-import { findEntitlementChanges, loadProStatus } from './entitlementTransactions';
+import { findEntitlementChanges } from './entitlementTransactions';
 
 export const STORE_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -44,7 +44,9 @@ export async function storeEntitlement({ database, clock }, loadResponse) {
 
   await database.write(async (connection) => {
     const stored = await getEntitlement(connection);
-    const isStale = stored.isPro && stored.expiresAt !== atRequest.expiresAt && !changes.isPro;
+    const wasProGranted =
+      stored.isPro && (!atRequest.isPro || stored.expiresAt !== atRequest.expiresAt);
+    const isStale = wasProGranted && !changes.isPro;
     if (!isStale) await updateEntitlement(connection, changes);
   });
   return hasChanged;
@@ -58,12 +60,4 @@ export function checkEntitlement(context) {
       return null;
     }),
   );
-}
-
-/** Waits for the store only when the subscription has reached its expiry. */
-export async function resolvePendingRenewal(context) {
-  const { isRenewalPending } = await context.database.read((connection) =>
-    loadProStatus(connection, context),
-  );
-  if (isRenewalPending) await checkEntitlement(context);
 }

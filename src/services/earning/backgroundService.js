@@ -1,4 +1,5 @@
-import { findBackgroundError } from '../../domain/reading';
+import { previewProDay } from '../../domain/earningPreview';
+import { findBackgroundError, listEarningSources } from '../../domain/reading';
 import { isHealthSource } from '../../domain/sources';
 import { removeAwayEarnings } from '../../models/awayEarningModel';
 import { settleAll } from '../../utils/async';
@@ -7,8 +8,13 @@ import { loadSource } from './earningTransactions';
 import { refreshEarnings } from './refreshService';
 
 /** Turns each background trigger on or off, by what the snapshot needs from it. */
-export function syncBackgroundReading(context, { earningSources, session }) {
+export function syncBackgroundReading(context, snapshot) {
   const { backgroundTask, screenTime, healthSource } = context;
+  const { entitlement, earningInputs, session } = snapshot;
+  // Without a trigger, no background run would ask the store again for an unconfirmed renewal.
+  const earningSources = entitlement.isLapseUnconfirmed
+    ? listEarningSources(previewProDay(earningInputs))
+    : snapshot.earningSources;
   const needsReadings = earningSources.length > 0;
   return settleAll([
     // The task also restores a shield that the system failed to restore after an unlock.

@@ -1,10 +1,9 @@
-import { calculatePreload, DAILY_CREDITS, PRELOAD_DAY_COUNT } from '../../domain/credits';
-import { shiftDate } from '../../domain/dates';
+import { DAILY_CREDITS } from '../../domain/credits';
 import { appendEntry, hasEntry } from '../../models/ledgerEntryModel';
-import { sumEarnings } from '../../models/ledgerTotalModel';
 import { getProfile } from '../../models/profileModel';
 import { createEntryTimestamp } from '../system/clock';
 import { getGrantKey, isGrantDue, recordDate, recordGrant } from './calendarTransactions';
+import { grantPreload } from './preloadTransactions';
 import { enterStoredReadings } from './storedReadingService';
 
 /** Grants the daily credits and any preload, if this is the first open of the date. */
@@ -30,13 +29,4 @@ export async function grantDailyCredits(context) {
     });
     await grantPreload(connection, profile, { at, date });
   });
-}
-
-async function grantPreload(connection, profile, { at, date }) {
-  const week = { fromDate: shiftDate(date, -PRELOAD_DAY_COUNT), toDate: shiftDate(date, -1) };
-  const earned = await sumEarnings(connection, week);
-  const amount = calculatePreload({ ...profile, weekEarnedCredits: earned });
-  if (amount === 0) return;
-  const idempotencyKey = `preload:${date}`;
-  await appendEntry(connection, { at, date, type: 'preload', amount, idempotencyKey });
 }

@@ -11,11 +11,11 @@ import { loadProStatus } from '../billing/entitlementTransactions';
 import { getToday } from '../system/clock';
 import { isDateOpen } from './calendarTransactions';
 
-/** Loads the argument of `evaluateEarningDay`. `atMs` is the time for Pro, and defaults to now. */
-export async function loadEarningInputs(connection, context, today, atMs) {
+/** Loads the argument of `evaluateEarningDay`. */
+export async function loadEarningInputs(connection, context, today) {
   const { status, healthSource } = context;
   const profile = await getProfile(connection);
-  const { entitlement, isPro, isRenewalPending } = await loadProStatus(connection, context, atMs);
+  const { entitlement, isPro, isRenewalPending } = await loadProStatus(connection, context);
   const supportedKinds = healthSource.getSupportedKinds();
   const sources = await listSources(connection, today);
   const hasSourcePaid = sources.some((source) => source.paidCredits > 0);

@@ -1,5 +1,6 @@
 import { BASELINE_DAY_COUNT, calculateBaseline } from '../../domain/baseline';
 import { listDatesBefore, MINUTE_MS } from '../../domain/dates';
+import { coversTime } from '../../domain/entitlement';
 import { countMetricDays, saveMetrics } from '../../models/dailyMetricModel';
 import { listSources, updateSource } from '../../models/earnSourceModel';
 import { loadTrustedTime } from '../system/trustedTimeTransactions';
@@ -50,7 +51,11 @@ export async function storeReadings(connection, context, { readings, today }) {
       const historyReadDate = history ? date : source.historyReadDate;
       await updateSource(connection, source.id, { baselineDate: null, historyReadDate });
     }
-    if (canEarn && date < today) credits += await appendPastEarnings(connection, context, reading);
+    if (canEarn && date < today) {
+      const inputs = await loadEarningInputs(connection, context, date);
+      const isPro = coversTime(inputs.entitlement, reading.readAt);
+      credits += await appendPastEarnings(connection, { ...inputs, isPro }, reading);
+    }
   }
   return credits;
 }
@@ -65,10 +70,9 @@ export async function storeUnchangedReadings(connection, readings) {
 
 /**
  * Pays one source and its rules for a reading that was taken on the past `date`, at that date's
- * baseline and with the Pro status at `readAt`. Resolves to the Credits earned.
+ * baseline. `inputs` are that date's, with the Pro status at `readAt`. Resolves to the Credits earned.
  */
-export async function appendPastEarnings(connection, context, { source, date, value, readAt }) {
-  const inputs = await loadEarningInputs(connection, context, date, readAt);
+export async function appendPastEarnings(connection, inputs, { source, date, value, readAt }) {
   const { [source.id]: days } = await loadBaselineDays(connection, [source], date);
   const dailyValues = days.map((day) => day.value);
   // The stored values can have been read after midnight, so only this reading's is used.
@@ -77,7 +81,8 @@ export async function appendPastEarnings(connection, context, { source, date, va
       ? { ...stored, value, baseline: calculateBaseline({ dailyValues, goal: stored.goal }) }
       : { ...stored, value: null },
   );
-  return appendDueEarnings(connection, { ...inputs, sources, isTodayOpen: true }, readAt);
+  const pastInputs = { ...inputs, sources, isTodayOpen: true, isRenewalPending: false };
+  return appendDueEarnings(connection, pastInputs, readAt);
 }
 
 /** Drops the readings of a source whose apps were changed while it was read. */

@@ -1,9 +1,13 @@
-import { chooseRuleStartDate } from '../../domain/rules';
-import { insertRule, listRules, removeRule, updateRule } from '../../models/earnRuleModel';
+import { insertRule, listRules } from '../../models/earnRuleModel';
 import { commitSettingsChange } from '../unlock/settingsService';
 import { loadEarningDay } from './earningTransactions';
 import { refreshSource } from './refreshService';
-import { assertDraftAllowed, writeRule } from './ruleTransactions';
+import {
+  assertDraftAllowed,
+  writeRule,
+  writeRuleDeletion,
+  writeRuleEnabled,
+} from './ruleTransactions';
 
 /**
  * Creates the rule with this `id`, or edits it. Resolves to the rule as `evaluateRule` describes it.
@@ -22,18 +26,19 @@ export async function saveRule(context, draft) {
 }
 
 export async function setRuleEnabled(context, ruleId, enabled) {
-  const findRule = (rules) => rules.find(({ id }) => id === ruleId);
-  if (enabled)
-    await refreshSource(context, findRule(await context.database.read(listRules)).sourceId);
-  await commitSettingsChange(context, async (connection, today) => {
-    const rule = findRule((await loadEarningDay(connection, context, today)).rules);
-    const startDate = chooseRuleStartDate(rule, rule.source, today);
-    await updateRule(connection, { ...rule, enabled, startDate });
-  });
+  if (enabled) {
+    const rules = await context.database.read(listRules);
+    await refreshSource(context, rules.find(({ id }) => id === ruleId).sourceId);
+  }
+  await commitSettingsChange(context, (connection, today) =>
+    writeRuleEnabled(connection, context, { ruleId, enabled }, today),
+  );
 }
 
 export function deleteRule(context, ruleId) {
-  return commitSettingsChange(context, (connection) => removeRule(connection, ruleId));
+  return commitSettingsChange(context, (connection, today) =>
+    writeRuleDeletion(connection, context, ruleId, today),
+  );
 }
 
 /** Undoes `deleteRule`. The rule keeps its id, so it cannot pay twice on one date. */

@@ -7,8 +7,11 @@ import {
   chooseRuleStartDate,
   findProRequirement,
 } from '../../domain/rules';
-import { insertRule, updateRule } from '../../models/earnRuleModel';
+import { getCalendar } from '../../models/calendarDayModel';
+import { listThresholdDates } from '../../models/dailyMetricModel';
+import { insertRule, removeRule, updateRule } from '../../models/earnRuleModel';
 import { listPaidRuleIds } from '../../models/ledgerEntryModel';
+import { listPaymentDates } from '../../models/sourcePaymentModel';
 import { loadEarningDay, loadSource } from './earningTransactions';
 
 /** Rejects with `INVALID_INPUT` or `PRO_REQUIRED`. Resolves to the `day` and the rule's `source`. */
@@ -30,20 +33,66 @@ export async function writeRule(connection, context, draft, today) {
   const { day, source } = await assertDraftAllowed(connection, context, draft);
   const storedRule = day.rules.find(({ id }) => id === draft.id);
   const paidRuleIds = await listPaidRuleIds(connection, today);
-  const { enabled, createdAt, minStartDate } = storedRule ?? {
+  const { enabled, createdAt, minStartDate, skippedDates } = storedRule ?? {
     enabled: true,
     createdAt: context.clock.getNowMs(),
     minStartDate: chooseMinStartDate({ ...day, paidRuleIds }),
+    skippedDates: [],
   };
-  const rule = {
+  const rule = await scheduleRule(connection, today, {
     ...draft,
     sourceKind: source.kind,
     unit: source.unit,
     weekdays: ALL_WEEKDAYS.filter((weekday) => draft.weekdays.includes(weekday)),
-    startDate: chooseRuleStartDate({ ...draft, minStartDate }, source, today),
+    source,
     enabled,
     createdAt,
     minStartDate,
-  };
+    skippedDates,
+  });
   await (storedRule ? updateRule(connection, rule) : insertRule(connection, rule));
+}
+
+export async function writeRuleEnabled(connection, context, { ruleId, enabled }, today) {
+  const { rules } = await loadEarningDay(connection, context, today);
+  const rule = rules.find(({ id }) => id === ruleId);
+  await updateRule(connection, await scheduleRule(connection, today, { ...rule, enabled }));
+}
+
+/** A rule that the deletion brings within the free limit starts like one that is created now. */
+export async function writeRuleDeletion(connection, context, ruleId, today) {
+  const isOverFreeLimit = (rule) => rule.pauseReason === 'freeLimit';
+  const previousDay = await loadEarningDay(connection, context, today);
+  const pausedIds = previousDay.rules.filter(isOverFreeLimit).map(({ id }) => id);
+  await removeRule(connection, ruleId);
+
+  const day = await loadEarningDay(connection, context, today);
+  const resumedRule = day.rules.find(
+    (rule) => pausedIds.includes(rule.id) && !isOverFreeLimit(rule),
+  );
+  if (!resumedRule) return;
+  const paidRuleIds = await listPaidRuleIds(connection, today);
+  const minStartDate = chooseMinStartDate({ ...day, paidRuleIds });
+  await updateRule(
+    connection,
+    await scheduleRule(connection, today, { ...resumedRule, minStartDate }),
+  );
+}
+
+/**
+ * Returns `rule`, which has its evaluated `source`, with the `startDate` and `skippedDates` that keep
+ * it from paying for earlier activity. After a clock change, dates other than `today` can have some.
+ */
+async function scheduleRule(connection, today, rule) {
+  const { currentDate } = await getCalendar(connection);
+  const activeDates = [
+    ...(await listPaymentDates(connection, currentDate)),
+    ...(await listThresholdDates(connection, rule, currentDate)),
+  ];
+  const skippedDates = new Set([
+    ...rule.skippedDates.filter((date) => date >= currentDate),
+    ...activeDates.filter((date) => date !== today),
+  ]);
+  const startDate = chooseRuleStartDate(rule, rule.source, today);
+  return { ...rule, startDate, skippedDates: [...skippedDates] };
 }

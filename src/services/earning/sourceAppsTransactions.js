@@ -1,6 +1,7 @@
 import { DAY_MS, getLocalDate } from '../../domain/dates';
 import { removeMetricsBefore } from '../../models/dailyMetricModel';
 import { saveUsageOffset, updateSource } from '../../models/earnSourceModel';
+import { getProfile } from '../../models/profileModel';
 import {
   insertReleasedSelection,
   listReleasedSelections,
@@ -17,7 +18,7 @@ const RELEASE_RETENTION_MS = 3 * DAY_MS;
 
 /**
  * Loads the `source` on the trusted date, that date's `range` in the wall time of the system's
- * usage events, and the `releasedSelections` that others held on it.
+ * usage events, the `releasedSelections` that others held on it, and whether those are complete.
  */
 export async function loadAppsChangeInputs(connection, context, sourceId) {
   const { nowMs } = await loadTrustedTime(connection, context.clock);
@@ -30,6 +31,7 @@ export async function loadAppsChangeInputs(connection, context, sourceId) {
     releasedSelections: selections.filter(
       (selection) => selection.sourceId !== sourceId && selection.releasedAt >= startMs,
     ),
+    areReleasesComplete: (await getProfile(connection)).lastVersion1Date !== date,
   };
 }
 

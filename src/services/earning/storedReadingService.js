@@ -1,14 +1,11 @@
-import pTimeout from 'p-timeout';
-
-import { shiftDate } from '../../domain/dates';
-import { hasExpired } from '../../domain/entitlement';
+import { listDeferredRanges } from '../../models/deferredDateRangeModel';
 import { getEntitlement } from '../../models/entitlementModel';
-import { resolvePendingRenewal } from '../billing/storeService';
 import { getToday } from '../system/clock';
+import { resolveOrLog } from '../system/loggedCalls';
 import { appendStoredReadings } from './storedReadingTransactions';
 
 // Every write of a new date waits for these calls, so their timeout is short.
-const TIMEOUT_OPTIONS = { milliseconds: 3000 };
+const CALL_OPTIONS = { scope: 'storedReadings', timeoutMs: 3000 };
 
 const lastEntriesByContext = new WeakMap();
 
@@ -30,30 +27,27 @@ export async function enterStoredReadings(context) {
   await lastEntriesByContext.get(context).promise;
 }
 
+/**
+ * Enters the readings again if some could not be listed, or were waiting for the store. Resolves to
+ * whether it did, which outdates the baselines.
+ */
+export async function enterDeferredReadings(context) {
+  const { database, screenTime, clock } = context;
+  if (screenTime.capabilities.reportsAppUsage) return false;
+  const ranges = await database.readCached(listDeferredRanges);
+  const { isLapseUnconfirmed } = await database.readCached(getEntitlement);
+  if (ranges.length === 0 || isLapseUnconfirmed) return false;
+  await enterReadingsBefore(context, getToday(clock));
+  return true;
+}
+
 async function enterReadingsBefore(context, today) {
   const { database, screenTime } = context;
-  const readings = await callOrLog(context, screenTime.listStoredReadings());
-  if (!readings?.length) return;
-  await confirmRenewal(context, readings);
-  await database.write((connection) =>
+  const readings = await resolveOrLog(context, screenTime.listStoredReadings(), CALL_OPTIONS);
+  const throughDate = await database.write((connection) =>
     appendStoredReadings(connection, context, { readings, today }),
   );
+  if (throughDate === null || readings.length === 0) return;
   // Entering a reading again pays nothing, so a failure to remove it is harmless.
-  await callOrLog(context, screenTime.removeStoredReadings(shiftDate(today, -1)));
-}
-
-/** Waits for the store only when a reading is later than the stored expiry of a subscription. */
-async function confirmRenewal(context, readings) {
-  const entitlement = await context.database.read(getEntitlement);
-  if (readings.some(({ readAt }) => hasExpired(entitlement, readAt))) {
-    await resolvePendingRenewal(context);
-  }
-}
-
-/** Resolves to `null` after a failure or the timeout. */
-function callOrLog({ logger }, promise) {
-  return pTimeout(promise, TIMEOUT_OPTIONS).catch((error) => {
-    logger.logError('storedReadings', error);
-    return null;
-  });
+  await resolveOrLog(context, screenTime.removeStoredReadings(throughDate), CALL_OPTIONS);
 }

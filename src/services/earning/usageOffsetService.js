@@ -9,9 +9,9 @@ import { applyExclusions, listSharedPackageNames, measureSelection } from './usa
  * use, and never that of an app which was locked or belonged to another source.
  */
 export async function measureUsageOffset(context, inputs, token) {
-  const { source, range } = inputs;
+  const { source, range, areReleasesComplete } = inputs;
   const hasOffset = source.usageOffsetDate === range.date;
-  const isFirstSelection = source.appSelectionToken === null && !hasOffset;
+  const countsEarlierUse = source.appSelectionToken === null && !hasOffset && areReleasesComplete;
   const previousRows = await measurePreviousRows(context, inputs);
   const measuredRows = token === null ? [] : await measureNewRows(context, token, range);
   const exclusionsByPackageName = await listExclusions(context, inputs, { token, measuredRows });
@@ -20,7 +20,7 @@ export async function measureUsageOffset(context, inputs, token) {
     previousRows,
     measuredRows,
     findExclusion: (packageName) =>
-      exclusionsByPackageName.get(packageName) ?? (isFirstSelection ? null : 'beforeSelection'),
+      exclusionsByPackageName.get(packageName) ?? (countsEarlierUse ? null : 'beforeSelection'),
   });
   // iOS starts to measure only now.
   const startsNow = excludesEarlierUse || !context.screenTime.capabilities.reportsAppUsage;

@@ -1,6 +1,7 @@
 import pTimeout from 'p-timeout';
 
 import { saveLastBackgroundRunTime } from '../../models/backgroundRunModel';
+import { getEntitlement } from '../../models/entitlementModel';
 import { getProfile } from '../../models/profileModel';
 import { coalesceCalls, settleAll } from '../../utils/async';
 import { refreshEntitlement } from '../billing/entitlementService';
@@ -24,7 +25,11 @@ export async function handleAppOpen(context) {
     maintainLock(context),
     refreshEarnings(context),
     checkStore(context),
-  ]).finally(() => context.queryCache.reportChanges(['appOpen']));
+  ]).finally(() => {
+    context.queryCache.reportChanges(['appOpen']);
+    // Android pauses timers once the user leaves, which would leave the shield's text outdated.
+    context.queryCache.flushChanges();
+  });
   return readCredits + renewalCredits;
 }
 
@@ -50,7 +55,7 @@ async function runBackgroundSteps(context, { isAway }) {
     await settleAll([
       maintainLock(context),
       refreshEarnings(context, { isAway }),
-      checkStore(context),
+      checkStoreAndReadProSources(context, { isAway }),
       database.write((connection) => saveLastBackgroundRunTime(connection, clock.getNowMs())),
     ]).finally(() => syncSystemState(context));
   } catch (error) {
@@ -59,9 +64,17 @@ async function runBackgroundSteps(context, { isAway }) {
   }
 }
 
+/** The concurrent refresh reads no Pro source while Pro is off, and no later run may precede midnight. */
+async function checkStoreAndReadProSources(context, options) {
+  const loadIsPro = async () => (await context.database.readCached(getEntitlement)).isPro;
+  const wasPro = await loadIsPro();
+  await checkStore(context, options);
+  if (!wasPro && (await loadIsPro())) await refreshEarnings(context, options);
+}
+
 /** Waits briefly for the store. A later response is still applied. Resolves to the Credits earned. */
-function checkStore(context) {
-  const check = refreshEntitlement(context).catch((error) => {
+function checkStore(context, options) {
+  const check = refreshEntitlement(context, options).catch((error) => {
     context.logger.logError('billing', error);
     throw error;
   });
