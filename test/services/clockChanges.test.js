@@ -104,6 +104,23 @@ describe('a backward change', () => {
     expect(await loadIsTodayOpen()).toBe(false);
   });
 
+  test('keeps its wait when network time corrects the clock by seconds', async () => {
+    await openAfterClockChange({ days: -60 });
+    await openAfterHours(23);
+    await openAfterClockChange({ minutes: 0.5 });
+    await openAfterHours(1);
+    expect(await loadIsTodayOpen()).toBe(true);
+  });
+
+  test('that was just accepted does not shorten the wait of one made with a reboot', async () => {
+    await openAfterClockChange({ days: -60 });
+    advanceMinutes(context, 24 * 60);
+    await completeBreathworkSession(context, 5);
+    context.clock.reboot();
+    await openAfterClockChange({ days: -5 });
+    expect(await loadIsTodayOpen()).toBe(false);
+  });
+
   test('with a reboot still has to wait', async () => {
     context.clock.reboot();
     await openAfterClockChange({ days: -60 });
@@ -128,6 +145,12 @@ test.each([
   await openAfterDays(context, 1);
   await openAfterDays(context, 1);
   expect(queryGrantDates(context)).toEqual([`${year}-01-10`, '2027-01-11', '2027-01-12']);
+});
+
+test('a reboot does not delay the next grant', async () => {
+  context.clock.reboot();
+  await openAfterHours(16);
+  expect(queryGrantDates(context)).toEqual(['2027-01-10', '2027-01-11']);
 });
 
 describe('travel', () => {
@@ -161,10 +184,28 @@ describe('travel', () => {
     await openAfterHours(16);
     expect(queryGrantDates(context)).toEqual(['2027-01-10']);
   });
-});
 
-test('travel west into a date without a run does not reopen it', async () => {
-  await openAfterHours(40);
-  context.clock.setUtcOffset(-10 * HOUR_MS);
-  expect(await completeBreathworkSession(context, 5)).toBe(0);
+  test('into the next date keeps the time up to the last reading on the earlier date', async () => {
+    await openAfterHours(11);
+    await completeBreathworkSession(context, 5);
+    const readAt = context.clock.getNowMs();
+    context.clock.setUtcOffset(HOUR_MS);
+    await openAfterHours(1);
+    expect((await loadRanges())[1].startMs).toBe(readAt);
+  });
+
+  test('over the date line leaves the skipped date an empty range', async () => {
+    context.clock.setUtcOffset(-11 * HOUR_MS);
+    await openAfterHours(0);
+    context.clock.setUtcOffset(14 * HOUR_MS);
+    await openAfterHours(22);
+    const [, { startMs, endMs }] = await loadRanges();
+    expect(endMs).toBe(startMs);
+  });
+
+  test('to the west into a date without a run does not reopen it', async () => {
+    await openAfterHours(40);
+    context.clock.setUtcOffset(-10 * HOUR_MS);
+    expect(await completeBreathworkSession(context, 5)).toBe(0);
+  });
 });

@@ -1,4 +1,5 @@
 import {
+  acknowledgeLapse,
   purchasePlan,
   refreshEntitlement,
   restorePurchases,
@@ -7,12 +8,13 @@ import { STORE_TIMEOUT_MS } from '../../src/services/billing/storeService';
 import { refreshEarnings } from '../../src/services/earning/refreshService';
 import { handleAppOpen } from '../../src/services/system/lifecycleService';
 import { loadSnapshot } from '../../src/services/system/snapshotService';
-import { createDeferred } from '../support/faultInjection';
+import { createDeferred, flushPromises } from '../support/faultInjection';
 import { queryAmounts } from '../support/storedData';
 import {
   addSteps,
   advanceDays,
   completeBreathworkSession,
+  saveTestRule,
   shiftWallClock,
 } from '../support/userActions';
 import { createProUser } from '../support/users';
@@ -35,6 +37,13 @@ describe('at the expiry, before the store has responded', () => {
 
   test('breathwork still shares the target', async () => {
     expect(await completeBreathworkSession(context, 5)).toBe(30);
+  });
+
+  test('only the rule that a free user has is paid', async () => {
+    await saveTestRule(context, { sourceId: 'breathwork', threshold: 5 });
+    await saveTestRule(context, { id: 'second', sourceId: 'breathwork', threshold: 5 });
+    await completeBreathworkSession(context, 5);
+    expect(queryAmounts(context, 'ruleId IS NOT NULL')).toEqual([15]);
   });
 
   test('a Pro source is not paid', async () => {
@@ -66,6 +75,26 @@ test.each([
     isPro: false,
     isLapseUnconfirmed,
   });
+});
+
+test('a lapse is announced again when the store confirms it', async () => {
+  state.isConnected = false;
+  await refreshEntitlement(context);
+  await acknowledgeLapse(context);
+  state.isConnected = true;
+  await refreshEntitlement(context);
+  expect((await loadSnapshot(context)).entitlement.isLapseAcknowledged).toBe(false);
+});
+
+test('a late response from before a renewal does not end Pro', async () => {
+  const delayedResponse = createDeferred();
+  jest.spyOn(context.billing, 'getEntitlement').mockReturnValueOnce(delayedResponse.promise);
+  const check = refreshEntitlement(context);
+  await flushPromises();
+  await purchasePlan(context, 'pro.monthly');
+  delayedResponse.resolve({ isPro: false, productId: null, expiresAt: null });
+  await check;
+  expect((await loadSnapshot(context)).isPro).toBe(true);
 });
 
 test('a hung store lapses Pro at its timeout', async () => {

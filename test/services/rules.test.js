@@ -1,4 +1,4 @@
-import { WORKING_WEEKDAYS } from '../../src/domain/rules';
+import { findNextActiveDate, WORKING_WEEKDAYS } from '../../src/domain/rules';
 import { refreshEarnings } from '../../src/services/earning/refreshService';
 import { deleteRule, restoreRule, setRuleEnabled } from '../../src/services/earning/ruleService';
 import { loadSnapshot } from '../../src/services/system/snapshotService';
@@ -225,6 +225,14 @@ describe('after 5,000 steps that a deleted rule has paid for', () => {
     },
   );
 
+  test('an edit does not make a rule created under a changed clock pay today', async () => {
+    shiftWallClock(context, { days: 7 });
+    await saveTestRule(context, { id: 'secondRule', threshold: 6000 });
+    shiftWallClock(context, { days: -7 });
+    await saveTestRule(context, { id: 'secondRule', threshold: 5500 });
+    expect(await refreshWithSteps(1000)).toBe(0);
+  });
+
   test('a rule created under a changed clock pays on the next day', async () => {
     shiftWallClock(context, { days: 7 });
     await saveTestRule(context, { id: 'secondRule' });
@@ -288,4 +296,21 @@ describe('after a lapse, with two rules for breathwork', () => {
     await completeBreathworkSession(context, 5);
     expect(queryAmounts(context, "ruleId = 'secondRule'")).toEqual([15]);
   });
+});
+
+test('a rule that has paid and still exists does not defer a new one', async () => {
+  await saveTestRule(context);
+  await refreshWithSteps(2000);
+  await saveTestRule(context, { id: 'secondRule', threshold: 3000 });
+  expect(await refreshWithSteps(1000)).toBe(15);
+});
+
+test('after a lapse, a rule for a Pro source can be edited', async () => {
+  await saveTestRule(context);
+  await openAfterDays(context, 400);
+  expect(await saveTestRule(context, { threshold: 3000 })).toMatchObject({ threshold: 3000 });
+});
+
+test("the next active date of a rule for today's weekday is in a week", () => {
+  expect(findNextActiveDate({ weekdays: [0] }, '2027-01-10')).toBe('2027-01-17');
 });

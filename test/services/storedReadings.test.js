@@ -139,6 +139,14 @@ test('a reading of new apps adds to what the previous apps counted on that date'
   expect(queryEarnings()).toEqual([20, 40]);
 });
 
+test('a reading after a refund earns nothing', async () => {
+  state.billing.expiresAt = context.clock.getNowMs();
+  await handleAppOpen(context);
+  storeReading(0, 20);
+  await openAfterDays(context, 1);
+  expect(queryEarnings()).toEqual([]);
+});
+
 test('a failure to list them does not stop the daily credits', async () => {
   jest.spyOn(context.screenTime, 'listStoredReadings').mockRejectedValue(new Error('Failed'));
   await openAfterDays(context, 1);
