@@ -148,8 +148,9 @@ test.each([
 });
 
 test('a reboot does not delay the next grant', async () => {
+  advanceMinutes(context, 16 * 60);
   context.clock.reboot();
-  await openAfterHours(16);
+  await handleAppOpen(context);
   expect(queryGrantDates(context)).toEqual(['2027-01-10', '2027-01-11']);
 });
 
