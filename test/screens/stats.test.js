@@ -232,3 +232,10 @@ describe("a free user's range", () => {
     expect(readGroup('Unlocks')).toContain('1');
   });
 });
+
+test('a week that began today reads as one day', async () => {
+  const insertSixWeeks = (context) => insertHistory(context, 42);
+  await openStats(insertSixWeeks, seedProUser, startUnlock(5));
+  await pressControl('All', 'radio');
+  expect(screen.getByText('5 min · 1 unlock')).toBeVisible();
+});

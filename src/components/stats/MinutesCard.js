@@ -25,12 +25,12 @@ export function MinutesCard({ selection }) {
     target: formatDuration(target),
   });
 
-  function describeUnlocks({ minutesPerDay, minutes, unlockCount, outageDayCount }) {
+  function describeUnlocks({ minutesPerDay, minutes, unlockCount, dayCount, outageDayCount }) {
     if (minutesPerDay === null) {
       return t(outageDayCount > 0 ? 'stats.lockOutage' : 'stats.beforeInstallation');
     }
     if (minutes === 0 && unlockCount === 0) return t('stats.noUnlocks');
-    return t(unit === 'day' ? 'stats.dayUnlocks' : 'stats.periodUnlocks', {
+    return t(dayCount === 1 ? 'stats.dayUnlocks' : 'stats.periodUnlocks', {
       duration: formatDuration(minutesPerDay),
       count: unlockCount,
       amount: formatNumber(unlockCount),
