@@ -26,7 +26,7 @@ const INSERT_LEDGER = `
   ORDER BY dayIndex, slotIndex`;
 
 const INSERT_OTHER_TABLES = `
-  INSERT INTO calendarDay (date, isClosed) SELECT date, 1 FROM historyDay;
+  INSERT OR IGNORE INTO calendarDay (date, isClosed) SELECT date, 1 FROM historyDay;
 
   INSERT OR REPLACE INTO dailyMetric (date, sourceId, sourceKind, value, verified, fetchedAt)
   SELECT date, id, kind, round(goal * (0.6 + dayIndex % 7 / 10.0)), 1, startMs + 3 * 86400000
