@@ -67,14 +67,6 @@ export function formatDuration(totalMinutes) {
   return i18n.t(key, { hours: formatNumber(hours), minutes });
 }
 
-/** Formats as "4h 15m", and in whole hours from 100 hours up. */
-export function formatCompactDuration(totalMinutes) {
-  const hours = Math.floor(totalMinutes / 60);
-  if (hours === 0) return formatDuration(totalMinutes);
-  if (hours >= 100 || totalMinutes % 60 === 0) return formatDuration(hours * 60);
-  return i18n.t('common.duration.compact', { hours, minutes: totalMinutes % 60 });
-}
-
 /** Formats as m:ss, or as h:mm:ss from one hour up. */
 export function formatCountdown(totalSeconds) {
   const hours = Math.floor(totalSeconds / 3600);

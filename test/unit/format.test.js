@@ -2,7 +2,6 @@ import { configureTimeZone, HOUR_MS } from '../../src/domain/dates';
 import { describeRule } from '../../src/locales/describeRule';
 import {
   configureFormats,
-  formatCompactDuration,
   formatCountdown,
   formatCredits,
   formatDate,
@@ -39,8 +38,6 @@ test.each([
   ['59 min', formatDuration, [59]],
   ['1 h', formatDuration, [60]],
   ['2 h 5 min', formatDuration, [125]],
-  ['4h 15m', formatCompactDuration, [255]],
-  ['100 h', formatCompactDuration, [6015]],
   ['0:09', formatCountdown, [9]],
   ['59:59', formatCountdown, [3599]],
   ['1:00:00', formatCountdown, [3600]],

@@ -1,7 +1,7 @@
 import { countSelectedItems } from '../../domain/selectionSummary';
 
 /** With more apps, categories or web domains than this, iOS shields nothing and reports no error. */
-export const MAX_ITEMS_PER_TYPE = 50;
+const MAX_ITEMS_PER_TYPE = 50;
 
 /** Returns the counts of `token`. A `null` token counts as an empty selection. */
 export function getSelectionSummary(deviceActivity, token) {
