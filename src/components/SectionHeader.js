@@ -18,7 +18,6 @@ const styles = StyleSheet.create({
   header: {
     ...splitRow,
     alignContent: 'center',
-
     columnGap: 12,
     minHeight: 44,
     marginBottom: -8,

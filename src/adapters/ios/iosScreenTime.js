@@ -131,12 +131,14 @@ export function createIosScreenTime({ deviceActivity, nativeModule, clock }) {
         validity.recordInactivity();
         applyShield(deviceActivity, token);
         relockMonitors.cancelRelock();
+        usageMonitors.recordRelock();
       }),
     scheduleEnd: (endAt, token) =>
-      changeEnforcement(() => {
+      changeEnforcement(async () => {
         assertLockable(deviceActivity, token);
         updateOwnShieldAppearance(deviceActivity);
-        return relockMonitors.scheduleRelock(endAt, token);
+        await relockMonitors.scheduleRelock(endAt, token);
+        usageMonitors.recordUnlock(endAt, token);
       }),
     unshield: () =>
       changeEnforcement(() => {

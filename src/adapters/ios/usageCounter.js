@@ -27,6 +27,7 @@ export function createUsageCounter(nowMs, readingsByDate = {}) {
 /**
  * Adds the plausible `callbacks` (oldest first) to `counter`. Each threshold counts once a date, and
  * only if enough time has passed for a step of real use. Adding a callback again changes nothing.
+ * A callback with `isExcluded` uses up its threshold and adds no minutes.
  */
 export function countCallbacks(counter, callbacks, nowMs) {
   return callbacks
@@ -51,7 +52,7 @@ function startDate(counter, { date, firedAt }) {
   return setReading({ ...counter, lastCountedAt: firedAt }, date, createReading(0, firedAt));
 }
 
-function countThreshold(counter, { date, eventName, firedAt }) {
+function countThreshold(counter, { date, eventName, firedAt, isExcluded }) {
   const reading = counter.readingsByDate[date] ?? createReading(0, firedAt);
   if (reading.countedEventNames.includes(eventName)) return counter;
   const otherRejectedNames = reading.rejectedEventNames.filter((name) => name !== eventName);
@@ -60,7 +61,7 @@ function countThreshold(counter, { date, eventName, firedAt }) {
     return setReading(counter, date, { ...reading, rejectedEventNames });
   }
   return setReading({ ...counter, lastCountedAt: firedAt }, date, {
-    minutes: reading.minutes + USAGE_STEP_MINUTES,
+    minutes: reading.minutes + (isExcluded ? 0 : USAGE_STEP_MINUTES),
     readAt: firedAt,
     countedEventNames: [...reading.countedEventNames, eventName],
     rejectedEventNames: otherRejectedNames,

@@ -1,10 +1,12 @@
-import { getLocalDate } from '../../domain/dates';
+import { getLocalDate, MINUTE_MS } from '../../domain/dates';
 import { buildThreshold } from './monitors';
 import { getSelectionSummary } from './selection';
 import { createUsageCounter, hasBurst, USAGE_STEP_MINUTES } from './usageCounter';
 import { createUsageRecords, filterReadings, getUsageActivityName } from './usageRecords';
 
 const MAX_THRESHOLD_MINUTES = 180;
+// iOS can restore the shield, and report a threshold, slightly after the end of an unlock.
+const RELOCK_DELAY_MS = MINUTE_MS;
 const DAILY_SCHEDULE = {
   intervalStart: { hour: 0, minute: 0, second: 0 },
   intervalEnd: { hour: 23, minute: 59, second: 59 },
@@ -13,7 +15,10 @@ const DAILY_SCHEDULE = {
 
 /** Measures app time from threshold events, because iOS gives an app no usage totals. */
 export function createUsageMonitors({ deviceActivity, monitors, clock, isSelectionValid }) {
-  const { loadRecords, saveRecords } = createUsageRecords({ deviceActivity, clock });
+  const { loadRecords, saveRecords, excludeUsageUntil } = createUsageRecords({
+    deviceActivity,
+    clock,
+  });
   const getToday = () => getLocalDate(clock.getNowMs());
 
   async function trackUsage(selections) {
@@ -57,6 +62,19 @@ export function createUsageMonitors({ deviceActivity, monitors, clock, isSelecti
     const today = getToday();
     const isDateKept = (date) => date > throughDate || date >= today;
     saveRecords(loadRecords().map((record) => filterReadings(record, isDateKept)));
+  }
+
+  /**
+   * iOS hides a category's members, so an earning app can be inside a locked one. Such an app is
+   * usable only during an unlock, so no app time counts while a category is unlocked.
+   */
+  function recordUnlock(endAt, blockSetToken) {
+    const hasCategory = getSelectionSummary(deviceActivity, blockSetToken).categoryCount > 0;
+    excludeUsageUntil(hasCategory ? endAt + RELOCK_DELAY_MS : 0);
+  }
+
+  function recordRelock() {
+    excludeUsageUntil(0);
   }
 
   // The app reads today's minutes before it changes a selection, so only earlier dates stay.
@@ -115,7 +133,14 @@ export function createUsageMonitors({ deviceActivity, monitors, clock, isSelecti
     await monitors.startMonitor({ activityName, schedule: DAILY_SCHEDULE, events });
   }
 
-  return { trackUsage, readUsage, listStoredReadings, removeStoredReadings };
+  return {
+    trackUsage,
+    readUsage,
+    listStoredReadings,
+    removeStoredReadings,
+    recordUnlock,
+    recordRelock,
+  };
 }
 
 function isRecordOf(record, { sourceId, token }) {

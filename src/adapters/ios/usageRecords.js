@@ -6,6 +6,7 @@ import { countCallbacks, createReading } from './usageCounter';
 // The value is `[{ sourceId, token, utcOffsetMs, isTracked, counter }]`. A source has at most one
 // tracked record. A record that is no longer tracked stays until its readings are handed over.
 const STORAGE_KEY = 'usageCounters';
+const EXCLUSION_KEY = 'usageExcludedUntil';
 const VERSION_1_STORAGE_KEY = 'usageRecords';
 
 // The closing parenthesis keeps one name from being a prefix of another.
@@ -22,13 +23,29 @@ export function createUsageRecords({ deviceActivity, clock }) {
       isTracked ? listLoggedCallbacks(deviceActivity, getUsageActivityName(sourceId)) : [],
     );
     if (callbackLists.flat().length === 0) return storedRecords;
+    const excludedUntilMs = readValue(deviceActivity, EXCLUSION_KEY) ?? 0;
+    const markExclusion = (callback) => ({
+      ...callback,
+      isExcluded: callback.firedAt <= excludedUntilMs,
+    });
     const records = storedRecords.map((record, index) => ({
       ...record,
-      counter: countCallbacks(record.counter, callbackLists[index], clock.getNowMs()),
+      counter: countCallbacks(
+        record.counter,
+        callbackLists[index].map(markExclusion),
+        clock.getNowMs(),
+      ),
     }));
     saveRecords(records);
     removeLoggedCallbacks(deviceActivity, callbackLists.flat());
     return records;
+  }
+
+  /** Thresholds from now through `untilMs` add no minutes. 0 ends the exclusion. */
+  function excludeUsageUntil(untilMs) {
+    // The callbacks logged so far are counted under the previous value.
+    loadRecords();
+    writeValue(deviceActivity, EXCLUSION_KEY, untilMs);
   }
 
   function saveRecords(records) {
@@ -65,7 +82,7 @@ export function createUsageRecords({ deviceActivity, clock }) {
     return countCallbacks(counter, earlierCallbacks, clock.getNowMs());
   }
 
-  return { loadRecords, saveRecords };
+  return { loadRecords, saveRecords, excludeUsageUntil };
 }
 
 /** Returns `record` with only the readings whose date passes `isDateKept`. */
